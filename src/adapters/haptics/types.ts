@@ -1,0 +1,5 @@
+/** Feedback is best effort: neither call throws. */
+export interface Haptics {
+  playSelection(): void;
+  playSuccess(): void;
+}
