@@ -6,6 +6,7 @@ export interface Notifications {
    * system settings list as `channelName`. Call it at launch and when the language changes.
    */
   configure(channelName: string): Promise<void>;
+  /** Android 13 and later report `denied`, not `undetermined`, before the first request. */
   getPermission(): Promise<PermissionState>;
   requestPermission(): Promise<PermissionState>;
   /** Returns the Expo push token. Rejects offline, or when the build has no push credentials. */
