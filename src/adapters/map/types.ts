@@ -2,8 +2,7 @@ import type { ComponentType, Ref } from 'react';
 
 import type { Parcel, Position } from '../../domain/api.gen';
 import type { Camera } from '../../domain/camera';
-
-export type BaseLayer = 'street' | 'aerial';
+import type { BaseLayer } from '../../domain/tiles';
 
 export interface MapViewHandle {
   /** A `durationMs` of 0 moves the camera without animation. */
@@ -13,16 +12,17 @@ export interface MapViewHandle {
 export interface MapViewProps {
   ref: Ref<MapViewHandle>;
   initialCamera: Camera;
+  /** The height, in dp, that an ad may cover. The camera is centred in the area above it. */
+  bottomPadding: number;
   baseLayer: BaseLayer;
   /** Draws the base layer from the tile store instead of the network. */
   isOffline: boolean;
   parcels: Parcel[];
-  /** The parcels whose number is drawn. */
-  labelledParcels: Parcel[];
   selectedParcel?: Parcel;
   /** The address that was searched for, or the user's position. */
   markerPosition?: Position;
   onPress(position: Position): void;
+  onCameraMoveStart(): void;
   onCameraIdle(camera: Camera): void;
 }
 
