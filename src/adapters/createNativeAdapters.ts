@@ -6,6 +6,7 @@ import { nativeDocuments } from './documents/nativeDocuments';
 import { NativePdfView } from './documents/NativePdfView';
 import { nativeHaptics } from './haptics/nativeHaptics';
 import { nativeLocation } from './location/nativeLocation';
+import { nativeMapAdapter } from './map/nativeMapAdapter';
 import { nativeNotifications } from './notifications/nativeNotifications';
 import { nativePhotos } from './photos/nativePhotos';
 import { nativeTokenStore } from './tokenStore/nativeTokenStore';
@@ -18,6 +19,7 @@ export function createNativeAdapters(apiUrl = process.env.EXPO_PUBLIC_API_URL): 
     tokenStore: nativeTokenStore,
     haptics: nativeHaptics,
     location: nativeLocation,
+    map: nativeMapAdapter,
     documents: nativeDocuments,
     PdfView: NativePdfView,
     photos: nativePhotos,

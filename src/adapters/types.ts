@@ -5,6 +5,7 @@ import type { AdBannerProps, Billing, Rewards } from './commerce/types';
 import type { Documents, PdfViewProps } from './documents/types';
 import type { Haptics } from './haptics/types';
 import type { Location } from './location/types';
+import type { MapAdapter } from './map/types';
 import type { Notifications } from './notifications/types';
 import type { Photos } from './photos/types';
 import type { TokenStore } from './tokenStore/types';
@@ -16,6 +17,7 @@ export interface Adapters {
   tokenStore: TokenStore;
   haptics: Haptics;
   location: Location;
+  map: MapAdapter;
   documents: Documents;
   PdfView: ComponentType<PdfViewProps>;
   photos: Photos;

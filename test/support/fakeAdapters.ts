@@ -6,6 +6,7 @@ import type { CameraPreviewProps } from '../../src/adapters/camera/types';
 import type { ProductId, RewardResult } from '../../src/adapters/commerce/types';
 import type { LocationResult } from '../../src/adapters/location/types';
 import type { PermissionState } from '../../src/adapters/permission';
+import { createFakeMapAdapter } from './fakeMapAdapter';
 
 /** What the fakes hold and answer. A test presets or inspects it through `adapters.state`. */
 function createState() {
@@ -137,6 +138,7 @@ export function createFakeAdapters(initialState: Partial<State> = {}) {
     },
     haptics: { playSelection: jest.fn(), playSuccess: jest.fn() },
     location: { getCurrentPosition: jest.fn(async () => state.location) },
+    map: createFakeMapAdapter(),
     documents: createDocuments(state),
     PdfView: ({ uri, accessibilityLabel }) =>
       createElement(Text, { testID: 'pdf-view', accessibilityLabel }, uri),
