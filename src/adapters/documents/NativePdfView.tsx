@@ -1,12 +1,14 @@
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import PdfRendererView from 'react-native-pdf-renderer';
 
 import type { PdfViewProps } from './types';
 
 export function NativePdfView({ uri, accessibilityLabel, onError, style }: PdfViewProps) {
+  // Android's renderer opens the source as a path, without decoding it.
+  const source = Platform.OS === 'android' ? decodeURIComponent(uri) : uri;
   return (
     <View accessible role="img" aria-label={accessibilityLabel} style={[styles.frame, style]}>
-      <PdfRendererView source={uri} onError={onError} style={styles.pages} />
+      <PdfRendererView source={source} onError={onError} style={styles.pages} />
     </View>
   );
 }
