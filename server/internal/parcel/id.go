@@ -1,0 +1,42 @@
+package parcel
+
+import "strings"
+
+// ID is the 14-character cadastral ID: INSEE code (5), prefix (3), section (2) and number (4), zero-padded.
+// In Paris, Lyon and Marseille the INSEE code is that of the arrondissement.
+type ID string
+
+// NoPrefix is the prefix of parcels outside absorbed communes and districts.
+const NoPrefix = "000"
+
+func (id ID) InseeCode() string { return string(id[:5]) }
+func (id ID) Prefix() string    { return string(id[5:8]) }
+func (id ID) Section() string   { return string(id[8:10]) }
+func (id ID) Number() string    { return string(id[10:]) }
+
+// DepartmentCode has three characters overseas and two elsewhere.
+func (id ID) DepartmentCode() string {
+	if strings.HasPrefix(string(id), "97") {
+		return string(id[:3])
+	}
+	return string(id[:2])
+}
+
+// FormatSection returns "AB", or "073 AL" with a prefix.
+func (id ID) FormatSection() string {
+	section := strings.TrimPrefix(id.Section(), "0")
+	if id.Prefix() == NoPrefix {
+		return section
+	}
+	return id.Prefix() + " " + section
+}
+
+// FormatNumber returns the number without its padding.
+func (id ID) FormatNumber() string {
+	return strings.TrimLeft(string(id[10:13]), "0") + string(id[13:])
+}
+
+// FormatReference returns the reference that people read, such as "AB 123".
+func (id ID) FormatReference() string {
+	return id.FormatSection() + " " + id.FormatNumber()
+}

@@ -1,0 +1,28 @@
+// Package sampletest locates the recorded provider responses and official files that some tests read.
+package sampletest
+
+import (
+	"os"
+	"path/filepath"
+	"testing"
+
+	"github.com/stretchr/testify/require"
+)
+
+// Path returns the path of name under SAMPLES_DIR, and skips the test when that variable is unset.
+func Path(t testing.TB, name string) string {
+	t.Helper()
+	directory := os.Getenv("SAMPLES_DIR")
+	if directory == "" {
+		t.Skip("SAMPLES_DIR is unset")
+	}
+	return filepath.Join(directory, name)
+}
+
+// Read returns the content of the file at Path.
+func Read(t testing.TB, name string) []byte {
+	t.Helper()
+	content, err := os.ReadFile(Path(t, name))
+	require.NoError(t, err)
+	return content
+}
