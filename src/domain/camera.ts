@@ -25,6 +25,8 @@ export const COMMUNE_ZOOM = 14;
 
 export const FRANCE_CAMERA: Camera = { center: [2.4, 46.6], zoom: 5 };
 
+/** Covers the map's bottom padding and the start of a pan, in dp. */
+const DRAW_MARGIN = 56;
 /** The space kept between a framed parcel and the edges of the visible area, in dp. */
 const FRAME_MARGIN = 24;
 /** A searched parcel fills at most this share of the visible area, so that its neighbours show. */
@@ -48,10 +50,10 @@ export function toPosition({ x, y }: Point, { camera, width, height }: Viewport)
   return unprojectPoint(point, camera.zoom);
 }
 
-/** The bounds of `viewport`, widened by `margin` dp on each side. */
-export function getVisibleBounds(viewport: Viewport, margin: number): Bounds {
-  const bottomRight = { x: viewport.width + margin, y: viewport.height + margin };
-  const [west = 0, north = 0] = toPosition({ x: -margin, y: -margin }, viewport);
+/** The bounds of `viewport` and of a margin around it. */
+export function getVisibleBounds(viewport: Viewport): Bounds {
+  const bottomRight = { x: viewport.width + DRAW_MARGIN, y: viewport.height + DRAW_MARGIN };
+  const [west = 0, north = 0] = toPosition({ x: -DRAW_MARGIN, y: -DRAW_MARGIN }, viewport);
   const [east = 0, south = 0] = toPosition(bottomRight, viewport);
   return [west, south, east, north];
 }
