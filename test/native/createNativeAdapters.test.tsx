@@ -2,6 +2,7 @@ import { render, screen } from '@testing-library/react-native';
 
 import { createNativeAdapters } from '../../src/adapters/createNativeAdapters';
 
+jest.mock('expo-notifications', () => ({}));
 jest.mock('react-native-maps', () => ({}));
 jest.mock('react-native-pdf-renderer', () => require('react-native-pdf-renderer/dist/mock'));
 
