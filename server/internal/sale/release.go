@@ -1,0 +1,100 @@
+package sale
+
+import (
+	"context"
+	"errors"
+	"fmt"
+	"slices"
+	"time"
+
+	"gorm.io/gorm"
+
+	"lopin/internal/parcel"
+)
+
+// excludedDepartments keep their own land register, which the dataset does not draw on.
+var excludedDepartments = []string{"57", "67", "68", "976"}
+
+// Release is one import. A later import has a larger ID.
+type Release struct {
+	ID int64
+	// Version identifies the published files. It is empty for local files.
+	Version    string
+	SaleCount  int
+	ImportedAt time.Time
+}
+
+func (Release) TableName() string { return "sale_releases" }
+
+// Period includes both of its days, which are midnight UTC.
+type Period struct {
+	Start, End time.Time
+}
+
+// coverage is the period for which the current release has the sales of one department.
+type coverage struct {
+	DepartmentCode string `gorm:"primaryKey"`
+	Period         Period `gorm:"embedded;embeddedPrefix:period_"`
+}
+
+func (coverage) TableName() string { return "sale_coverages" }
+
+// IsCovered reports whether the dataset includes the department of id.
+func IsCovered(id parcel.ID) bool {
+	return !slices.Contains(excludedDepartments, id.DepartmentCode())
+}
+
+// GetRelease returns the current release, or ErrUnavailable before the first import.
+func (s *Service) GetRelease(ctx context.Context) (Release, error) {
+	return loadRelease(s.DB.WithContext(ctx))
+}
+
+func loadRelease(db *gorm.DB) (Release, error) {
+	var release Release
+	err := db.Last(&release).Error
+	if errors.Is(err, gorm.ErrRecordNotFound) {
+		return Release{}, ErrUnavailable
+	}
+	if err != nil {
+		return Release{}, fmt.Errorf("load sales release: %w", err)
+	}
+	return release, nil
+}
+
+// loadCoveredPeriod returns the part of period that the current release covers in a department.
+func loadCoveredPeriod(db *gorm.DB, departmentCode string, period Period) (Period, error) {
+	var found coverage
+	err := db.Take(&found, "department_code = ? AND period_start <= ? AND period_end >= ?", departmentCode, period.End, period.Start).Error
+	if errors.Is(err, gorm.ErrRecordNotFound) {
+		return Period{}, ErrUnavailable
+	}
+	if err != nil {
+		return Period{}, fmt.Errorf("load sales coverage of department %s: %w", departmentCode, err)
+	}
+	return found.Period.intersect(period), nil
+}
+
+func (p Period) contains(day time.Time) bool {
+	return !day.Before(p.Start) && !day.After(p.End)
+}
+
+func (p Period) intersect(other Period) Period {
+	if other.Start.After(p.Start) {
+		p.Start = other.Start
+	}
+	if other.End.Before(p.End) {
+		p.End = other.End
+	}
+	return p
+}
+
+// extend returns the smallest period that contains p and day. The zero Period is empty.
+func (p Period) extend(day time.Time) Period {
+	if p.Start.IsZero() || day.Before(p.Start) {
+		p.Start = day
+	}
+	if day.After(p.End) {
+		p.End = day
+	}
+	return p
+}
