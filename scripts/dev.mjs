@@ -5,12 +5,11 @@ import { parseArgs } from 'node:util';
 
 const { lan: isLan } = parseArgs({ options: { lan: { type: 'boolean' } } }).values;
 
-const {
-  HTTP_ADDR = `${isLan ? '0.0.0.0' : '127.0.0.1'}:8080`,
-  DEV_ADDR = `${isLan ? '0.0.0.0' : '127.0.0.1'}:8081`,
-  PHONE_PORT = '8082',
-  BROWSER_PORT = '8083',
-} = process.env;
+const listenHost = isLan ? '0.0.0.0' : '127.0.0.1';
+const HTTP_ADDR = process.env.HTTP_ADDR ?? `${listenHost}:8080`;
+const DEV_ADDR = process.env.DEV_ADDR ?? `${listenHost}:8081`;
+const PHONE_PORT = process.env.PHONE_PORT ?? '8082';
+const BROWSER_PORT = process.env.BROWSER_PORT ?? '8083';
 
 function findLanAddress() {
   const addresses = Object.values(networkInterfaces()).flat();

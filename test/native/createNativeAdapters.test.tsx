@@ -4,7 +4,9 @@ import { createNativeAdapters } from '../../src/adapters/createNativeAdapters';
 
 jest.mock('expo-notifications', () => ({}));
 jest.mock('react-native-maps', () => ({}));
-jest.mock('react-native-pdf-renderer', () => require('react-native-pdf-renderer/dist/mock'));
+jest.mock('react-native-pdf-renderer', () =>
+  jest.requireActual('react-native-pdf-renderer/dist/mock'),
+);
 
 const adapters = createNativeAdapters('https://api.lopin.example/');
 

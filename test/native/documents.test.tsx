@@ -8,7 +8,9 @@ import PdfRendererView from 'react-native-pdf-renderer';
 import { nativeDocuments } from '../../src/adapters/documents/nativeDocuments';
 import { NativePdfView } from '../../src/adapters/documents/NativePdfView';
 
-jest.mock('react-native-pdf-renderer', () => require('react-native-pdf-renderer/dist/mock'));
+jest.mock('react-native-pdf-renderer', () =>
+  jest.requireActual('react-native-pdf-renderer/dist/mock'),
+);
 jest.mock('expo-print', () => ({ printAsync: jest.fn() }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 
