@@ -23,3 +23,16 @@ type Parcel struct {
 type Getter interface {
 	Get(ctx context.Context, id ID) (Parcel, error)
 }
+
+// New derives the department name and the center. It rounds geometry, which must not be empty, in place.
+func New(id ID, communeName string, areaM2 *int, geometry orb.MultiPolygon) Parcel {
+	orb.Round(geometry, coordinateFactor)
+	return Parcel{
+		ID:             id,
+		CommuneName:    communeName,
+		DepartmentName: GetDepartmentName(id.InseeCode()),
+		AreaM2:         areaM2,
+		Center:         findInteriorPoint(geometry),
+		Geometry:       geometry,
+	}
+}
