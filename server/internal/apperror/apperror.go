@@ -12,6 +12,7 @@ const (
 	TooLarge
 	LimitReached
 	Unavailable
+	Internal
 )
 
 // Error is a refusal. Code is also the key of its text in package locale.
