@@ -143,10 +143,12 @@ describe('missing settings', () => {
     const name = `GOOGLE_MAPS_${platform.toUpperCase()}_API_KEY`;
     test(`the ${platform} build fails without ${name}`, () => {
       const args = ['prebuild', '--no-install', '--platform', platform];
-      const { status, stderr } = runExpo(copyProject(), args, { [name]: '' });
+      const directory = copyProject();
+      const { status, stderr } = runExpo(directory, args, { [name]: '' });
 
       assert.equal(status, 1);
       assert.match(stderr, new RegExp(`^error: Set ${name} `, 'm'));
+      assert.ok(!fs.existsSync(path.join(directory, platform)), `${platform}/ was created.`);
     });
   }
 
