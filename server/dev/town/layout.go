@@ -95,7 +95,7 @@ func (l *layout) divideBlock(block shape) {
 
 // divideRow cuts strips of uneven width across a street that runs at angle.
 func (l *layout) divideRow(row shape, angle float64) {
-	typicalWidth := l.pick(9, 22)
+	typicalWidth := l.pick(8, 18)
 	skew := l.pick(-0.08, 0.08)
 	for {
 		direction := newDirection(angle + skew + l.pick(-0.02, 0.02))
@@ -175,7 +175,7 @@ func findCentralPlot(plots []plot, areaM2 float64) int {
 		centroid, area := outline.measureCentroidAndArea()
 		frontage := outline.getEdge(0).Length()
 		taper := math.Abs(math.Log(outline.getEdge(1).Length() / outline.getEdge(3).Length()))
-		cost := 3*math.Abs(math.Log(area/areaM2)) + math.Abs(area/frontage/frontage-1.8)/2 + 3*taper + centroid.Length()/120
+		cost := 3*math.Abs(math.Log(area/areaM2)) + math.Abs(area/frontage/frontage-1.8)/2 + 3*taper + centroid.Length()/120 - min(outline[0].street.widthM, 9)/3
 		if cost < bestCost {
 			bestIndex, bestCost = index, cost
 		}

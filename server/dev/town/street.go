@@ -9,7 +9,7 @@ const (
 	centralStreetName  = "Rue des Tilleuls"
 	centralHouseNumber = 12
 	// roadHouseNumber, in the central street, has its address point on the road.
-	roadHouseNumber = 20
+	roadHouseNumber = 14
 )
 
 var streetNames = []string{
@@ -54,11 +54,10 @@ func numberHouses(plots []plot, centralIndex int) []int {
 		slices.SortFunc(indexes, func(a, b int) int {
 			return cmp.Compare(plots[a].getStreetPoint().Dot(direction), plots[b].getStreetPoint().Dot(direction))
 		})
-		if current == centralSide {
-			indexes = rotate(indexes, slices.Index(indexes, centralIndex), centralHouseNumber/2-1)
-		}
 		firstNumber := 1
-		if current.isForward == centralSide.isForward {
+		if current == centralSide {
+			indexes, firstNumber = rotate(indexes, slices.Index(indexes, centralIndex), 0), centralHouseNumber
+		} else if current.isForward == centralSide.isForward {
 			firstNumber = 2
 		}
 		for position, index := range indexes {
