@@ -74,8 +74,8 @@ func loadCoveredPeriod(db *gorm.DB, departmentCode string, period Period) (Perio
 	return found.Period.intersect(period), nil
 }
 
-func (p Period) contains(day time.Time) bool {
-	return !day.Before(p.Start) && !day.After(p.End)
+func (p Period) overlaps(other Period) bool {
+	return !other.End.Before(p.Start) && !other.Start.After(p.End)
 }
 
 func (p Period) intersect(other Period) Period {

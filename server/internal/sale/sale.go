@@ -39,6 +39,8 @@ const (
 	Outbuilding Type = "Dépendance"
 	Land        Type = "Terrain"
 	Mixed       Type = "Mixte"
+	// Other has no listed premises and is not bare land. It is nearly always an off-plan sale.
+	Other Type = "Autre"
 )
 
 // Sale is one deed, as seen from one parcel. Its price, areas and price per m² are zero when unknown.
