@@ -815,8 +815,9 @@ components:
         parcel: { $ref: '#/components/schemas/Parcel' }
 
     PropertyType:
+      description: '`Autre` is a sale that lists no premises and is not bare land, most often an off-plan flat.'
       type: string
-      enum: [Maison, Appartement, Local, Dépendance, Terrain, Mixte]
+      enum: [Maison, Appartement, Local, Dépendance, Terrain, Mixte, Autre]
       x-enum-varnames:
         [
           PropertyTypeHouse,
@@ -825,6 +826,7 @@ components:
           PropertyTypeOutbuilding,
           PropertyTypeLand,
           PropertyTypeMixed,
+          PropertyTypeOther,
         ]
     Sale:
       type: object

@@ -10,8 +10,10 @@ import (
 )
 
 const (
-	userIDKey    = "userID"
-	sessionIDKey = "sessionID"
+	userIDKey     = "userID"
+	sessionIDKey  = "sessionID"
+	errorCodeKey  = "errorCode"
+	errorCauseKey = "errorCause"
 )
 
 // getGinContext returns the Gin context, which the generated code passes to handlers as ctx.

@@ -1,0 +1,49 @@
+package account
+
+import (
+	"context"
+	"fmt"
+	"time"
+
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+)
+
+// usageRetention covers the longest period that a limit looks back on.
+const usageRetention = 31 * 24 * time.Hour
+
+// deletionStatements run in order. Every other row of the user cascades from users.
+var deletionStatements = []string{
+	`INSERT INTO retained_usage (email_hash, kind, occurred_at, expires_at)
+	SELECT @emailHash, kind, occurred_at, @expiresAt FROM (
+		SELECT 'submission' AS kind, counted_at AS occurred_at FROM requests WHERE user_id = @userID AND status <> 'failed'
+		UNION ALL
+		SELECT 'monthly_grant', granted_at FROM credits WHERE user_id = @userID AND source = 'monthly_free'
+	) AS usage WHERE occurred_at > @since`,
+	`DELETE FROM river_job WHERE args @> jsonb_build_object('userId', CAST(@userID AS text))`,
+	`DELETE FROM sign_in_codes WHERE email_hash = @emailHash`,
+	`DELETE FROM users WHERE id = @userID`,
+}
+
+// Delete removes the user, their data and their queued jobs in one transaction.
+func (s *Service) Delete(ctx context.Context, userID uuid.UUID) error {
+	now := s.Clock.Now()
+	return s.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
+		user, err := LockUser(tx, userID)
+		if err != nil {
+			return err
+		}
+		arguments := map[string]any{
+			"userID":    user.ID,
+			"emailHash": user.EmailHash,
+			"since":     now.Add(-usageRetention),
+			"expiresAt": now.Add(usageRetention),
+		}
+		for _, statement := range deletionStatements {
+			if err := tx.Exec(statement, arguments).Error; err != nil {
+				return fmt.Errorf("delete account: %w", err)
+			}
+		}
+		return nil
+	})
+}
