@@ -1,0 +1,89 @@
+package request
+
+import (
+	"crypto/sha256"
+	"encoding/json"
+	"fmt"
+	"strings"
+	"unicode/utf8"
+
+	"github.com/google/uuid"
+	"golang.org/x/text/unicode/norm"
+
+	"lopin/internal/apperror"
+	"lopin/internal/cerfa"
+	"lopin/internal/parcel"
+)
+
+const (
+	minReasonLength = 20
+	maxReasonLength = 500
+	minPointCount   = 10
+	maxPointCount   = 2000
+)
+
+var (
+	ErrCanvassing        = apperror.New(apperror.Conflict, "canvassing").WithField("reasonText")
+	ErrReasonTooShort    = newLimitError("reason_too_short", "reasonText", minReasonLength)
+	ErrReasonTooLong     = newLimitError("reason_too_long", "reasonText", maxReasonLength)
+	ErrSignatureTooShort = newLimitError("signature_too_short", "signature", minPointCount)
+	ErrSignatureTooLong  = newLimitError("signature_too_long", "signature", maxPointCount)
+)
+
+// Reason is one of the values of the OpenAPI schema of that name.
+type Reason string
+
+// Input is what the user submits. Its JSON encoding is hashed and stored, so a new field must be omitempty.
+type Input struct {
+	ID         uuid.UUID       `json:"id"`
+	ParcelID   parcel.ID       `json:"parcelId"`
+	Reason     Reason          `json:"reason"`
+	ReasonText string          `json:"reasonText"`
+	Signature  [][]cerfa.Point `json:"signature"`
+	// OfficeID defaults to the nearest office of the commune.
+	OfficeID         string `json:"officeId,omitempty"`
+	LotNumbers       string `json:"lotNumbers,omitempty"`
+	ConfirmDuplicate bool   `json:"-"`
+}
+
+func (input Input) normalize() Input {
+	input.ReasonText = norm.NFC.String(strings.TrimSpace(strings.ReplaceAll(input.ReasonText, "\r\n", "\n")))
+	input.LotNumbers = norm.NFC.String(strings.Join(strings.Fields(input.LotNumbers), " "))
+	return input
+}
+
+func (input Input) validate() error {
+	reasonLength := utf8.RuneCountInString(input.ReasonText)
+	pointCount := 0
+	for _, stroke := range input.Signature {
+		pointCount += len(stroke)
+	}
+	switch {
+	case isCanvassing(input.ReasonText):
+		return ErrCanvassing
+	case reasonLength < minReasonLength:
+		return ErrReasonTooShort
+	case reasonLength > maxReasonLength:
+		return ErrReasonTooLong
+	case pointCount < minPointCount:
+		return ErrSignatureTooShort
+	case pointCount > maxPointCount:
+		return ErrSignatureTooLong
+	}
+	if err := cerfa.CheckText("reasonText", input.ReasonText); err != nil {
+		return err
+	}
+	return cerfa.CheckText("lotNumbers", input.LotNumbers)
+}
+
+func (input Input) computeHash() ([]byte, error) {
+	hash := sha256.New()
+	if err := json.NewEncoder(hash).Encode(input); err != nil {
+		return nil, fmt.Errorf("hash request input: %w", err)
+	}
+	return hash.Sum(nil), nil
+}
+
+func newLimitError(code, field string, limit int) *apperror.Error {
+	return apperror.New(apperror.Invalid, code).WithField(field).WithData(map[string]any{"Limit": limit})
+}
