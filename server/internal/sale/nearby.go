@@ -29,11 +29,11 @@ const selectSoldParcels = `
 	SELECT sale_id, date, type, coalesce(price_eur, 0), coalesce(built_area_m2, 0), coalesce(land_area_m2, 0),
 		coalesce(price_per_m2, 0), unit_count, parcel_id, location[0], location[1]
 	FROM (
-		SELECT * FROM sold_parcels WHERE location <@ box(point($1, $2), point($3, $4))
+		SELECT * FROM sold_parcels WHERE location <@ box(point(?, ?), point(?, ?))
 		UNION ALL
-		SELECT * FROM sold_parcels WHERE parcel_id = $5
+		SELECT * FROM sold_parcels WHERE parcel_id = ?
 	) AS candidates
-	WHERE date BETWEEN $6 AND $7`
+	WHERE date BETWEEN ? AND ?`
 
 // nearbySales is a consistent view of one release.
 type nearbySales struct {
