@@ -1,0 +1,3 @@
+import type { account as french } from '../fr/account';
+
+export const account: typeof french = {};

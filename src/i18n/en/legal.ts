@@ -1,0 +1,3 @@
+import type { legal as french } from '../fr/legal';
+
+export const legal: typeof french = {};

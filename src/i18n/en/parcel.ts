@@ -1,0 +1,3 @@
+import type { parcel as french } from '../fr/parcel';
+
+export const parcel: typeof french = {};

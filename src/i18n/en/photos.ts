@@ -1,0 +1,3 @@
+import type { photos as french } from '../fr/photos';
+
+export const photos: typeof french = {};

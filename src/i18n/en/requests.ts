@@ -1,0 +1,3 @@
+import type { requests as french } from '../fr/requests';
+
+export const requests: typeof french = {};

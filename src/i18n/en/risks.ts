@@ -1,0 +1,3 @@
+import type { risks as french } from '../fr/risks';
+
+export const risks: typeof french = {};

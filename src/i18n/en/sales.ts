@@ -1,0 +1,3 @@
+import type { sales as french } from '../fr/sales';
+
+export const sales: typeof french = {};

@@ -1,0 +1,3 @@
+import type { search as french } from '../fr/search';
+
+export const search: typeof french = {};

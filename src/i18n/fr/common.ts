@@ -1,0 +1,22 @@
+export const common = {
+  appName: 'Lopin',
+  exampleParcel: 'AB 123',
+  back: 'Retour',
+  cancel: 'Annuler',
+  close: 'Fermer',
+  continue: 'Continuer',
+  loading: 'Chargement',
+  retry: 'Réessayer',
+  save: 'Enregistrer',
+  signOut: 'Se déconnecter',
+  notificationChannel: 'Demandes et alertes',
+  offline: 'Vous êtes hors ligne. Voici les dernières données enregistrées.',
+  tabs: { map: 'Carte', requests: 'Demandes', watchlist: 'Veille', account: 'Compte' },
+  error: {
+    title: 'Chargement impossible',
+    connectionTitle: 'Pas de connexion',
+    connection: 'Lopin est injoignable. Vérifiez votre connexion, puis réessayez.',
+    unexpected: 'Une erreur est survenue. Réessayez dans un instant.',
+    storage: 'L’enregistrement sur ce téléphone a échoué. Libérez de l’espace, puis réessayez.',
+  },
+};
