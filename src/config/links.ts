@@ -1,0 +1,2 @@
+/** The prefix of the links in push notifications and shared parcels. */
+export const LINK_PREFIX = 'lopin://';
