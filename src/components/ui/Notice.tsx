@@ -1,0 +1,60 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { radius, spacing, usePalette, type Tone } from '../../theme';
+import { Icon, type IconName } from './Icon';
+import { Bold, Text } from './Text';
+
+const DEFAULT_ICONS: Record<Tone, IconName> = {
+  neutral: 'information-outline',
+  info: 'information-outline',
+  success: 'check-circle-outline',
+  warning: 'alert-outline',
+  danger: 'alert-circle-outline',
+};
+
+type Props = {
+  message: string;
+  /** A bold first sentence, on the same line as `message`. */
+  title?: string;
+  tone?: Tone;
+  icon?: IconName;
+  /** Drawn below the text, typically a compact text button. */
+  children?: ReactNode;
+  style?: StyleProp<ViewStyle>;
+  testID?: string;
+};
+
+export function Notice({ message, title, tone = 'info', icon, children, style, testID }: Props) {
+  const { text, background, border } = usePalette().tones[tone];
+  const isError = tone === 'danger';
+  useAnnouncement(isError ? message : undefined);
+  return (
+    <View
+      testID={testID}
+      style={[styles.notice, { backgroundColor: background, borderColor: border }, style]}
+    >
+      <Icon name={icon ?? DEFAULT_ICONS[tone]} size={19} color={text} />
+      <View style={styles.body}>
+        <Text variant="caption" role={isError ? 'alert' : undefined} style={{ color: text }}>
+          {title ? <Bold>{title} </Bold> : null}
+          {message}
+        </Text>
+        {children}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: {
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    gap: 10,
+    padding: spacing.md,
+    borderRadius: radius.control,
+    borderWidth: 1,
+  },
+  body: { flex: 1, gap: spacing.xs },
+});

@@ -1,0 +1,34 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { colors, PaletteProvider, spacing } from '../../theme';
+
+type Props = {
+  /** One `WelcomePage`, or a pager of several. */
+  children: ReactNode;
+  footer?: ReactNode;
+  /** A control at the top right, such as a close button. */
+  action?: ReactNode;
+};
+
+export function WelcomeLayout({ children, footer, action }: Props) {
+  const insets = useSafeAreaInsets();
+  return (
+    <PaletteProvider name="welcome">
+      <View style={[styles.layout, { paddingBottom: insets.bottom + spacing.md }]}>
+        {children}
+        {footer ? <View style={styles.footer}>{footer}</View> : null}
+        {action ? (
+          <View style={[styles.action, { top: insets.top + spacing.sm }]}>{action}</View>
+        ) : null}
+      </View>
+    </PaletteProvider>
+  );
+}
+
+const styles = StyleSheet.create({
+  layout: { flex: 1, backgroundColor: colors.midnight },
+  footer: { gap: spacing.xs, paddingHorizontal: spacing.xl, paddingTop: spacing.xs },
+  action: { position: 'absolute', right: spacing.lg },
+});
