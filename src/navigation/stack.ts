@@ -1,0 +1,8 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+
+import type { RootStackParamList } from './types';
+
+export const Stack = createNativeStackNavigator<RootStackParamList>();
+
+/** Each screen draws its own header. */
+export const STACK_OPTIONS = { headerShown: false };
