@@ -1,7 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon, type IconName } from '../components/ui';
 import { AccountScreen } from '../screens/AccountScreen';
@@ -10,8 +9,7 @@ import { RequestsScreen } from '../screens/RequestsScreen';
 import { WatchlistScreen } from '../screens/WatchlistScreen';
 import { fontFamilies, palettes } from '../theme';
 import type { TabParamList } from './types';
-
-const TAB_BAR_HEIGHT = 58;
+import { useTabBarStyle } from './useTabBarStyle';
 
 const Tab = createBottomTabNavigator<TabParamList>();
 
@@ -27,7 +25,7 @@ function createTabOptions(title: string, activeIcon: IconName, idleIcon: IconNam
 
 export function TabNavigator() {
   const { t } = useTranslation();
-  const insets = useSafeAreaInsets();
+  const tabBarStyle = useTabBarStyle();
   return (
     <Tab.Navigator
       screenOptions={{
@@ -37,7 +35,7 @@ export function TabNavigator() {
         tabBarAllowFontScaling: false,
         tabBarLabelPosition: 'below-icon',
         tabBarLabelStyle: styles.label,
-        tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom },
+        tabBarStyle,
       }}
     >
       <Tab.Screen
