@@ -1,0 +1,133 @@
+// Package fakegpu answers as the planning routes of API Carto do, with synthetic zones over the dev town.
+package fakegpu
+
+import (
+	"encoding/json"
+	"log/slog"
+	"net/http"
+	"strings"
+	"sync"
+
+	"github.com/paulmach/orb"
+	"github.com/paulmach/orb/geojson"
+
+	"lopin/dev/town"
+	"lopin/internal/geometry"
+	"lopin/internal/parcel"
+)
+
+// Server is an http.Handler, with routes relative to the client's base URL.
+type Server struct {
+	*http.ServeMux
+	town                *town.Town
+	centralBlockIndexes map[string]int
+	// changedZones maps a parcel.ID to a zone.
+	changedZones sync.Map
+}
+
+func New(cadastre *town.Town) *Server {
+	server := &Server{ServeMux: http.NewServeMux(), town: cadastre, centralBlockIndexes: map[string]int{}}
+	for _, commune := range cadastre.Communes() {
+		central := server.listParcels(commune.Center)[0]
+		server.centralBlockIndexes[commune.InseeCode] = cadastre.GetBlockIndex(central.ID)
+	}
+	server.HandleFunc("POST /zone-urba", handleQuery(func(shape orb.Geometry) ([]*geojson.Feature, bool) {
+		return server.listZones(shape, "typezone")
+	}))
+	server.HandleFunc("POST /secteur-cc", handleQuery(func(shape orb.Geometry) ([]*geojson.Feature, bool) {
+		return server.listZones(shape, "typesect")
+	}))
+	server.HandleFunc("POST /municipality", handleQuery(server.listMunicipalities))
+	return server
+}
+
+// SetZone puts a whole parcel in one zone. zoneType is "U", "AUc", "AUs", "A" or "N", or "01" to "03" for a communal map.
+func (s *Server) SetZone(id parcel.ID, code, zoneType string) {
+	s.changedZones.Store(id, zone{code: code, label: "Zone " + code, zoneType: zoneType})
+}
+
+// listZones returns the zones whose type goes in typeProperty. It returns false to refuse shape.
+func (s *Server) listZones(shape orb.Geometry, typeProperty string) ([]*geojson.Feature, bool) {
+	var features []*geojson.Feature
+	for _, target := range s.listParcels(shape) {
+		if target.ID == RefusedOutlineParcelID && orb.Equal(shape, target.Geometry) {
+			return nil, false
+		}
+		for _, area := range s.listAreas(target) {
+			isSector := strings.HasPrefix(area.zoneType, "0")
+			if isSector != (typeProperty == "typesect") || !intersects(shape, area.shape) {
+				continue
+			}
+			feature := geojson.NewFeature(area.shape)
+			feature.Properties = geojson.Properties{
+				"libelle": area.code, "libelong": area.label, typeProperty: area.zoneType,
+				"partition": "DU_" + target.ID.InseeCode(), "datvalid": "20260505", "urlfic": "", "insee": nil,
+			}
+			if target.ID.DepartmentCode() == "33" {
+				feature.Properties["urlfic"] = regulationURL
+			}
+			features = append(features, feature)
+		}
+	}
+	return features, true
+}
+
+func (s *Server) listMunicipalities(shape orb.Geometry) ([]*geojson.Feature, bool) {
+	parcels := s.listParcels(shape)
+	if len(parcels) == 0 {
+		return nil, true
+	}
+	inseeCode := parcels[0].ID.InseeCode()
+	feature := geojson.NewFeature(shape.Bound().Pad(0.01).ToPolygon())
+	feature.Properties = geojson.Properties{
+		"insee": inseeCode, "name": strings.ToUpper(parcels[0].CommuneName),
+		"is_rnu": inseeCode == nationalRulesCommune, "is_deleted": false, "is_coastline": false,
+	}
+	return []*geojson.Feature{feature}, true
+}
+
+func (s *Server) listParcels(shape orb.Geometry) []parcel.Parcel {
+	var parcels []parcel.Parcel
+	bound := shape.Bound()
+	for _, commune := range s.town.Communes() {
+		for _, candidate := range s.town.Parcels(commune.InseeCode) {
+			if candidate.Geometry.Bound().Intersects(bound) && intersects(shape, candidate.Geometry) {
+				parcels = append(parcels, candidate)
+			}
+		}
+	}
+	return parcels
+}
+
+// intersects allows for the rounding of the vertices that neighbours share.
+func intersects(first, second orb.Geometry) bool {
+	const toleranceMetres = 0.05
+	distance, err := geometry.MeasureDistance(first, second)
+	return err == nil && distance < toleranceMetres
+}
+
+func handleQuery(listFeatures func(orb.Geometry) ([]*geojson.Feature, bool)) http.HandlerFunc {
+	return func(writer http.ResponseWriter, request *http.Request) {
+		var query struct{ Geom *geojson.Geometry }
+		if err := json.NewDecoder(request.Body).Decode(&query); err != nil || query.Geom == nil {
+			writeJSON(writer, http.StatusBadRequest, map[string]any{"code": 400, "message": "geom is not a GeoJSON geometry"})
+			return
+		}
+		features, ok := listFeatures(query.Geom.Geometry())
+		if !ok {
+			writeJSON(writer, http.StatusInternalServerError, map[string]any{"type": "error", "message": "<ows:ExceptionReport/>"})
+			return
+		}
+		writeJSON(writer, http.StatusOK, &geojson.FeatureCollection{Features: features, ExtraMembers: geojson.Properties{
+			"totalFeatures": len(features), "numberMatched": len(features), "numberReturned": len(features),
+		}})
+	}
+}
+
+func writeJSON(writer http.ResponseWriter, statusCode int, body any) {
+	writer.Header().Set("Content-Type", "application/json")
+	writer.WriteHeader(statusCode)
+	if err := json.NewEncoder(writer).Encode(body); err != nil {
+		slog.Warn("write fake planning response", "error", err)
+	}
+}
