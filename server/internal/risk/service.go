@@ -13,6 +13,7 @@ import (
 	"lopin/internal/cache"
 	"lopin/internal/clock"
 	"lopin/internal/parcel"
+	"lopin/internal/provider/commune"
 	"lopin/internal/provider/georisques"
 )
 
@@ -87,8 +88,8 @@ func discardUnproven(rating Risk, err error) Risk {
 
 // listCommuneCodes adds the city to an arrondissement, because each route files records under either code.
 func listCommuneCodes(id parcel.ID) []string {
-	if cityCode := parcel.GetCityCode(id.InseeCode()); cityCode != id.InseeCode() {
-		return []string{id.InseeCode(), cityCode}
+	if arrondissement, ok := commune.FindArrondissement(id.InseeCode()); ok {
+		return []string{id.InseeCode(), arrondissement.CityCode}
 	}
 	return []string{id.InseeCode()}
 }
