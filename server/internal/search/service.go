@@ -1,0 +1,67 @@
+// Package search finds parcels, communes and addresses in free text. It never stores or logs that text.
+package search
+
+import (
+	"context"
+	"log/slog"
+	"slices"
+
+	"github.com/paulmach/orb"
+
+	"lopin/internal/parcel"
+	"lopin/internal/provider/commune"
+	"lopin/internal/provider/geocoder"
+)
+
+// maxNameMatchCount leaves room for addresses under the communes that match a name.
+const maxNameMatchCount = 4
+
+type Service struct {
+	Parcels  *parcel.Service
+	Communes *commune.Client
+	Geocoder *geocoder.Client
+}
+
+// Search returns parcels, then communes, then addresses, favouring those around near when it is set.
+// A provider's failure is an error only when the others found nothing.
+func (s *Service) Search(ctx context.Context, text string, near *orb.Point) ([]Result, error) {
+	reference, isReference := parseReference(text)
+	communeText := text
+	if isReference {
+		communeText = reference.commune
+	}
+	query, err := parseCommuneQuery(communeText)
+	if err != nil {
+		return nil, err
+	}
+
+	results, err := runInParallel(
+		func() ([]Result, error) {
+			if isReference {
+				return s.findParcels(ctx, reference, query, near)
+			}
+			return s.suggestCommunes(ctx, query)
+		},
+		func() ([]Result, error) {
+			addresses, err := s.Geocoder.Search(ctx, text, near)
+			return convertAll(addresses, newAddressResult), err
+		},
+	)
+	if err != nil && len(results) > 0 && ctx.Err() == nil {
+		slog.WarnContext(ctx, "search results are partial", "error", err)
+	}
+	return requireResults(removeDuplicates(results, func(result Result) string { return result.ID }), err)
+}
+
+func (s *Service) suggestCommunes(ctx context.Context, query communeQuery) ([]Result, error) {
+	communes, err := s.findCommunes(ctx, query)
+	switch {
+	case query.code == "":
+		// The service also matches single words, and would offer the commune of Rue for "rue Pasteur".
+		communes = slices.DeleteFunc(communes, func(found commune.Commune) bool { return !query.matchesName(found) })
+		communes = truncate(communes, maxNameMatchCount)
+	case err == nil:
+		communes, err = s.replaceCities(ctx, communes)
+	}
+	return convertAll(communes, newCommuneResult), err
+}
