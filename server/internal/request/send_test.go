@@ -1,0 +1,179 @@
+package request_test
+
+import (
+	"context"
+	"errors"
+	"testing"
+	"time"
+
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+
+	"lopin/internal/mail"
+	"lopin/internal/request"
+)
+
+var errRelayDown = errors.New("connection refused")
+
+type senderFunc func(context.Context, mail.Message) error
+
+func (send senderFunc) Send(ctx context.Context, message mail.Message) error {
+	return send(ctx, message)
+}
+
+func TestEmailCitesTheLawIdentifiesTheRequesterAndCarriesTheForm(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t)
+
+	sent := f.submitAndSend()
+
+	require.Len(t, f.sender.Messages(), 1)
+	message := f.sender.Messages()[0]
+	assert.Equal(t, "ain@office.example", message.To)
+	assert.Equal(t, f.user.Email, message.ReplyTo)
+	assert.Equal(t, *sent.ReportToken, message.ReportToken)
+	assert.Equal(t, "Demande d’extrait de matrice cadastrale – Bourg-en-Bresse, parcelle AD 48", message.Subject)
+	assert.Contains(t, message.Text, "L107 A")
+	assert.Contains(t, message.Text, "à l’adresse "+f.user.Email)
+	assert.Contains(t, message.Text, "Camille Exemple\n3 rue des Lilas\n33000 Bordeaux\n"+f.user.Email)
+	pdf, err := f.service.GetForm(f.ctx, f.user.ID, sent.ID)
+	require.NoError(t, err)
+	assert.Equal(t, pdf, message.Attachment.Content)
+}
+
+func TestEmailKeepsTheNameThatWasSigned(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t)
+	queued := f.submit(emailParcelID)
+	require.NoError(t, f.db.Model(&f.user).Update("full_name", "Autre Nom").Error)
+
+	f.sendMail(queued)
+
+	assert.Equal(t, "Camille Exemple via Lopin", f.sender.Messages()[0].FromName)
+}
+
+func TestSentRequestIsNeverSentAgain(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t)
+
+	f.sendMail(f.submitAndSend())
+
+	assert.Len(t, f.sender.Messages(), 1)
+}
+
+func TestRequestStaysQueuedUntilTheRelayIsBack(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t)
+	queued := f.submit(emailParcelID)
+	f.sender.SetError(errRelayDown)
+	assert.Equal(t, 2*time.Second, f.sendMail(queued))
+	assert.Equal(t, 4*time.Second, f.sendMail(queued))
+	assert.Nil(t, f.reload(queued).SentAt)
+
+	f.sender.SetError(nil)
+
+	assert.Zero(t, f.sendMail(queued))
+	assert.NotNil(t, f.reload(queued).SentAt)
+}
+
+func TestRequestFailsAndIsRefundedAfterADayOfRetries(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t)
+	queued := f.submit(emailParcelID)
+	f.sender.SetError(errRelayDown)
+
+	for retryDelay := f.sendMail(queued); retryDelay > 0; retryDelay = f.sendMail(queued) {
+		require.LessOrEqual(t, retryDelay, 15*time.Minute)
+		require.Less(t, f.clock.Now().Sub(queued.CreatedAt), day)
+		f.clock.Advance(retryDelay)
+	}
+
+	assert.Greater(t, f.clock.Now().Sub(queued.CreatedAt), 20*time.Hour)
+	assert.Equal(t, request.StatusFailed, f.reload(queued).Status)
+	assert.Equal(t, 1, f.countCredits())
+}
+
+func TestRejectedEmailFailsAndIsRefundedAtOnce(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t)
+	f.sender.SetError(mail.ErrRejected)
+
+	failed := f.submitAndSend()
+
+	assert.Equal(t, request.StatusFailed, failed.Status)
+	assert.Equal(t, request.SourceSystem, failed.Events[1].Source)
+	assert.Equal(t, 1, f.countCredits())
+}
+
+func TestReportThatOvertakesTheSendEndsTheRetries(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t)
+	queued := f.submit(emailParcelID)
+	f.service.Mail = senderFunc(func(context.Context, mail.Message) error {
+		f.report(queued, mail.Delivered)
+		return errRelayDown
+	})
+
+	assert.Zero(t, f.sendMail(queued))
+
+	delivered := f.reload(queued)
+	assert.Equal(t, request.StatusDelivered, delivered.Status)
+	assert.NotNil(t, delivered.SentAt)
+}
+
+func TestSendIsRecordedDespiteAShutdown(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t)
+	queued := f.submit(emailParcelID)
+	ctx, cancel := context.WithCancel(f.ctx)
+	defer cancel()
+	f.service.Mail = senderFunc(func(context.Context, mail.Message) error {
+		cancel()
+		return nil
+	})
+
+	_, err := f.service.SendMail(ctx, f.user.ID, queued.ID)
+
+	require.NoError(t, err)
+	assert.NotNil(t, f.reload(queued).SentAt)
+}
+
+func TestMailOverTheOfficesDailyLimitWaitsForMidnight(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t)
+	f.service.DailyMailLimit = 1
+	f.withNewUser(t).submitAndSend()
+	queued := f.submit(emailParcelID)
+
+	retryDelay := f.sendMail(queued)
+
+	assert.Equal(t, 12*time.Hour, retryDelay)
+	assert.Len(t, f.sender.Messages(), 1)
+	f.clock.Advance(retryDelay)
+	f.sendMail(queued)
+	assert.Len(t, f.sender.Messages(), 2)
+}
+
+func TestRetriesCountOnceAgainstTheDailyLimit(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t)
+	f.service.DailyMailLimit = 1
+	f.sender.SetError(errRelayDown)
+	queued := f.submitAndSend()
+	f.sender.SetError(nil)
+
+	f.sendMail(queued)
+
+	assert.Len(t, f.sender.Messages(), 1)
+}
+
+func TestRequestOfADeletedUserIsNotSent(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t)
+	queued := f.submit(emailParcelID)
+	require.NoError(t, f.db.Delete(&f.user).Error)
+
+	assert.Zero(t, f.sendMail(queued))
+
+	assert.Empty(t, f.sender.Messages())
+}
