@@ -21,6 +21,7 @@ export const MAX_ZOOM = 19;
 /** From this zoom, parcels are drawn as polygons and can be tapped. */
 export const PARCEL_ZOOM = 17;
 export const ADDRESS_ZOOM = 18;
+export const STREET_ZOOM = 17.5;
 export const COMMUNE_ZOOM = 14;
 
 export const FRANCE_CAMERA: Camera = { center: [2.4, 46.6], zoom: 5 };
@@ -32,6 +33,7 @@ const FRAME_MARGIN = 24;
 /** A searched parcel fills at most this share of the visible area, so that its neighbours show. */
 const FRAME_FILL_RATIO = 0.6;
 const MAX_FRAME_ZOOM = 18.5;
+const TAP_ZOOM_STEP = 3;
 
 export function isParcelZoom(zoom: number): boolean {
   // The native map reports a zoom of 17 as a 32-bit float, which can fall just short.
@@ -48,6 +50,12 @@ export function toPosition({ x, y }: Point, { camera, width, height }: Viewport)
   const center = projectPosition(camera.center, camera.zoom);
   const point = { x: center.x + x - width / 2, y: center.y + y - height / 2 };
   return unprojectPoint(point, camera.zoom);
+}
+
+/** Moves the camera east by `offset.x` and south by `offset.y` dp. */
+export function panCamera({ center, zoom }: Camera, offset: Point): Camera {
+  const { x, y } = projectPosition(center, zoom);
+  return { center: unprojectPoint({ x: x + offset.x, y: y + offset.y }, zoom), zoom };
 }
 
 /** The bounds of `viewport` and of a margin around it. */
@@ -71,8 +79,8 @@ function getFittingZoom([west, south, east, north]: Bounds, width: number, heigh
 
 function centerAboveSheet(bounds: Bounds, zoom: number, sheetHeight: number): Camera {
   const [west, south, east, north] = bounds;
-  const { x, y } = projectPosition([(west + east) / 2, (south + north) / 2], zoom);
-  return { center: unprojectPoint({ x, y: y + sheetHeight / 2 }, zoom), zoom };
+  const center = [(west + east) / 2, (south + north) / 2];
+  return panCamera({ center, zoom }, { x: 0, y: sheetHeight / 2 });
 }
 
 /** The camera that shows `bounds` and its surroundings above the lowest `sheetHeight` dp. */
@@ -111,4 +119,10 @@ export function revealBounds(
     visibleHeight - 2 * FRAME_MARGIN,
   );
   return centerAboveSheet(bounds, Math.min(zoom, viewport.camera.zoom), sheetHeight);
+}
+
+/** The camera after a tap at `position` on a map that is too far out to show parcels. */
+export function zoomTowardParcels(position: Position, zoom: number): Camera {
+  const nextZoom = zoom + TAP_ZOOM_STEP;
+  return { center: position, zoom: isParcelZoom(nextZoom) ? STREET_ZOOM : nextZoom };
 }

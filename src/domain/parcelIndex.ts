@@ -18,6 +18,11 @@ export function getGeometryBounds(geometry: Geometry): Bounds {
   return [west, south, east, north];
 }
 
+export function getParcelsBounds(parcels: Parcel[]): Bounds {
+  const coordinates = parcels.flatMap(({ geometry }) => geometry.coordinates);
+  return getGeometryBounds({ type: 'MultiPolygon', coordinates });
+}
+
 export function indexFeatures(features: ParcelFeature[]): IndexedParcel[] {
   return features.map(({ id, geometry, properties }) => ({
     parcel: { id, ...splitParcelId(id), ...properties, geometry },

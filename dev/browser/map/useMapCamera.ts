@@ -8,18 +8,13 @@ import {
 } from 'react';
 
 import type { MapViewProps } from '../../../src/adapters/map/types';
-import { MAX_ZOOM, MIN_ZOOM, toPosition, type Camera } from '../../../src/domain/camera';
-import { projectPosition, unprojectPoint, type Point } from '../../../src/domain/mercator';
+import { MAX_ZOOM, MIN_ZOOM, panCamera, toPosition, type Camera } from '../../../src/domain/camera';
+import type { Point } from '../../../src/domain/mercator';
 
 /** A pointer that travels further than this, in pixels, drags instead of tapping. */
 const TAP_SLOP = 6;
 const WHEEL_PIXELS_PER_ZOOM = 300;
 const WHEEL_IDLE_DELAY_MS = 150;
-
-function panCamera({ center, zoom }: Camera, offsetX: number, offsetY: number): Camera {
-  const { x, y } = projectPosition(center, zoom);
-  return { center: unprojectPoint({ x: x + offsetX, y: y + offsetY }, zoom), zoom };
-}
 
 function interpolateCamera(from: Camera, to: Camera, progress: number): Camera {
   const mix = (a: number, b: number) => a + (b - a) * (1 - (1 - progress) ** 3);
@@ -84,7 +79,7 @@ export function useMapCamera(
         drag.current.hasMoved = true;
         startMove();
       }
-      setCamera(panCamera(drag.current.camera, start.x - x, start.y - y));
+      setCamera(panCamera(drag.current.camera, { x: start.x - x, y: start.y - y }));
     },
 
     onPointerUp(event: PointerEvent) {
@@ -92,7 +87,7 @@ export function useMapCamera(
       const { x, y } = getLocalPoint(event);
       const { start, camera: startCamera, hasMoved } = drag.current;
       drag.current = undefined;
-      if (hasMoved) onCameraIdle(panCamera(startCamera, start.x - x, start.y - y));
+      if (hasMoved) onCameraIdle(panCamera(startCamera, { x: start.x - x, y: start.y - y }));
       else onPress(toPosition({ x, y }, { camera, width, height }));
     },
 
@@ -103,7 +98,10 @@ export function useMapCamera(
       const zoom = Math.min(Math.max(requestedZoom, MIN_ZOOM), MAX_ZOOM);
       // The position under the pointer stays there.
       const center = toPosition(point, { camera, width, height });
-      const nextCamera = panCamera({ center, zoom }, width / 2 - point.x, height / 2 - point.y);
+      const nextCamera = panCamera(
+        { center, zoom },
+        { x: width / 2 - point.x, y: height / 2 - point.y },
+      );
       setCamera(nextCamera);
       wheelTimer.current = setTimeout(() => onCameraIdle(nextCamera), WHEEL_IDLE_DELAY_MS);
     },

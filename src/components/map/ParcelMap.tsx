@@ -1,0 +1,101 @@
+import { useMemo, useState } from 'react';
+import { StyleSheet, View, type LayoutRectangle } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
+
+import { useAdapters } from '../../adapters';
+import type { Position } from '../../domain/api.gen';
+import { isParcelZoom, zoomTowardParcels } from '../../domain/camera';
+import { findParcelsAt } from '../../domain/parcelIndex';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { useSelectParcel } from '../../hooks/useSelectParcel';
+import { createTileCache } from '../../services/tileCache';
+import { useParcelTiles, useRasterTileDownload } from '../../services/tiles';
+import { useMapStore } from '../../stores/map';
+import {
+  clearSelection,
+  selectIsSheetOpen,
+  showArea,
+  useMapSelectionStore,
+} from '../../stores/mapSelection';
+import { palettes } from '../../theme';
+import { AD_SLOT_HEIGHT, MapOverlay } from './MapOverlay';
+import { ParcelLabels } from './ParcelLabels';
+import { useCameraRequests } from './useCameraRequests';
+
+/** `sheetHeight` is how far an open sheet reaches from the bottom of the screen. */
+export function ParcelMap({ sheetHeight }: { sheetHeight: number }) {
+  const { MapView, tileStore, initialCamera } = useAdapters().map;
+  const isOnline = useIsOnline();
+  const screenHeight = useSafeAreaFrame().height;
+  const { camera: savedCamera, baseLayer, saveCamera } = useMapStore();
+  const selection = useMapSelectionStore((state) => state.selection);
+  const markerPosition = useMapSelectionStore((state) => state.markerPosition);
+  const isSheetOpen = useMapSelectionStore(selectIsSheetOpen);
+  const { selectAmong } = useSelectParcel();
+  const [layout, setLayout] = useState<LayoutRectangle>();
+  const [isMoving, setIsMoving] = useState(false);
+
+  const camera = savedCamera ?? initialCamera;
+  const [launchCamera] = useState(camera);
+  const viewport = useMemo(
+    () => layout && { camera, width: layout.width, height: layout.height - AD_SLOT_HEIGHT },
+    [camera, layout],
+  );
+  const viewportBottom = (layout?.y ?? 0) + (viewport?.height ?? 0);
+  const coveredHeight = Math.max(viewportBottom - (screenHeight - sheetHeight), 0);
+  const mapRef = useCameraRequests(viewport, coveredHeight);
+
+  const cache = useMemo(() => createTileCache(tileStore), [tileStore]);
+  const tiles = useParcelTiles(cache, viewport);
+  useRasterTileDownload(cache, viewport, baseLayer);
+
+  function handlePress(position: Position) {
+    const parcels = findParcelsAt(tiles.index, position);
+    if (parcels.length > 0) selectAmong(parcels, 'overlap', 'reveal');
+    else if (selection || isParcelZoom(camera.zoom)) clearSelection();
+    else showArea(zoomTowardParcels(position, camera.zoom), markerPosition);
+  }
+
+  const selectedParcel = selection?.kind === 'parcel' ? selection.parcel : undefined;
+  // The tab bar hides under a sheet. The map keeps its height, or its centre would jump.
+  const frameStyle = isSheetOpen && layout ? { height: layout.height } : styles.fill;
+  return (
+    <View
+      testID="map-frame"
+      style={[styles.frame, frameStyle]}
+      // The frame has no size while another screen covers it.
+      onLayout={({ nativeEvent }) => nativeEvent.layout.width > 0 && setLayout(nativeEvent.layout)}
+    >
+      <MapView
+        ref={mapRef}
+        initialCamera={launchCamera}
+        bottomPadding={AD_SLOT_HEIGHT}
+        baseLayer={baseLayer}
+        isOffline={!isOnline}
+        parcels={tiles.parcels}
+        selectedParcel={selectedParcel}
+        markerPosition={markerPosition}
+        onPress={handlePress}
+        onCameraMoveStart={() => setIsMoving(true)}
+        onCameraIdle={(idleCamera) => {
+          saveCamera(idleCamera);
+          setIsMoving(false);
+        }}
+      />
+      {viewport && !isMoving && (
+        <ParcelLabels
+          parcels={tiles.parcels}
+          selectedParcel={selectedParcel}
+          viewport={viewport}
+          baseLayer={baseLayer}
+        />
+      )}
+      <MapOverlay tiles={tiles} zoom={camera.zoom} coveredHeight={coveredHeight} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { overflow: 'hidden', backgroundColor: palettes.light.background },
+  fill: { flex: 1 },
+});

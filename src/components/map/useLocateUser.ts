@@ -1,0 +1,31 @@
+import { useState } from 'react';
+
+import { useAdapters } from '../../adapters';
+import { ADDRESS_ZOOM, FRANCE_CAMERA } from '../../domain/camera';
+import { usePendingAction } from '../../hooks/usePendingAction';
+import { showArea, useMapSelectionStore } from '../../stores/mapSelection';
+
+export function useLocateUser() {
+  const { location } = useAdapters();
+  const [failure, setFailure] = useState<'denied' | 'unavailable'>();
+
+  const { isPending, runAction } = usePendingAction(async () => {
+    setFailure(undefined);
+    const { selection } = useMapSelectionStore.getState();
+    const result = await location.getCurrentPosition();
+    // A position can take seconds, and must not close a parcel that the user opened meanwhile.
+    if (useMapSelectionStore.getState().selection !== selection) return;
+
+    if (result.status === 'granted') {
+      const center = [result.longitude, result.latitude];
+      showArea({ center, zoom: ADDRESS_ZOOM }, center);
+      return;
+    }
+    setFailure(result.status);
+    if (result.status === 'denied') showArea(FRANCE_CAMERA);
+  });
+
+  return { locate: runAction, isPending, failure, dismissFailure: () => setFailure(undefined) };
+}
+
+export type UserLocation = ReturnType<typeof useLocateUser>;

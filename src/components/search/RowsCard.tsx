@@ -1,0 +1,17 @@
+import { Children, type ReactNode } from 'react';
+
+import { Card, Divider } from '../ui';
+
+/** A card with a divider between its rows. */
+export function RowsCard({ children }: { children: ReactNode }) {
+  return (
+    <Card isPadded={false}>
+      {Children.map(children, (row, index) => (
+        <>
+          {index > 0 && <Divider isInset />}
+          {row}
+        </>
+      ))}
+    </Card>
+  );
+}
