@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import * as Linking from 'expo-linking';
-import { useEffect } from 'react';
+import { useDeferredValue, useEffect } from 'react';
 import { create } from 'zustand';
 
 import { useAdapters } from '../adapters';
@@ -8,7 +8,7 @@ import { LINK_PREFIX } from '../config/links';
 import { parseDeepLink, type DeepLink } from '../domain/deepLink';
 
 // The navigator is mounted again at sign-in, so the link waits outside it.
-const usePendingLinkStore = create<{ link?: DeepLink }>(() => ({}));
+const usePendingLinkStore = create<{ link: DeepLink | null }>(() => ({ link: null }));
 
 function storeLink(url: string | null) {
   const link = url && parseDeepLink(url, [LINK_PREFIX, Linking.createURL('/')]);
@@ -26,7 +26,7 @@ export function useDeepLinkListener() {
     return () => {
       subscription.remove();
       removeTapListener();
-      usePendingLinkStore.setState({ link: undefined });
+      usePendingLinkStore.setState({ link: null });
     };
   }, [notifications]);
 }
@@ -34,10 +34,12 @@ export function useDeepLinkListener() {
 /** Opens the latest collected link, once. Call it from a screen that needs a signed-in user. */
 export function usePendingLinkNavigation() {
   const navigation = useNavigation();
-  const link = usePendingLinkStore((state) => state.link);
+  const pendingLink = usePendingLinkStore((state) => state.link);
+  // A navigator that is still mounting discards actions, so the first render has no link.
+  const link = useDeferredValue(pendingLink, null);
   useEffect(() => {
     if (!link) return;
-    usePendingLinkStore.setState({ link: undefined });
+    usePendingLinkStore.setState({ link: null });
     if (link.kind === 'parcel') {
       navigation.navigate('Tabs', { screen: 'Map', params: { parcelId: link.id } }, { pop: true });
     } else {
