@@ -45,7 +45,11 @@ export function RulesPage({ isChecked, onChange }: RulesPageProps) {
   const { t } = useTranslation('onboarding');
   const text = t('rules', { returnObjects: true });
   return (
-    <WelcomePage headline={text.headline} accentHeadline={text.accentHeadline}>
+    <WelcomePage
+      headline={text.headline}
+      accentHeadline={text.accentHeadline}
+      footer={<Checkbox label={t('acknowledgement')} isChecked={isChecked} onChange={onChange} />}
+    >
       <FeatureList
         features={[
           { icon: 'scale-balance', ...text.limits },
@@ -54,7 +58,6 @@ export function RulesPage({ isChecked, onChange }: RulesPageProps) {
           { icon: 'bank-off-outline', ...text.independence },
         ]}
       />
-      <Checkbox label={t('acknowledgement')} isChecked={isChecked} onChange={onChange} />
     </WelcomePage>
   );
 }

@@ -29,6 +29,6 @@ export function WelcomeLayout({ children, footer, action }: Props) {
 
 const styles = StyleSheet.create({
   layout: { flex: 1, backgroundColor: colors.midnight },
-  footer: { gap: spacing.xs, paddingHorizontal: spacing.xl, paddingTop: spacing.xs },
+  footer: { gap: spacing.xs, paddingHorizontal: spacing.xl, paddingTop: spacing.sm },
   action: { position: 'absolute', right: spacing.lg },
 });

@@ -3,8 +3,8 @@ import type { auth as french } from '../fr/auth';
 export const auth: typeof french = {
   signIn: {
     header: 'Sign in',
-    title: 'What is your email address?',
-    introduction: 'A 6-digit code signs you in, or creates your account. No password to remember.',
+    title: 'Welcome to Lopin',
+    introduction: 'Get a code to sign in or create your account. No password to remember.',
     email: 'Email address',
     emailPlaceholder: 'you@example.com',
     invalidEmail: 'Enter a full address, such as you@example.com.',

@@ -1,9 +1,9 @@
 export const auth = {
   signIn: {
     header: 'Connexion',
-    title: 'Quelle est votre adresse e-mail ?',
+    title: 'Bienvenue sur Lopin',
     introduction:
-      'Un code à 6 chiffres vous connecte, ou crée votre compte. Aucun mot de passe à retenir.',
+      'Recevez un code pour vous connecter ou créer votre compte. Aucun mot de passe à retenir.',
     email: 'Adresse e-mail',
     emailPlaceholder: 'vous@exemple.fr',
     invalidEmail: 'Saisissez une adresse complète, comme vous@exemple.fr.',

@@ -21,7 +21,7 @@ export const onboarding = {
     accentHeadline: 'Lopin prépare',
     form: {
       title: 'Le formulaire officiel, rempli',
-      description: 'Un motif et une signature au doigt suffisent.',
+      description: 'Un motif et une signature suffisent.',
     },
     office: {
       title: 'Pour le bon service des impôts',
@@ -37,7 +37,7 @@ export const onboarding = {
     headline: 'Quatre règles',
     accentHeadline: 'à connaître',
     limits: {
-      title: '5 demandes par semaine, 10 par mois',
+      title: '5 demandes par semaine, 10 par mois',
       description: 'C’est la limite fixée par la loi.',
     },
     canvassing: { title: 'Aucun démarchage', description: 'Ni prospection, ni publipostage.' },
