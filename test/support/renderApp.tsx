@@ -91,7 +91,7 @@ export async function navigateTo<Name extends keyof RootStackParamList>(
 }
 
 export function getCurrentRoute() {
-  return navigationRef.getCurrentRoute();
+  return navigationRef.isReady() ? navigationRef.getCurrentRoute() : undefined;
 }
 
 /** Delivers a link to the running app. */

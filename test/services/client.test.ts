@@ -1,0 +1,78 @@
+import { createApi, unwrap } from '../../src/services/client';
+import { ApiError, ConnectionError } from '../../src/services/errors';
+import { createQueryClient } from '../../src/services/queryClient';
+import { createFakeServer, createRefusal } from '../support/fakeServer';
+
+function createTestApi() {
+  const server = createFakeServer();
+  globalThis.fetch = server.fetch;
+  const session = new AbortController();
+  const api = createApi({
+    baseUrl: 'https://api.lopin.example',
+    token: 'token',
+    getLanguage: () => 'fr',
+    signal: session.signal,
+    onUnauthorized: () => {},
+  });
+  return { server, session, getAccount: () => unwrap(api.GET('/me')) };
+}
+
+const neverAnswer = () => new Promise<never>(() => {});
+
+afterEach(() => jest.restoreAllMocks());
+
+test('a refusal is an ApiError with the fields of the response', async () => {
+  const { server, getAccount } = createTestApi();
+  const refusal = { code: 'invalid', message: 'Refusé.', field: 'city' };
+  server.on('GET /me', createRefusal(400, refusal));
+  const error = await getAccount().catch((cause) => cause);
+
+  expect(error).toBeInstanceOf(ApiError);
+  expect(error).toMatchObject({ status: 400, ...refusal });
+});
+
+test.each([
+  ['an error page from a proxy', 502],
+  ['a captive portal page', 200],
+])('%s is a ConnectionError', async (_, status) => {
+  const { server, getAccount } = createTestApi();
+  server.on('GET /me', new Response('<html></html>', { status }));
+
+  await expect(getAccount()).rejects.toBeInstanceOf(ConnectionError);
+});
+
+test('a call times out after 15 seconds', async () => {
+  const { server, getAccount } = createTestApi();
+  const timeout = new AbortController();
+  const createTimeout = jest.spyOn(AbortSignal, 'timeout').mockReturnValue(timeout.signal);
+  server.on('GET /me', neverAnswer);
+  const call = getAccount();
+  timeout.abort();
+
+  await expect(call).rejects.toMatchObject({ name: 'ConnectionError', isTimeout: true });
+  expect(createTimeout).toHaveBeenCalledWith(15_000);
+});
+
+test('the end of the session aborts a call in flight', async () => {
+  const { server, session, getAccount } = createTestApi();
+  server.on('GET /me', neverAnswer);
+  const call = getAccount();
+  session.abort();
+
+  await expect(call).rejects.toBeInstanceOf(ConnectionError);
+});
+
+test.each([
+  [404, 1],
+  [503, 2],
+])('a query refused with %i is sent %i times', async (status, expectedCount) => {
+  const { server, getAccount } = createTestApi();
+  server.on('GET /me', createRefusal(status, { code: 'refused', message: 'Refusé.' }));
+  await createQueryClient().prefetchQuery({
+    queryKey: ['account'],
+    queryFn: getAccount,
+    retryDelay: 0,
+  });
+
+  expect(server.calls).toHaveLength(expectedCount);
+});
