@@ -14,7 +14,7 @@ const (
 
 	annexValueX = pageMargin + 120
 	// mandateHeight covers the longest mandate, so that it stays on one page with its signature.
-	mandateHeight = 9*lineHeight + signatureHeight
+	mandateHeight = 10*lineHeight + signatureHeight
 )
 
 func (d document) writeAnnex(form Form) {
@@ -54,7 +54,7 @@ func formatReplyChoice(form Form) string {
 }
 
 func (d document) writeMandate(form Form) {
-	if d.GetY()+mandateHeight > pageHeight-pageMargin {
+	if d.GetY()+mandateHeight > pageHeight-verticalMargin {
 		d.AddPage()
 	}
 	d.writeHeading("Mandat")

@@ -14,13 +14,14 @@ import (
 
 // Lengths are in points, from the top left corner of the page.
 const (
-	pageWidth  = 595.0
-	pageHeight = 842.0
-	pageMargin = 62.0
-	textWidth  = pageWidth - 2*pageMargin
+	pageWidth      = 595.0
+	pageHeight     = 842.0
+	pageMargin     = 62.0
+	verticalMargin = 42.0
+	textWidth      = pageWidth - 2*pageMargin
 
 	fontFamily = "Inter"
-	lineHeight = 14.5
+	lineHeight = 13.5
 )
 
 type rectangle struct {
@@ -53,8 +54,8 @@ func newDocument(title string, createdAt time.Time) document {
 	pdf.SetLang("fr-FR")
 	pdf.SetCreationDate(createdAt)
 	pdf.SetModificationDate(createdAt)
-	pdf.SetMargins(pageMargin, pageMargin, pageMargin)
-	pdf.SetAutoPageBreak(true, pageMargin)
+	pdf.SetMargins(pageMargin, verticalMargin, pageMargin)
+	pdf.SetAutoPageBreak(true, verticalMargin)
 	pdf.SetCellMargin(0)
 	pdf.AddUTF8FontFromBytes(fontFamily, "", regularFontFile)
 	pdf.AddUTF8FontFromBytes(fontFamily, "B", boldFontFile)

@@ -35,6 +35,8 @@ var requiredFields = []string{
 const (
 	postcodeLength = 5
 	fieldPadding   = 3.0
+	// eraseMargin reaches the first dot of a line, and stops short of the table borders.
+	eraseMargin = 3.6
 	// capHeightRatio is the height of Inter's capitals for a font size of 1.
 	capHeightRatio = 0.73
 )
@@ -109,7 +111,7 @@ func (d document) writeOnDottedLine(field rectangle, alignment, text string) {
 	}
 	x, baseline, width := d.fitText(field, alignment, text)
 	d.SetFillColor(255, 255, 255)
-	d.Rect(x-2, baseline-3, width+4, 6, "F")
+	d.Rect(x-eraseMargin, baseline-eraseMargin, width+2*eraseMargin, 2*eraseMargin, "F")
 	d.Text(x, baseline, text)
 }
 

@@ -13,6 +13,7 @@ func RenderFollowUp(letter FollowUp) ([]byte, error) {
 	reference := letter.Parcel.ID.FormatReference()
 	d := newDocument("Lettre de relance, parcelle "+reference, letter.WrittenAt)
 	d.AddPage()
+	d.SetY(pageMargin)
 	d.writeParagraph(pageMargin, headingStyle, letter.FullName)
 	d.writeParagraph(pageMargin, bodyStyle, formatAddress(letter.Address, letter.Postcode, letter.City)+"\n"+letter.Email)
 	d.Ln(lineHeight)
@@ -39,15 +40,15 @@ func formatFollowUpParagraphs(letter FollowUp) []string {
 	if letter.IsEmailed {
 		channel, replyAddress = "par courriel", "par voie électronique, à l’adresse indiquée en tête de cette lettre"
 	}
-	details := "identifiant " + string(letter.Parcel.ID)
+	details := letter.Parcel.CommuneName + ", identifiant " + string(letter.Parcel.ID)
 	if lotNumbers := strings.TrimSpace(letter.LotNumbers); lotNumbers != "" {
 		details += ", lots de copropriété\u00a0: " + lotNumbers
 	}
 	return []string{
 		"Madame, Monsieur,",
 		fmt.Sprintf("Le %s, je vous ai adressé %s une demande d’extrait de matrice cadastrale pour la parcelle %s "+
-			"située à %s (%s). Sauf erreur de ma part, elle est restée sans réponse.",
-			formatDate(letter.RequestedAt), channel, letter.Parcel.ID.FormatReference(), letter.Parcel.CommuneName, details),
+			"(%s). Sauf erreur de ma part, elle est restée sans réponse.",
+			formatDate(letter.RequestedAt), channel, letter.Parcel.ID.FormatReference(), details),
 		"L’article L.\u00a0107\u00a0A du livre des procédures fiscales permet à toute personne d’obtenir, à titre ponctuel, " +
 			"les informations cadastrales relatives à un immeuble déterminé. Je vous remercie donc de bien vouloir me transmettre cet extrait " +
 			replyAddress + ".",
