@@ -19,7 +19,7 @@ var (
 	separatorPattern = regexp.MustCompile(`[\s\p{Z}\p{Pd}./_]+`)
 	inseeCodePattern = regexp.MustCompile(`^(\d{2}|2[AB])\d{3}$`)
 	sectionPattern   = regexp.MustCompile(`^(?:SECTION)?(\d{3})?([0-9A-Z]{1,2})$`)
-	numberPattern    = regexp.MustCompile(`^(?:N[°ºO]?)?0*([1-9]\d{0,3})$`)
+	numberPattern    = regexp.MustCompile(`^(?i:n[°ºo]?)?[\s\p{Z}]*0*([1-9]\d{0,3})$`)
 )
 
 // Reference identifies a parcel by its parts, with or without the prefix.
@@ -29,7 +29,7 @@ type Reference = cadastre.Reference
 func NewReference(inseeCode, section, number string) (Reference, error) {
 	inseeCode = removeSeparators(inseeCode)
 	sectionMatch := sectionPattern.FindStringSubmatch(removeSeparators(section))
-	numberMatch := numberPattern.FindStringSubmatch(removeSeparators(number))
+	numberMatch := numberPattern.FindStringSubmatch(strings.TrimSpace(number))
 	switch {
 	case !inseeCodePattern.MatchString(inseeCode):
 		return Reference{}, ErrInvalidInseeCode.WithField("insee")

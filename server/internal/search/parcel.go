@@ -27,6 +27,9 @@ func (s *Service) findParcels(ctx context.Context, reference typedReference, que
 		return convertAll(entries, newParcelResult), err
 	}
 	directCode := query.getDirectInseeCode()
+	if reference.isID && directCode != "" {
+		return findIn(directCode)
+	}
 	return runInParallel(
 		func() ([]Result, error) {
 			if directCode == "" {

@@ -33,6 +33,8 @@ type typedReference struct {
 	// section starts with the prefix, when there is one.
 	section string
 	number  string
+	// isID means that the text was a full ID, whose code is an INSEE code and never a postcode.
+	isID bool
 }
 
 // parseReference reports whether text can be read as a parcel reference. It may be an address all the same.
@@ -40,6 +42,7 @@ func parseReference(text string) (typedReference, bool) {
 	text = shortNumberLabelPattern.ReplaceAllString(normalizeText(text), "$1 ")
 	words := strings.Fields(labelPattern.ReplaceAllString(text, " "))
 	if reference, ok := matchReference(idPattern, strings.Join(words, "")); ok {
+		reference.isID = true
 		return reference, true
 	}
 	text = attachedCodePattern.ReplaceAllString(strings.Join(words, " "), "$1 $2")

@@ -90,7 +90,8 @@ func (c *Client) list(ctx context.Context, query url.Values) ([]Feature, error) 
 		switch {
 		case page.Features == nil:
 			return nil, c.http.Fail(errors.New("response has no features member"))
-		case offset > 0 && len(features) == 0:
+		case offset > 1 && len(features) == 0:
+			// Several bad features and no good one mean that the format has changed.
 			return nil, c.http.Fail(fmt.Errorf("none of %d features is readable", offset))
 		case offset >= page.MatchedCount:
 			return features, nil

@@ -1,0 +1,53 @@
+// Package parceltest builds the parcel and search services on a test database and the fake providers.
+package parceltest
+
+import (
+	"sync"
+	"testing"
+
+	"github.com/gin-gonic/gin"
+	"gorm.io/gorm"
+
+	"lopin/dev/fakecadastre"
+	"lopin/dev/fakegeocoder"
+	"lopin/dev/town"
+	"lopin/internal/clock/clocktest"
+	"lopin/internal/database/databasetest"
+	"lopin/internal/parcel"
+	"lopin/internal/provider/cadastre"
+	"lopin/internal/provider/commune"
+	"lopin/internal/provider/geocoder"
+	"lopin/internal/search"
+)
+
+var silenceGin = sync.OnceFunc(func() { gin.SetMode(gin.TestMode) })
+
+type Fixture struct {
+	DB       *gorm.DB
+	Clock    *clocktest.Clock
+	Cadastre *Provider
+	Geocoder *Provider
+	Communes *Provider
+	Parcels  *parcel.Service
+	Search   *search.Service
+}
+
+func New(t testing.TB) *Fixture {
+	silenceGin()
+	fixture := &Fixture{
+		DB:       databasetest.New(t),
+		Clock:    clocktest.New(),
+		Cadastre: Serve(t, fakecadastre.New(town.New())),
+		Geocoder: Serve(t, fakegeocoder.NewAddressHandler(town.New())),
+		Communes: Serve(t, fakegeocoder.NewCommuneHandler(town.New())),
+	}
+	fixture.Restart()
+	return fixture
+}
+
+// Restart builds the services again, with empty in-memory caches, on the fixture's current providers.
+func (f *Fixture) Restart() {
+	addresses := geocoder.NewClient(f.Geocoder.URL, nil)
+	f.Parcels = parcel.NewService(f.DB, f.Clock, cadastre.NewClient(f.Cadastre.URL, nil), addresses)
+	f.Search = &search.Service{Parcels: f.Parcels, Communes: commune.NewClient(f.Communes.URL, nil), Geocoder: addresses}
+}

@@ -1,0 +1,115 @@
+package parcel_test
+
+import (
+	"encoding/json"
+	"fmt"
+	"maps"
+	"net/http"
+	"slices"
+	"testing"
+	"time"
+
+	"github.com/paulmach/orb"
+	"github.com/paulmach/orb/geojson"
+	"github.com/paulmach/orb/maptile"
+	"github.com/paulmach/orb/maptile/tilecover"
+	"github.com/paulmach/orb/planar"
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+
+	"lopin/dev/fakecadastre/parceltest"
+	"lopin/internal/parcel"
+	"lopin/internal/sampletest"
+)
+
+// readCommuneFile returns the parcels of an Etalab file, with the properties that API Carto would give.
+func readCommuneFile(t testing.TB, inseeCode string) []*geojson.Feature {
+	content := sampletest.Read(t, fmt.Sprintf("public-data/samples/etalab-cadastre/cadastre-%s-parcelles.json", inseeCode))
+	collection, err := geojson.UnmarshalFeatureCollection(content)
+	require.NoError(t, err)
+	for _, feature := range collection.Features {
+		feature.Properties["idu"] = feature.ID
+	}
+	return collection.Features
+}
+
+func serveFeatures(t testing.TB, selectFeatures func(orb.Bound) []*geojson.Feature) *parceltest.Fixture {
+	fixture := parceltest.New(t)
+	fixture.Cadastre = parceltest.Serve(t, http.HandlerFunc(func(w http.ResponseWriter, r *http.Request) {
+		geometry, err := geojson.UnmarshalGeometry([]byte(r.FormValue("geom")))
+		assert.NoError(t, err)
+		features := selectFeatures(geometry.Geometry().Bound())
+		assert.NoError(t, json.NewEncoder(w).Encode(map[string]any{"features": features, "numberMatched": len(features)}))
+	}))
+	fixture.Restart()
+	return fixture
+}
+
+func TestEveryRealParcelIsKeptWithAnInteriorCenter(t *testing.T) {
+	for _, inseeCode := range []string{"75118", "91216"} {
+		recorded := readCommuneFile(t, inseeCode)
+		fixture := serveFeatures(t, func(orb.Bound) []*geojson.Feature { return recorded })
+		features := decodeTile(t, getTile(t, fixture, centralPoint))
+		assert.Equal(t, len(recorded), len(features))
+		for _, feature := range features {
+			center := feature.Properties["center"].([]any)
+			point := orb.Point{center[0].(float64), center[1].(float64)}
+			assert.True(t, planar.MultiPolygonContains(feature.Geometry.(orb.MultiPolygon), point), feature.ID)
+		}
+	}
+}
+
+// BenchmarkParisTile reports the tile sizes of the 18th arrondissement, and times its largest tile.
+func BenchmarkParisTile(b *testing.B) {
+	featuresByTile := map[maptile.Tile][]*geojson.Feature{}
+	for _, feature := range readCommuneFile(b, "75118") {
+		positions, err := tilecover.Geometry(feature.Geometry, parcel.TileZoom)
+		require.NoError(b, err)
+		for position := range positions {
+			featuresByTile[position] = append(featuresByTile[position], feature)
+		}
+	}
+	fixture := serveFeatures(b, func(bound orb.Bound) []*geojson.Feature {
+		return featuresByTile[maptile.At(bound.Center(), parcel.TileZoom)]
+	})
+
+	var plainSizes, gzipSizes, parcelCounts []int
+	for position, features := range featuresByTile {
+		tile := getTile(b, fixture, position.Center())
+		document, err := tile.Decompress()
+		require.NoError(b, err)
+		plainSizes, gzipSizes = append(plainSizes, len(document)), append(gzipSizes, len(tile.Gzip))
+		parcelCounts = append(parcelCounts, len(features))
+	}
+	for name, values := range map[string][]int{"JSON bytes": plainSizes, "gzip bytes": gzipSizes, "parcels": parcelCounts} {
+		slices.Sort(values)
+		b.Logf("%s in %d tiles: median %d, maximum %d", name, len(values), values[len(values)/2], slices.Max(values))
+	}
+
+	largest := slices.MaxFunc(slices.Collect(maps.Keys(featuresByTile)), func(a, b maptile.Tile) int {
+		return len(featuresByTile[a]) - len(featuresByTile[b])
+	})
+	b.Run("memory", func(b *testing.B) {
+		for b.Loop() {
+			getTile(b, fixture, largest.Center())
+		}
+	})
+	b.Run("database", func(b *testing.B) {
+		for b.Loop() {
+			fixture.Clock.Advance(time.Minute)
+			getTile(b, fixture, largest.Center())
+		}
+	})
+	b.Run("nearby", func(b *testing.B) {
+		for b.Loop() {
+			_, err := fixture.Parcels.FindNearby(b.Context(), largest.Center())
+			require.NoError(b, err)
+		}
+	})
+	b.Run("encoded on each call", func(b *testing.B) {
+		for b.Loop() {
+			_, err := json.Marshal(featuresByTile[largest])
+			require.NoError(b, err)
+		}
+	})
+}
