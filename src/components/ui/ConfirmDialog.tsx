@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
-import { Dialog, Portal } from 'react-native-paper';
+import { Modal, Portal } from 'react-native-paper';
 
 import { palettes, radius, spacing } from '../../theme';
 import { Button } from './Button';
@@ -20,6 +20,7 @@ type Props = {
   children?: ReactNode;
 };
 
+/** Built on Paper's `Modal`: its `Dialog` gives the backdrop an English accessible name. */
 export function ConfirmDialog({
   isVisible,
   title,
@@ -34,13 +35,14 @@ export function ConfirmDialog({
   const { t } = useTranslation();
   return (
     <Portal>
-      <Dialog
+      <Modal
+        overlayAccessibilityLabel={t('close')}
         visible={isVisible}
         onDismiss={onCancel}
-        style={styles.dialog}
+        contentContainerStyle={styles.dialog}
         testID="confirm-dialog"
       >
-        <ScrollView style={styles.scroll} contentContainerStyle={styles.content}>
+        <ScrollView contentContainerStyle={styles.content}>
           <Text variant="header" role="heading">
             {title}
           </Text>
@@ -55,15 +57,18 @@ export function ConfirmDialog({
           />
           <Button label={cancelLabel ?? t('cancel')} variant="text" onPress={onCancel} />
         </ScrollView>
-      </Dialog>
+      </Modal>
     </Portal>
   );
 }
 
 const styles = StyleSheet.create({
-  dialog: { maxHeight: '90%', borderRadius: radius.sheet, backgroundColor: palettes.light.card },
-  // Paper gives the first child of a dialog a top margin.
-  scroll: { marginTop: 0 },
+  dialog: {
+    maxHeight: '90%',
+    marginHorizontal: spacing.xl,
+    borderRadius: radius.sheet,
+    backgroundColor: palettes.light.card,
+  },
   content: { gap: spacing.sm, padding: 20, paddingBottom: spacing.md },
   confirm: { marginTop: spacing.md },
 });
