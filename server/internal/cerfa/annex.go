@@ -70,7 +70,7 @@ func (d document) writeMandate(form Form) {
 }
 
 func (d document) writeHeading(text string) {
-	d.Ln(15)
+	d.Ln(12)
 	d.writeParagraph(pageMargin, headingStyle, text)
 	d.SetDrawColor(190, 190, 190)
 	d.SetLineWidth(0.5)
@@ -83,8 +83,7 @@ func (d document) writeRow(label, value string) {
 	if value = strings.TrimSpace(value); value == "" {
 		return
 	}
-	d.setStyle(labelStyle)
-	d.Cell(annexValueX-pageMargin, lineHeight, label)
+	d.Cell(annexValueX-pageMargin, lineHeight, d.prepareText(labelStyle, label))
 	d.writeParagraph(annexValueX, bodyStyle, value)
 	d.Ln(1.5)
 }

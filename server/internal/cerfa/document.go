@@ -20,7 +20,6 @@ const (
 	verticalMargin = 42.0
 	textWidth      = pageWidth - 2*pageMargin
 
-	fontFamily = "Inter"
 	lineHeight = 13.5
 )
 
@@ -29,17 +28,17 @@ type rectangle struct {
 }
 
 type textStyle struct {
-	fontStyle string
-	size      float64
+	face *typeface
+	size float64
 	// gray runs from 0 (black) to 255.
 	gray int
 }
 
 var (
-	titleStyle   = textStyle{fontStyle: "B", size: 15}
-	headingStyle = textStyle{fontStyle: "B", size: 10.5}
-	bodyStyle    = textStyle{size: 10}
-	labelStyle   = textStyle{size: 9, gray: 85}
+	titleStyle   = textStyle{face: boldFace, size: 15}
+	headingStyle = textStyle{face: boldFace, size: 10.5}
+	bodyStyle    = textStyle{face: regularFace, size: 10}
+	labelStyle   = textStyle{face: regularFace, size: 9, gray: 85}
 )
 
 // document adds Lopin's text styles to fpdf, which keeps the first error until encode.
@@ -57,30 +56,28 @@ func newDocument(title string, createdAt time.Time) document {
 	pdf.SetMargins(pageMargin, verticalMargin, pageMargin)
 	pdf.SetAutoPageBreak(true, verticalMargin)
 	pdf.SetCellMargin(0)
-	pdf.AddUTF8FontFromBytes(fontFamily, "", regularFontFile)
-	pdf.AddUTF8FontFromBytes(fontFamily, "B", boldFontFile)
 	return document{pdf}
 }
 
-func (d document) setStyle(style textStyle) {
-	d.SetFont(fontFamily, style.fontStyle, style.size)
+// prepareText applies style, and returns text as fpdf's drawing methods expect it.
+// It fails the document on a character that would print as an empty box.
+func (d document) prepareText(style textStyle, text string) string {
+	d.SetError(CheckText("", text))
+	if d.Err() {
+		return ""
+	}
 	d.SetTextColor(style.gray, style.gray, style.gray)
+	return style.face.selectFont(d.Fpdf, style.size, normalizeText(text))
 }
 
 // writeParagraph wraps text between x and the right margin, onto further pages if needed.
 func (d document) writeParagraph(x float64, style textStyle, text string) {
-	d.setStyle(style)
-	d.SetX(x)
-	d.MultiCell(0, lineHeight, d.prepareText(text), "", fpdf.AlignLeft, false)
-}
-
-// prepareText fails the document on a character that would print as an empty box.
-func (d document) prepareText(text string) string {
-	if err := CheckText("", text); err != nil {
-		d.SetError(err)
-		return ""
+	text = d.prepareText(style, text)
+	if d.Err() {
+		return
 	}
-	return normalizeText(text)
+	d.SetX(x)
+	d.MultiCell(0, lineHeight, text, "", fpdf.AlignLeft, false)
 }
 
 func (d document) encode() ([]byte, error) {

@@ -105,7 +105,7 @@ func (d document) writeFormValues(fields map[string]rectangle, form Form) {
 
 // writeOnDottedLine erases the dots behind text, which would read as punctuation.
 func (d document) writeOnDottedLine(field rectangle, alignment, text string) {
-	text = strings.Join(strings.Fields(d.prepareText(text)), " ")
+	text = d.prepareText(bodyStyle, strings.Join(strings.Fields(normalizeText(text)), " "))
 	if text == "" {
 		return
 	}
@@ -116,14 +116,13 @@ func (d document) writeOnDottedLine(field rectangle, alignment, text string) {
 }
 
 func (d document) writeCentered(field rectangle, text string) {
-	text = d.prepareText(text)
+	text = d.prepareText(bodyStyle, text)
 	x, baseline, _ := d.fitText(field, fpdf.AlignCenter, text)
 	d.Text(x, baseline, text)
 }
 
-// fitText sets the largest font size at which text fits field on one line, and returns the position of text.
+// fitText reduces the font size until the prepared text fits field on one line, and returns the position of text.
 func (d document) fitText(field rectangle, alignment, text string) (x, baseline, width float64) {
-	d.setStyle(bodyStyle)
 	width = d.GetStringWidth(text)
 	if maxWidth := field.width - 2*fieldPadding; width > maxWidth {
 		d.SetFontSize(bodyStyle.size * maxWidth / width)
@@ -137,8 +136,7 @@ func (d document) fitText(field rectangle, alignment, text string) (x, baseline,
 }
 
 func (d document) drawWatermark() {
-	const text = "APERÇU"
-	d.setStyle(textStyle{fontStyle: "B", size: 120})
+	text := d.prepareText(textStyle{face: boldFace, size: 120}, "APERÇU")
 	d.SetAlpha(0.09, "Normal")
 	d.TransformBegin()
 	d.TransformRotate(50, pageWidth/2, pageHeight/2)

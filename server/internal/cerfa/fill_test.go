@@ -184,10 +184,11 @@ func TestAnnexFitsTheLongestValuesOnOnePage(t *testing.T) {
 
 func TestAnnexContinuesAReasonOfManyLinesOnAnotherPage(t *testing.T) {
 	form := newForm()
-	form.ReasonText = strings.Repeat("haie\n", 60)
+	form.ReasonText = strings.Repeat("Nguyễn\n", 60)
+	form.IsPreview = true
 
 	pages := fillPages(t, specimenService, form)
 
 	require.Len(t, pages, 3)
-	assert.Equal(t, 60, strings.Count(pages[1].getText()+pages[2].getText(), "haie"))
+	assert.Equal(t, 60, strings.Count(pages[1].getText()+pages[2].getText(), "Nguyễn"))
 }

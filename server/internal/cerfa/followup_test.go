@@ -51,6 +51,15 @@ func TestFollowUpWithoutAnOfficeHasAGenericRecipient(t *testing.T) {
 	assert.Contains(t, renderFollowUpPages(t, letter)[0].listLines(), "Service des impôts fonciers")
 }
 
+func TestFollowUpRefusesAnUnsupportedCharacter(t *testing.T) {
+	letter := newFollowUp(newForm())
+	letter.FullName = "Camille 🙂"
+
+	_, err := cerfa.RenderFollowUp(letter)
+
+	assert.ErrorIs(t, err, cerfa.ErrUnsupportedCharacter)
+}
+
 func TestFollowUpFitsTheLongestValuesOnOnePage(t *testing.T) {
 	letter := newFollowUp(newLongestForm())
 	letter.OfficeName = strings.Repeat("Service foncier ", 10)

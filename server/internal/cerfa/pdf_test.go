@@ -11,6 +11,7 @@ import (
 	"github.com/pdfcpu/pdfcpu/pkg/pdfcpu/model"
 	"github.com/pdfcpu/pdfcpu/pkg/pdfcpu/types"
 	"github.com/stretchr/testify/require"
+	"golang.org/x/text/encoding/charmap"
 	"golang.org/x/text/encoding/unicode"
 )
 
@@ -60,7 +61,11 @@ func readTextRuns(t testing.TB, content string) []textRun {
 		}
 		encoded, err := types.Unescape(match[4])
 		require.NoError(t, err)
-		text, err := unicode.UTF16(unicode.BigEndian, unicode.IgnoreBOM).NewDecoder().Bytes(encoded)
+		decoder := charmap.Windows1252.NewDecoder()
+		if bytes.Contains(encoded, []byte{0}) {
+			decoder = unicode.UTF16(unicode.BigEndian, unicode.IgnoreBOM).NewDecoder()
+		}
+		text, err := decoder.Bytes(encoded)
 		require.NoError(t, err)
 		runs = append(runs, textRun{text: string(text), x: parseNumber(t, match[2]), y: parseNumber(t, match[3]), size: size})
 	}

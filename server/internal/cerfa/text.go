@@ -1,7 +1,6 @@
 package cerfa
 
 import (
-	_ "embed"
 	"fmt"
 	"strings"
 	"unicode"
@@ -17,15 +16,6 @@ var ErrUnsupportedCharacter = apperror.New(apperror.Invalid, "unsupported_charac
 // maxPrintableRune is the limit of fpdf, which encodes each character in two bytes.
 const maxPrintableRune = 0xFFFF
 
-var (
-	//go:embed fonts/Inter-Regular.ttf
-	regularFontFile []byte
-	//go:embed fonts/Inter-SemiBold.ttf
-	boldFontFile []byte
-
-	regularFont = mustParseFont(regularFontFile)
-)
-
 // CheckText refuses text that holds a character which the font lacks, and names field and that character.
 func CheckText(field, text string) error {
 	var buffer sfnt.Buffer
@@ -33,7 +23,7 @@ func CheckText(field, text string) error {
 		if character == '\n' {
 			continue
 		}
-		glyphIndex, err := regularFont.GlyphIndex(&buffer, character)
+		glyphIndex, err := regularFace.parsed.GlyphIndex(&buffer, character)
 		if err != nil || glyphIndex == 0 || character > maxPrintableRune || unicode.IsControl(character) {
 			return ErrUnsupportedCharacter.WithField(field).WithData(map[string]any{
 				"Character": string(character),
@@ -58,12 +48,4 @@ func normalizeText(text string) string {
 			return character
 		}
 	}, strings.ReplaceAll(text, "\r\n", "\n")))
-}
-
-func mustParseFont(file []byte) *sfnt.Font {
-	font, err := sfnt.Parse(file)
-	if err != nil {
-		panic(err)
-	}
-	return font
 }
