@@ -73,8 +73,7 @@ func (s site) rate(outline orb.MultiPolygon) (Risk, error) {
 
 // hasOverlap is false for a site that only touches the parcel: sites are drawn along parcel borders.
 func hasOverlap(outline, sitePolygons orb.MultiPolygon) bool {
-	return geometry.NewSample(outline).MeasureShare(sitePolygons) >= geometry.MinShare ||
-		geometry.NewSample(sitePolygons).MeasureShare(outline) >= minSiteShare
+	return geometry.MeasureShare(outline, sitePolygons) >= geometry.MinShare || geometry.MeasureShare(sitePolygons, outline) >= minSiteShare
 }
 
 // fetchSites returns the sites around a parcel that it could read, with the error of a failed call.

@@ -25,15 +25,11 @@ type zoneArea struct {
 
 // measureZones returns the zones that hold a real share of outline, largest first.
 func measureZones(features []gpu.Zone, outline orb.MultiPolygon) []Zone {
-	if len(features) == 0 {
-		return nil
-	}
-	sample := geometry.NewSample(outline)
 	var zones []Zone
 	var shares []float64
 	var coverage, ignoredShare float64
 	for _, area := range groupFeatures(features) {
-		share := sample.MeasureShare(area.shape)
+		share := geometry.MeasureShare(outline, area.shape)
 		coverage += share
 		if share < geometry.MinShare {
 			ignoredShare += share
