@@ -92,16 +92,18 @@ func (s *sources) publishRelease(sales ...sale.Sale) {
 type fixture struct {
 	*watch.Service
 	*sources
-	t      testing.TB
-	clock  *clocktest.Clock
-	userID uuid.UUID
+	t           testing.TB
+	databaseURL string
+	clock       *clocktest.Clock
+	userID      uuid.UUID
 }
 
 func newFixture(t testing.TB) *fixture {
-	db, clock := databasetest.New(t), clocktest.New()
+	databaseURL := databasetest.NewURL(t)
+	db, clock := databasetest.Open(t, databaseURL), clocktest.New()
 	queue, err := job.NewQueue(db)
 	require.NoError(t, err)
-	f := &fixture{t: t, clock: clock, sources: &sources{releaseID: 1}}
+	f := &fixture{t: t, databaseURL: databaseURL, clock: clock, sources: &sources{releaseID: 1}}
 	f.setZones("A/A")
 	f.Service = &watch.Service{
 		DB:              db,

@@ -10,6 +10,7 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"lopin/internal/clock"
+	"lopin/internal/job"
 	"lopin/internal/parcel"
 	"lopin/internal/provider"
 	"lopin/internal/watch"
@@ -46,6 +47,24 @@ func TestCheckIsDueOnceADayFromSixInParis(t *testing.T) {
 	assert.Equal(t, 1, f.checkDue().ParcelCount)
 	f.clock.Advance(23 * time.Hour)
 	assert.Zero(t, f.checkDue().ParcelCount)
+}
+
+func TestScheduledJobChecksTheDueParcels(t *testing.T) {
+	t.Parallel()
+	f := newWatchingFixture(t)
+	f.clock.Advance(24 * time.Hour)
+	registry := job.NewRegistry()
+	f.RegisterJobs(registry)
+	ctx, cancel := context.WithTimeout(t.Context(), time.Minute)
+	defer cancel()
+	f.onRefresh = func(parcel.ID) error {
+		cancel()
+		return nil
+	}
+
+	require.NoError(t, job.Run(ctx, f.DB, f.databaseURL, registry))
+
+	assert.WithinDuration(t, f.clock.Now(), f.listWatches()[0].LastCheckedAt, 0)
 }
 
 func TestOnlyASuccessfulCheckMovesTheLastCheckTime(t *testing.T) {
