@@ -26,6 +26,8 @@ function runExpo(cwd, args, settings = {}) {
     CI: '1',
     EXPO_OFFLINE: '1',
     EXPO_NO_DOTENV: '1',
+    // Metro caches inlined EXPO_PUBLIC_ values in TMPDIR; a later export must not reuse these.
+    TMPDIR: temporaryDirectory,
     ...SETTINGS,
     ...settings,
   };
