@@ -112,8 +112,8 @@ func (e *encoder) recordExtent(file *file, inseeCode string, date time.Time) err
 	return nil
 }
 
-// listCoverages returns, for each department, the whole months from its first sale to its last.
-func (e *encoder) listCoverages() []coverage {
+// computeCoverage returns, for each department code, the whole months from its first sale to its last.
+func (e *encoder) computeCoverage() map[string]Period {
 	periods := map[string]Period{}
 	for inseeCode, extents := range e.extents {
 		code := parcel.ID(inseeCode).DepartmentCode()
@@ -121,15 +121,11 @@ func (e *encoder) listCoverages() []coverage {
 			periods[code] = periods[code].extend(extent.period.Start).extend(extent.period.End)
 		}
 	}
-	var coverages []coverage
 	for code, period := range periods {
 		start, end := period.Start, period.End
-		coverages = append(coverages, coverage{DepartmentCode: code, Period: Period{
-			Start: start.AddDate(0, 0, 1-start.Day()),
-			End:   end.AddDate(0, 0, 1-end.Day()).AddDate(0, 1, -1),
-		}})
+		periods[code] = Period{Start: start.AddDate(0, 0, 1-start.Day()), End: end.AddDate(0, 0, 1-end.Day()).AddDate(0, 1, -1)}
 	}
-	return coverages
+	return periods
 }
 
 func appendSaleColumns(line []byte, sale Sale) []byte {

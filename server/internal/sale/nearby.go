@@ -3,17 +3,18 @@ package sale
 import (
 	"cmp"
 	"context"
-	"database/sql"
 	"fmt"
 	"math"
 	"slices"
 	"time"
 
+	"github.com/jackc/pgx/v5"
+	"github.com/jackc/pgx/v5/pgtype"
 	"github.com/paulmach/orb"
 	"github.com/paulmach/orb/geo"
-	"gorm.io/gorm"
 
 	"lopin/internal/clock"
+	"lopin/internal/database"
 	"lopin/internal/parcel"
 )
 
@@ -27,17 +28,24 @@ const (
 // The first branch is an index-only scan. The second finds the parcel's own sales, which may have no location.
 const selectSoldParcels = `
 	SELECT sale_id, date, type, coalesce(price_eur, 0), coalesce(built_area_m2, 0), coalesce(land_area_m2, 0),
-		coalesce(price_per_m2, 0), unit_count, parcel_id, location[0], location[1]
+		coalesce(price_per_m2, 0), unit_count, parcel_id, location
 	FROM (
-		SELECT * FROM sold_parcels WHERE location <@ box(point(?, ?), point(?, ?))
+		SELECT * FROM sold_parcels WHERE location <@ box(point($1, $2), point($3, $4))
 		UNION ALL
-		SELECT * FROM sold_parcels WHERE parcel_id = ?
+		SELECT * FROM sold_parcels WHERE parcel_id = $5
 	) AS candidates
-	WHERE date BETWEEN ? AND ?`
+	WHERE date BETWEEN $6 AND $7`
+
+const selectCoveringRelease = `
+	SELECT id, version, sale_count, imported_at, greatest(period_start, $2), least(period_end, $3)
+	FROM sale_releases, sale_coverages
+	WHERE department_code = $1 AND period_end >= $2 AND period_start <= $3
+	ORDER BY id DESC LIMIT 1`
 
 // nearbySales is a consistent view of one release.
 type nearbySales struct {
-	sales   []Sale
+	// Thousands of pointers are appended and sorted much faster than as many values.
+	sales   []*Sale
 	release Release
 	period  Period
 }
@@ -50,76 +58,76 @@ func (s *Service) ListNearby(ctx context.Context, target parcel.Parcel) ([]Sale,
 		return nil, release, err
 	}
 	nearby, err := s.loadNearby(ctx, target)
-	return nearby.sales, nearby.release, err
+	return copySales(nearby.sales), nearby.release, err
 }
 
 func (s *Service) loadNearby(ctx context.Context, target parcel.Parcel) (nearbySales, error) {
 	year, month, day := s.Clock.Now().In(clock.Paris).Date()
 	today := time.Date(year, month, day, 0, 0, 0, 0, time.UTC)
 	period := Period{Start: today.AddDate(-yearCount, 0, 0), End: today}
+	bound := geo.NewBoundAroundPoint(target.Center, radiusM/meanRadiusRatio)
 
+	// A batch is one transaction. The table lock of its first query keeps an import from committing before the second.
 	var nearby nearbySales
-	err := s.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) (err error) {
-		// This query comes first: its table lock keeps an import from committing until the transaction ends.
-		if nearby.sales, err = querySales(tx, target, period); err != nil {
-			return fmt.Errorf("query sales near parcel %s: %w", target.ID, err)
-		}
-		if nearby.release, err = loadRelease(tx); err != nil {
+	batch := &pgx.Batch{}
+	batch.Queue(selectSoldParcels, bound.Left(), bound.Bottom(), bound.Right(), bound.Top(), target.ID, period.Start, period.End).
+		Query(func(rows pgx.Rows) (err error) {
+			nearby.sales, err = collectSales(rows, target)
 			return err
+		})
+	var isCovered bool
+	batch.Queue(selectCoveringRelease, target.ID.DepartmentCode(), period.Start, period.End).Query(func(rows pgx.Rows) error {
+		if isCovered = rows.Next(); !isCovered {
+			return rows.Err()
 		}
-		nearby.period, err = loadCoveredPeriod(tx, target.ID.DepartmentCode(), period)
-		return err
+		release := &nearby.release
+		return rows.Scan(&release.ID, &release.Version, &release.SaleCount, &release.ImportedAt, &nearby.period.Start, &nearby.period.End)
 	})
+	// In a dense city, scanning thousands of rows through database/sql takes several times longer.
+	err := database.WithPgxConn(ctx, s.DB, func(conn *pgx.Conn) error { return conn.SendBatch(ctx, batch).Close() })
 	if err != nil {
-		return nearbySales{}, err
+		return nearbySales{}, fmt.Errorf("query sales near parcel %s: %w", target.ID, err)
+	}
+	if !isCovered {
+		return nearbySales{}, ErrUnavailable
 	}
 	slices.SortFunc(nearby.sales, compareSales)
 	return nearby, nil
 }
 
-func querySales(tx *gorm.DB, target parcel.Parcel, period Period) ([]Sale, error) {
-	bound := geo.NewBoundAroundPoint(target.Center, radiusM/meanRadiusRatio)
-	rows, err := tx.Raw(selectSoldParcels, bound.Left(), bound.Bottom(), bound.Right(), bound.Top(), target.ID, period.Start, period.End).Rows()
-	if err != nil {
-		return nil, err
-	}
-	defer rows.Close()
-
-	var sales []Sale
-	indexByID := map[ID]int{}
-	for rows.Next() {
-		sale, err := scanSale(rows, target)
-		if err != nil {
-			return nil, err
-		}
-		if !sale.IsOnParcel && sale.DistanceM == nil {
-			continue
-		}
-		if index, isKnown := indexByID[sale.ID]; !isKnown {
-			indexByID[sale.ID] = len(sales)
-			sales = append(sales, sale)
-		} else if isNearer(sale, sales[index]) {
-			sales[index] = sale
-		}
-	}
-	return sales, rows.Err()
-}
-
-func scanSale(rows *sql.Rows, target parcel.Parcel) (Sale, error) {
+// collectSales keeps, for each sale in range, the row of its nearest parcel.
+func collectSales(rows pgx.Rows, target parcel.Parcel) ([]*Sale, error) {
+	var sales []*Sale
+	salesByID := map[ID]*Sale{}
 	var sale Sale
-	var longitude, latitude sql.NullFloat64
-	err := rows.Scan(&sale.ID, &sale.Date, &sale.Type, &sale.PriceEur, &sale.BuiltAreaM2, &sale.LandAreaM2,
-		&sale.PricePerM2, &sale.UnitCount, &sale.ParcelID, &longitude, &latitude)
-	sale.IsOnParcel = sale.ParcelID == target.ID
-	distance := geo.DistanceHaversine(target.Center, orb.Point{longitude.Float64, latitude.Float64}) * meanRadiusRatio
-	if longitude.Valid && (sale.IsOnParcel || distance <= radiusM) {
-		sale.DistanceM = new(int(math.Round(distance)))
+	var location pgtype.Point
+	columns := []any{
+		(*int64)(&sale.ID), &sale.Date, (*string)(&sale.Type), &sale.PriceEur, &sale.BuiltAreaM2, &sale.LandAreaM2,
+		&sale.PricePerM2, &sale.UnitCount, (*string)(&sale.ParcelID), &location,
 	}
-	return sale, err
+	_, err := pgx.ForEachRow(rows, columns, func() error {
+		sale.IsOnParcel, sale.DistanceM = sale.ParcelID == target.ID, nil
+		if location.Valid {
+			distance := geo.DistanceHaversine(target.Center, orb.Point{location.P.X, location.P.Y}) * meanRadiusRatio
+			if distance > radiusM && !sale.IsOnParcel {
+				return nil
+			}
+			sale.DistanceM = new(int(math.Round(distance)))
+		}
+		if known := salesByID[sale.ID]; known == nil {
+			added := new(sale)
+			salesByID[sale.ID] = added
+			sales = append(sales, added)
+		} else if isNearer(&sale, known) {
+			*known = sale
+		}
+		return nil
+	})
+	return sales, err
 }
 
 // isNearer compares two parcels of one sale.
-func isNearer(a, b Sale) bool {
+func isNearer(a, b *Sale) bool {
 	if a.IsOnParcel || b.IsOnParcel {
 		return a.IsOnParcel
 	}
@@ -127,7 +135,7 @@ func isNearer(a, b Sale) bool {
 }
 
 // compareSales is a total order, so that pages neither repeat nor skip a sale.
-func compareSales(a, b Sale) int {
+func compareSales(a, b *Sale) int {
 	switch {
 	case a.IsOnParcel == b.IsOnParcel:
 		return cmp.Or(b.Date.Compare(a.Date), cmp.Compare(a.ID, b.ID))
@@ -136,4 +144,12 @@ func compareSales(a, b Sale) int {
 	default:
 		return 1
 	}
+}
+
+func copySales(sales []*Sale) []Sale {
+	copies := make([]Sale, len(sales))
+	for index, sale := range sales {
+		copies[index] = *sale
+	}
+	return copies
 }

@@ -38,10 +38,10 @@ func (s *Service) GetPage(ctx context.Context, target parcel.Parcel, query PageQ
 
 	matches := nearby.sales
 	if query.Type != "" {
-		matches = slices.DeleteFunc(matches, func(sale Sale) bool { return sale.Type != query.Type })
+		matches = slices.DeleteFunc(matches, func(sale *Sale) bool { return sale.Type != query.Type })
 	}
 	page.TotalCount = len(matches)
 	matches = matches[min(query.Offset, len(matches)):]
-	page.Sales = matches[:min(query.Limit, len(matches))]
+	page.Sales = copySales(matches[:min(query.Limit, len(matches))])
 	return page, nil
 }

@@ -31,14 +31,6 @@ type Period struct {
 	Start, End time.Time
 }
 
-// coverage is the period for which the current release has the sales of one department.
-type coverage struct {
-	DepartmentCode string `gorm:"primaryKey"`
-	Period         Period `gorm:"embedded;embeddedPrefix:period_"`
-}
-
-func (coverage) TableName() string { return "sale_coverages" }
-
 // IsCovered reports whether the dataset includes the department of id.
 func IsCovered(id parcel.ID) bool {
 	return !slices.Contains(excludedDepartments, id.DepartmentCode())
@@ -46,12 +38,8 @@ func IsCovered(id parcel.ID) bool {
 
 // GetRelease returns the current release, or ErrUnavailable before the first import.
 func (s *Service) GetRelease(ctx context.Context) (Release, error) {
-	return loadRelease(s.DB.WithContext(ctx))
-}
-
-func loadRelease(db *gorm.DB) (Release, error) {
 	var release Release
-	err := db.Last(&release).Error
+	err := s.DB.WithContext(ctx).Last(&release).Error
 	if errors.Is(err, gorm.ErrRecordNotFound) {
 		return Release{}, ErrUnavailable
 	}
@@ -61,31 +49,8 @@ func loadRelease(db *gorm.DB) (Release, error) {
 	return release, nil
 }
 
-// loadCoveredPeriod returns the part of period that the current release covers in a department.
-func loadCoveredPeriod(db *gorm.DB, departmentCode string, period Period) (Period, error) {
-	var found coverage
-	err := db.Take(&found, "department_code = ? AND period_start <= ? AND period_end >= ?", departmentCode, period.End, period.Start).Error
-	if errors.Is(err, gorm.ErrRecordNotFound) {
-		return Period{}, ErrUnavailable
-	}
-	if err != nil {
-		return Period{}, fmt.Errorf("load sales coverage of department %s: %w", departmentCode, err)
-	}
-	return found.Period.intersect(period), nil
-}
-
 func (p Period) overlaps(other Period) bool {
 	return !other.End.Before(p.Start) && !other.Start.After(p.End)
-}
-
-func (p Period) intersect(other Period) Period {
-	if other.Start.After(p.Start) {
-		p.Start = other.Start
-	}
-	if other.End.Before(p.End) {
-		p.End = other.End
-	}
-	return p
 }
 
 // extend returns the smallest period that contains p and day. The zero Period is empty.

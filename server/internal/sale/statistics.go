@@ -27,13 +27,13 @@ type YearMedian struct {
 }
 
 // computeStatistics returns one item for each type in sales, largest PricedCount first.
-func computeStatistics(sales []Sale) []Statistics {
+func computeStatistics(sales []*Sale) []Statistics {
 	saleCounts := map[Type]int{}
 	pricedSales := map[Type][]*Sale{}
-	for index, sale := range sales {
+	for _, sale := range sales {
 		saleCounts[sale.Type]++
 		if sale.PricePerM2 > 0 {
-			pricedSales[sale.Type] = append(pricedSales[sale.Type], &sales[index])
+			pricedSales[sale.Type] = append(pricedSales[sale.Type], sale)
 		}
 	}
 

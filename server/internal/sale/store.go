@@ -71,7 +71,7 @@ func (s *Service) importRelease(ctx context.Context, version string, files []fil
 				return fmt.Errorf("index sales: %w", err)
 			}
 			release = Release{Version: version, SaleCount: encoded.saleCount, ImportedAt: s.Clock.Now()}
-			if err := insertRelease(ctx, tx, &release, encoded.listCoverages()); err != nil {
+			if err := insertRelease(ctx, tx, &release, encoded.computeCoverage()); err != nil {
 				return fmt.Errorf("record sales release: %w", err)
 			}
 			return swapInNextTable(ctx, tx)
@@ -126,14 +126,14 @@ func copyFiles(ctx context.Context, tx pgx.Tx, files []file, onProgress func(Pro
 	return encoded, group.Wait()
 }
 
-func insertRelease(ctx context.Context, tx pgx.Tx, release *Release, coverages []coverage) error {
+func insertRelease(ctx context.Context, tx pgx.Tx, release *Release, coverage map[string]Period) error {
 	batch := &pgx.Batch{}
 	batch.Queue("INSERT INTO sale_releases (version, sale_count, imported_at) VALUES ($1, $2, $3) RETURNING id",
 		release.Version, release.SaleCount, release.ImportedAt,
 	).QueryRow(func(row pgx.Row) error { return row.Scan(&release.ID) })
 	batch.Queue("DELETE FROM sale_coverages")
-	for _, coverage := range coverages {
-		batch.Queue("INSERT INTO sale_coverages VALUES ($1, $2, $3)", coverage.DepartmentCode, coverage.Period.Start, coverage.Period.End)
+	for departmentCode, period := range coverage {
+		batch.Queue("INSERT INTO sale_coverages VALUES ($1, $2, $3)", departmentCode, period.Start, period.End)
 	}
 	return tx.SendBatch(ctx, batch).Close()
 }
