@@ -21,15 +21,20 @@ const requestTimeout = 14 * time.Second
 
 // Handlers implements every operation of openapi.yaml.
 type Handlers struct {
-	pending
 	HealthHandlers
 	AuthHandlers
 	AccountHandlers
 	BillingHandlers
+	ParcelHandlers
+	SearchHandlers
+	SaleHandlers
+	ZoningHandlers
+	RiskHandlers
+	OfficeHandlers
+	RequestHandlers
+	PushHandlers
+	WatchHandlers
 }
-
-type pending struct{ deeper }
-type deeper struct{ StrictServerInterface }
 
 type RouterConfig struct {
 	Auth              *auth.Service

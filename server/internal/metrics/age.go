@@ -24,7 +24,7 @@ var ageGauges = []struct{ name, help, query string }{
 	},
 	{
 		"lopin_office_import_age_seconds", "Time since the last import of the office directory. NaN before the first.",
-		"SELECT max(imported_at) FROM office_imports",
+		"SELECT max(imported_at) FROM offices",
 	},
 	{
 		"lopin_sales_import_age_seconds", "Time since the last import of the sales dataset. NaN before the first.",

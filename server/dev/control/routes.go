@@ -1,0 +1,85 @@
+// Package control serves the dev page: the relay's messages, and controls over the stand-ins and the data.
+package control
+
+import (
+	"context"
+	_ "embed"
+	"html/template"
+	"net/http"
+	"slices"
+	"time"
+
+	"github.com/gin-gonic/gin"
+
+	"lopin/dev/seed"
+	"lopin/dev/standin"
+	"lopin/internal/clock"
+)
+
+//go:embed page.html
+var pageSource string
+
+type Controls struct {
+	Seeder seed.Seeder
+	Clock  *Clock
+}
+
+// NewHandler returns the routes. Each control takes JSON or a form.
+func (c Controls) NewHandler() http.Handler {
+	standIns := c.Seeder.StandIns
+	engine := gin.New()
+	engine.SetHTMLTemplate(template.Must(template.New("page").Parse(pageSource)))
+	engine.Use(gin.Recovery())
+
+	engine.GET("/", c.showPage)
+	engine.GET("/messages", func(g *gin.Context) { g.JSON(http.StatusOK, standIns.Relay.Messages(g.Query("to"))) })
+	engine.GET("/pushes", func(g *gin.Context) { g.JSON(http.StatusOK, standIns.Push.Messages(g.Query("token"))) })
+
+	engine.POST("/accounts", handle(c.createAccount))
+	engine.POST("/credits", handle(c.grantCredits))
+	engine.POST("/subscriptions", handle(c.subscribe))
+	engine.POST("/requests", handle(c.createRequest))
+	engine.POST("/clock", handle(c.setClock))
+	engine.POST("/zones", handle(c.setZone))
+	engine.POST("/sales", handle(c.publishSale))
+	engine.POST("/failures", handle(c.setFailure))
+	engine.POST("/smtp", handle(c.setSMTPRefusal))
+	engine.POST("/daily-job", handle(c.runDailyJob))
+	engine.POST("/store/purchases", handle(c.buyProduct))
+	engine.POST("/ads/completions", handle(c.completeVideo))
+	return engine
+}
+
+func (c Controls) showPage(g *gin.Context) {
+	messages := c.Seeder.StandIns.Relay.Messages("")
+	slices.Reverse(messages)
+	g.HTML(http.StatusOK, "page", gin.H{
+		"Messages":  messages,
+		"Email":     seed.FilledAccountEmail,
+		"Now":       c.Clock.Now().In(clock.Paris).Format(time.RFC3339),
+		"Providers": c.Seeder.StandIns.ListProviders(),
+		"Failures":  standin.Failures,
+	})
+}
+
+// handle binds the input of a control, and answers with its result or its error.
+func handle[Input any](control func(context.Context, Input) (gin.H, error)) gin.HandlerFunc {
+	return func(g *gin.Context) {
+		var input Input
+		if err := g.ShouldBind(&input); err != nil {
+			g.String(http.StatusBadRequest, "%v", err)
+			return
+		}
+		result, err := control(g.Request.Context(), input)
+		switch {
+		case err != nil:
+			g.String(http.StatusBadRequest, "%v", err)
+		case g.ContentType() == gin.MIMEPOSTForm:
+			g.Redirect(http.StatusSeeOther, "/")
+		case result == nil:
+			g.Status(http.StatusNoContent)
+		default:
+			g.JSON(http.StatusOK, result)
+		}
+	}
+}
