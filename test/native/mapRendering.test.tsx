@@ -1,0 +1,41 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { GoogleMapView } from '../../src/adapters/map/GoogleMapView';
+import { createFakeAdapters } from '../support/fakeAdapters';
+import { createFakeMapAdapter } from '../support/fakeMapAdapter';
+import { createFakeServer } from '../support/fakeServer';
+import { layOutMap, TILE_ROUTE } from '../support/mapDriver';
+import { BORDEAUX, createParcelGrid, createParcelTile } from '../support/parcelFixtures';
+import { Polygon } from '../support/reactNativeMapsMock';
+import { renderApp } from '../support/renderApp';
+
+jest.mock('react-native-maps', () => require('../support/reactNativeMapsMock'));
+
+const parcels = createParcelGrid(20, 25);
+
+/** Renders the whole app on the phone's map component, with 500 parcels in view. */
+async function renderDenseMap() {
+  const server = createFakeServer();
+  server.on(TILE_ROUTE, createParcelTile(parcels));
+  const map = { ...createFakeMapAdapter({ center: BORDEAUX, zoom: 17 }), MapView: GoogleMapView };
+  const app = await renderApp({ server, adapters: Object.assign(createFakeAdapters(), { map }) });
+  await layOutMap();
+  await waitFor(() => expect(screen.queryAllByTestId('polygon')).toHaveLength(500));
+  return app;
+}
+
+async function tapParcel(index: number) {
+  const [longitude, latitude] = parcels[index].center;
+  const event = { nativeEvent: { coordinate: { longitude, latitude } } };
+  await act(async () => fireEvent.press(screen.getByTestId('native-map'), event));
+}
+
+test('among 500 parcels, a tap renders only the highlight', async () => {
+  await renderDenseMap();
+  await tapParcel(250);
+  Polygon.mockClear();
+
+  await tapParcel(251);
+
+  expect(Polygon).toHaveBeenCalledTimes(1);
+});
