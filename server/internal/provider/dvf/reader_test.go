@@ -84,7 +84,9 @@ func TestReadSalesNamesTheLineAndCauseOfARefusal(t *testing.T) {
 		"unknown premises type": {replace("1,Maison", "5,Maison"), `line 2: code_type_local is "5"`},
 		"parcel ID as a number": {replace("33063000AB0124", "6.7482E+13"), `line 4: id_parcelle is "6.7482E+13"`},
 		"latitude out of range": {replace("44.837802", "144.8"), `line 2: latitude is "144.8"`},
-		"Latin-1":               {replace("Vente", "Vente terrain \xe0 b\xe2tir"), "expected UTF-8 text"},
+		"Latin-1":               {replace("Vente", "Vente terrain \xe0 b\xe2tir"), "in UTF-8"},
+		"unknown nature":        {replace("Vente", "VENTE"), `line 2: nature_mutation is "VENTE"`},
+		"CR line endings":       {strings.ReplaceAll(validText, "\n", "\r"), "line 1: lines end with CR"},
 		"reordered rows":        {validText + houseLine, "line 5: the rows of sale 2025-7 are not contiguous"},
 	} {
 		t.Run(name, func(t *testing.T) {

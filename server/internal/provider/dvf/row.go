@@ -1,13 +1,13 @@
 package dvf
 
 import (
+	"errors"
 	"fmt"
 	"math"
 	"slices"
 	"strconv"
 	"strings"
 	"time"
-	"unicode/utf8"
 
 	"github.com/paulmach/orb"
 )
@@ -18,6 +18,9 @@ const (
 	NatureOffPlan = "Vente en l'état futur d'achèvement"
 	NatureAuction = "Adjudication"
 )
+
+// natures is a closed list, because an unknown spelling would silently remove prices per m².
+var natures = []string{NatureSale, NatureOffPlan, NatureAuction, "Vente terrain à bâtir", "Echange", "Expropriation"}
 
 // PremisesType is the code_type_local column.
 type PremisesType int
@@ -31,8 +34,9 @@ const (
 )
 
 const (
-	maxPriceEur = 1e13
-	maxInteger  = 999_999_999
+	headerPrefix = "id_mutation,date_mutation"
+	maxPriceEur  = 1e13
+	maxInteger   = 999_999_999
 )
 
 // Row crosses one parcel of a sale with one of its premises and one of its land uses.
@@ -110,13 +114,16 @@ func newRowParser(header []string) (*rowParser, error) {
 	for index := range parser.lots {
 		parser.lots[index] = findColumn(fmt.Sprintf("lot%d_numero", index+1))
 	}
-	if parser.saleID < 0 && parser.latitude < 0 {
-		return nil, fmt.Errorf("header is %.40q: expected the comma-separated UTF-8 header that starts with id_mutation", strings.Join(header, ","))
-	}
-	if len(missing) > 0 {
+	switch line := strings.Join(header, ","); {
+	case len(missing) == 0:
+		return parser, nil
+	case strings.Contains(line, "\r"):
+		return nil, errors.New("lines end with CR: expected LF or CRLF")
+	case len(missing) > 1 && !strings.HasPrefix(line, headerPrefix):
+		return nil, fmt.Errorf("header is %.40q: expected comma-separated names that start with %q", line, headerPrefix)
+	default:
 		return nil, fmt.Errorf("header lacks column %s", strings.Join(missing, ", "))
 	}
-	return parser, nil
 }
 
 func (p *rowParser) parseRow(record []string) (Row, error) {
@@ -176,8 +183,8 @@ func (p *rowParser) parseDate() time.Time {
 
 func (p *rowParser) parseNature() string {
 	nature := p.record[p.nature]
-	if !utf8.ValidString(nature) {
-		p.rejectField(p.nature, "UTF-8 text")
+	if nature != "" && !slices.Contains(natures, nature) {
+		p.rejectField(p.nature, fmt.Sprintf("one of %q, in UTF-8", natures))
 	}
 	return nature
 }
