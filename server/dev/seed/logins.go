@@ -27,7 +27,7 @@ var history = []PastRequest{
 	{ParcelID: "480920000A0315", Reason: "inheritance", DaysAgo: 70, Steps: []request.Status{request.StatusTakenInCharge, request.StatusNotified}},
 	{ParcelID: rezonedParcelID, Reason: "access", DaysAgo: 40},
 	{ParcelID: "01053000AD0012", Reason: "works", DaysAgo: 25, Steps: []request.Status{request.StatusTakenInCharge}},
-	{ParcelID: "67482000640001", Reason: "dispute", DaysAgo: 16, Steps: []request.Status{request.StatusPosted}},
+	{ParcelID: "33063000AB0088", Reason: "dispute", DaysAgo: 16, Steps: []request.Status{request.StatusPosted}},
 	{ParcelID: "02408000AC0007", Reason: "purchase", DaysAgo: 12},
 	{ParcelID: "01053000AD0031", Reason: "other", DaysAgo: 9, IsUnreported: true},
 	{ParcelID: "01053000AD0048", Reason: "purchase", DaysAgo: 6},
