@@ -115,6 +115,14 @@ func (c Controls) setSMTPRefusal(_ context.Context, input smtpInput) (gin.H, err
 	return nil, nil
 }
 
+// reset ends the clock change, the provider failures and the SMTP refusal.
+func (c Controls) reset(context.Context, struct{}) (gin.H, error) {
+	c.Clock.offset.Store(0)
+	c.Seeder.StandIns.ClearFailures()
+	c.Seeder.StandIns.Relay.SetRefusal(relay.NoRefusal)
+	return nil, nil
+}
+
 func (c Controls) runDailyJob(ctx context.Context, _ struct{}) (gin.H, error) {
 	report, err := c.Seeder.App.Watches.CheckAll(ctx)
 	return gin.H{"parcelCount": report.ParcelCount, "failedCount": report.FailedCount, "alertCount": report.AlertCount}, err

@@ -44,6 +44,7 @@ func (c Controls) NewHandler() http.Handler {
 	engine.POST("/sales", handle(c.publishSale))
 	engine.POST("/failures", handle(c.setFailure))
 	engine.POST("/smtp", handle(c.setSMTPRefusal))
+	engine.POST("/reset", handle(c.reset))
 	engine.POST("/daily-job", handle(c.runDailyJob))
 	engine.POST("/store/purchases", handle(c.buyProduct))
 	engine.POST("/ads/completions", handle(c.completeVideo))

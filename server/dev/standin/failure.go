@@ -29,6 +29,10 @@ func (s *StandIns) SetFailure(provider string, failure Failure) error {
 	return nil
 }
 
+func (s *StandIns) ClearFailures() {
+	s.failures.Clear()
+}
+
 func (s *StandIns) injectFailures(provider string, next http.Handler) http.Handler {
 	return http.HandlerFunc(func(writer http.ResponseWriter, request *http.Request) {
 		failure, _ := s.failures.Load(provider)

@@ -1,0 +1,26 @@
+import { randomUUID } from 'node:crypto';
+
+import { tapButton } from './support/actions';
+import { expect, test } from './support/fixtures';
+
+test('a new user goes from onboarding to the map with an emailed code', async ({ page, dev }) => {
+  const email = `${randomUUID()}@lopin.example`;
+  await page.goto('/');
+  await tapButton(page, 'Suivant');
+  await tapButton(page, 'Suivant');
+  await page.getByRole('checkbox').click();
+  await tapButton(page, 'Continuer');
+  await page.getByLabel('Adresse e-mail').fill(email);
+  await tapButton(page, 'Recevoir mon code');
+  await expect(page.getByLabel('Code à 6 chiffres')).toBeAttached();
+
+  const [message] = await dev.listMessages(email);
+  await page.getByLabel('Code à 6 chiffres').fill(message.subject.slice(0, 6));
+  await page.getByLabel('Prénom et nom').fill('Camille Exemple');
+  await page.getByLabel('Numéro et rue').fill('3 rue des Lilas');
+  await page.getByLabel('Code postal').fill('33 000');
+  await page.getByLabel('Ville').fill('Bordeaux');
+  await tapButton(page, 'Ouvrir la carte');
+
+  await expect(page.getByText('1 demande disponible')).toBeVisible();
+});
