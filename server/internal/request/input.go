@@ -23,11 +23,11 @@ const (
 )
 
 var (
-	ErrCanvassing        = apperror.New(apperror.Conflict, "canvassing").WithField("reasonText")
-	ErrReasonTooShort    = newLimitError("reason_too_short", "reasonText", minReasonLength)
-	ErrReasonTooLong     = newLimitError("reason_too_long", "reasonText", maxReasonLength)
-	ErrSignatureTooShort = newLimitError("signature_too_short", "signature", minPointCount)
-	ErrSignatureTooLong  = newLimitError("signature_too_long", "signature", maxPointCount)
+	errCanvassing        = apperror.New(apperror.Conflict, "canvassing").WithField("reasonText")
+	errReasonTooShort    = newLimitError("reason_too_short", "reasonText", minReasonLength)
+	errReasonTooLong     = newLimitError("reason_too_long", "reasonText", maxReasonLength)
+	errSignatureTooShort = newLimitError("signature_too_short", "signature", minPointCount)
+	errSignatureTooLong  = newLimitError("signature_too_long", "signature", maxPointCount)
 )
 
 // Reason is one of the values of the OpenAPI schema of that name.
@@ -60,15 +60,15 @@ func (input Input) validate() error {
 	}
 	switch {
 	case isCanvassing(input.ReasonText):
-		return ErrCanvassing
+		return errCanvassing
 	case reasonLength < minReasonLength:
-		return ErrReasonTooShort
+		return errReasonTooShort
 	case reasonLength > maxReasonLength:
-		return ErrReasonTooLong
+		return errReasonTooLong
 	case pointCount < minPointCount:
-		return ErrSignatureTooShort
+		return errSignatureTooShort
 	case pointCount > maxPointCount:
-		return ErrSignatureTooLong
+		return errSignatureTooLong
 	}
 	if err := cerfa.CheckText("reasonText", input.ReasonText); err != nil {
 		return err

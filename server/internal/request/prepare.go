@@ -24,7 +24,7 @@ const (
 
 var (
 	ErrProfileIncomplete = apperror.New(apperror.Conflict, "profile_incomplete")
-	ErrUnknownOffice     = apperror.New(apperror.Invalid, "unknown_office").WithField("officeId")
+	errUnknownOffice     = apperror.New(apperror.Invalid, "unknown_office").WithField("officeId")
 )
 
 // Preview returns the filled form with a watermark. It stores and spends nothing.
@@ -97,7 +97,7 @@ func (s *Service) selectOffice(ctx context.Context, target parcel.Parcel, office
 	case index >= 0:
 		return &offices[index], nil
 	case officeID != "":
-		return nil, ErrUnknownOffice
+		return nil, errUnknownOffice
 	default:
 		return nil, nil
 	}
