@@ -23,6 +23,16 @@ const (
 	lockNotAvailableCode = "55P03"
 )
 
+// The connection check, which PostgreSQL lacks on Windows, aborts the index build of a killed import.
+// The next import waits just long enough for that.
+const acquireImportLock = `
+	DO $$ BEGIN
+		SET LOCAL client_connection_check_interval = '500ms';
+	EXCEPTION WHEN invalid_parameter_value THEN NULL;
+	END $$;
+	SET LOCAL lock_timeout = '2s';
+	SELECT pg_advisory_xact_lock(hashtext('import_sales'))`
+
 // The files are in date order, which scatters a neighbourhood over thousands of table pages.
 // The GiST index is built in spatial order and includes every column, so a search reads a few dozen pages.
 const createIndexes = `
@@ -46,11 +56,8 @@ func (s *Service) importRelease(ctx context.Context, version string, files []fil
 	}
 	err = database.WithPgxConn(ctx, s.DB, func(conn *pgx.Conn) error {
 		return pgx.BeginFunc(ctx, conn, func(tx pgx.Tx) error {
-			if err := lockImport(ctx, tx); err != nil {
-				return err
-			}
-			current, err := s.GetRelease(ctx)
-			if err != nil && !errors.Is(err, ErrUnavailable) {
+			current, err := lockCurrentRelease(ctx, tx)
+			if err != nil {
 				return err
 			}
 			if version != "" && version == current.Version && !options.Force {
@@ -83,19 +90,22 @@ func (s *Service) importRelease(ctx context.Context, version string, files []fil
 	return release, nil
 }
 
-func lockImport(ctx context.Context, tx pgx.Tx) error {
-	// Without this check, the lock of a killed import would be held until its index build ends.
-	if _, err := tx.Exec(ctx, "SET LOCAL client_connection_check_interval = '1s'"); err != nil {
-		return fmt.Errorf("enable connection check: %w", err)
+// lockCurrentRelease excludes other imports. It returns the zero Release before the first import.
+func lockCurrentRelease(ctx context.Context, tx pgx.Tx) (Release, error) {
+	_, err := tx.Exec(ctx, acquireImportLock)
+	if isLockTimeout(err) {
+		return Release{}, ErrImportRunning
 	}
-	var isLocked bool
-	if err := tx.QueryRow(ctx, "SELECT pg_try_advisory_xact_lock(hashtext('import_sales'))").Scan(&isLocked); err != nil {
-		return fmt.Errorf("acquire sales import lock: %w", err)
+	if err != nil {
+		return Release{}, fmt.Errorf("acquire sales import lock: %w", err)
 	}
-	if !isLocked {
-		return ErrImportRunning
+	var release Release
+	err = tx.QueryRow(ctx, "SELECT id, version, sale_count, imported_at FROM sale_releases ORDER BY id DESC LIMIT 1").
+		Scan(&release.ID, &release.Version, &release.SaleCount, &release.ImportedAt)
+	if err != nil && !errors.Is(err, pgx.ErrNoRows) {
+		return Release{}, fmt.Errorf("load sales release: %w", err)
 	}
-	return nil
+	return release, nil
 }
 
 // copyFiles streams files into the new table sold_parcels_next.
@@ -147,7 +157,7 @@ func swapInNextTable(ctx context.Context, tx pgx.Tx) error {
 		if err == nil {
 			return nil
 		}
-		if pgError, ok := errors.AsType[*pgconn.PgError](err); !ok || pgError.Code != lockNotAvailableCode {
+		if !isLockTimeout(err) {
 			return fmt.Errorf("swap sales tables: %w", err)
 		}
 		select {
@@ -156,4 +166,9 @@ func swapInNextTable(ctx context.Context, tx pgx.Tx) error {
 			return ctx.Err()
 		}
 	}
+}
+
+func isLockTimeout(err error) bool {
+	pgError, ok := errors.AsType[*pgconn.PgError](err)
+	return ok && pgError.Code == lockNotAvailableCode
 }
