@@ -25,6 +25,7 @@ func main() {
 		newServeCommand(),
 		newMigrateCommand(),
 		newImportOfficesCommand(),
+		newImportSalesCommand(),
 		newOfficeOverrideCommand(),
 		newCheckWatchesCommand(),
 	)
