@@ -141,7 +141,7 @@ func TestFillKeepsTheDrawingOfTheOfficialForm(t *testing.T) {
 	require.NoError(t, err)
 	drawing, _, err := filled.DereferenceStreamDict(attributes.Resources.DictEntry("XObject")["OfficialForm"])
 	require.NoError(t, err)
-	require.NoError(t, drawing.Decode())
+	require.NoError(t, drawing.DecodeWithLimit(1<<20))
 	assert.Equal(t, expected, drawing.Content)
 }
 

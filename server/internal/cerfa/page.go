@@ -112,7 +112,7 @@ func (e *objectEncoder) writeObject(object types.Object) {
 	case types.StreamDict:
 		value.Update("Length", types.Integer(len(value.Raw)))
 		e.writeObject(value.Dict)
-		fmt.Fprintf(e, "\nstream\n%s\nendstream", value.Raw)
+		e.WriteString("\nstream\n" + string(value.Raw) + "\nendstream")
 	default:
 		e.WriteString(value.PDFString())
 	}

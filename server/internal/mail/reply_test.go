@@ -20,7 +20,7 @@ func sendWithReply(t *testing.T, command, reply string) error {
 	t.Helper()
 	listener, err := net.Listen("tcp", "127.0.0.1:0")
 	require.NoError(t, err)
-	defer listener.Close()
+	t.Cleanup(func() { assert.NoError(t, listener.Close()) })
 	replies := map[string]string{"EHLO": "250-smtp.lopin.example\r\n250 ENHANCEDSTATUSCODES", "DATA": "354 Go on", "QUIT": "221 Bye"}
 	replies[command] = reply
 	go serveReplies(listener, replies)
@@ -36,7 +36,7 @@ func serveReplies(listener net.Listener, replies map[string]string) {
 	if err != nil {
 		return
 	}
-	defer connection.Close()
+	defer func() { _ = connection.Close() }()
 	client := textproto.NewConn(connection)
 	for reply := "220 Ready"; client.PrintfLine("%s", reply) == nil; {
 		line := "."
