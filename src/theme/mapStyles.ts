@@ -3,20 +3,20 @@ export const parcelStyles = {
   street: {
     outline: { strokeColor: '#64789b', strokeWidth: 0.8, fillColor: 'rgba(176, 190, 160, 0.2)' },
     selected: { strokeColor: '#36aaff', strokeWidth: 3.5, fillColor: 'rgba(29, 78, 216, 0.82)' },
-    label: { color: '#334155', textShadowColor: '#ffffff' },
+    label: { color: '#334155' },
+    selectedLabel: { color: '#ffffff', backgroundColor: '#466edf' },
   },
   aerial: {
     outline: { strokeColor: '#fef3c7', strokeWidth: 1.1, fillColor: 'rgba(14, 34, 63, 0.08)' },
     selected: { strokeColor: '#39dfff', strokeWidth: 3.5, fillColor: 'rgba(29, 78, 216, 0.4)' },
-    label: { color: '#ffffff', textShadowColor: '#000000' },
+    label: { color: '#ffffff', backgroundColor: 'rgba(8, 17, 31, 0.55)' },
+    selectedLabel: { color: '#ffffff', backgroundColor: '#1d4ed8' },
   },
 };
 
 export type PolygonStyle = (typeof parcelStyles)['street']['outline'];
 
 export const mapColors = {
-  selectedLabel: '#ffffff',
-  selectedLabelShadow: '#0b1730',
   marker: '#2563eb',
   markerBorder: '#ffffff',
   attribution: 'rgba(255, 255, 255, 0.88)',

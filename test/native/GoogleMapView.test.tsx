@@ -6,7 +6,7 @@ import type { MapViewHandle, MapViewProps } from '../../src/adapters/map/types';
 import { BORDEAUX, createRing, createSquareParcel } from '../support/parcelFixtures';
 import { nativeMap } from '../support/reactNativeMapsMock';
 
-jest.mock('react-native-maps', () => require('../support/reactNativeMapsMock'));
+jest.mock('react-native-maps', () => jest.requireActual('../support/reactNativeMapsMock'));
 
 const CAMERA = { center: BORDEAUX, zoom: 18 };
 const NATIVE_CAMERA = { center: { longitude: -0.5792, latitude: 44.8378 }, zoom: 18 };

@@ -9,7 +9,7 @@ import { BORDEAUX, createParcelGrid, createParcelTile } from '../support/parcelF
 import { Polygon } from '../support/reactNativeMapsMock';
 import { renderApp } from '../support/renderApp';
 
-jest.mock('react-native-maps', () => require('../support/reactNativeMapsMock'));
+jest.mock('react-native-maps', () => jest.requireActual('../support/reactNativeMapsMock'));
 
 const parcels = createParcelGrid(20, 25);
 

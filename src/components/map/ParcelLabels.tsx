@@ -1,5 +1,5 @@
 import { memo } from 'react';
-import { StyleSheet, Text } from 'react-native';
+import { StyleSheet, Text, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 
 import type { Parcel } from '../../domain/api.gen';
@@ -7,7 +7,7 @@ import type { Viewport } from '../../domain/camera';
 import { selectLabels } from '../../domain/parcelLabels';
 import type { BaseLayer } from '../../domain/tiles';
 import { durations, fontFamilies } from '../../theme';
-import { mapColors, parcelStyles } from '../../theme/mapStyles';
+import { parcelStyles } from '../../theme/mapStyles';
 
 const LABEL_WIDTH = 100;
 const LABEL_HEIGHT = 16;
@@ -29,34 +29,43 @@ export const ParcelLabels = memo(function ParcelLabels({
   viewport,
   baseLayer,
 }: Props) {
+  const labelStyles = parcelStyles[baseLayer];
   return (
-    <Animated.View aria-hidden entering={FadeIn.duration(durations.short)} style={styles.layer}>
-      {selectLabels(parcels, viewport, selectedParcel).map(({ id, text, x, y, isSelected }) => (
-        <Text
-          key={id}
-          allowFontScaling={false}
-          style={[
-            styles.label,
-            isSelected ? styles.selected : parcelStyles[baseLayer].label,
-            { left: x - LABEL_WIDTH / 2, top: y - LABEL_HEIGHT / 2 },
-          ]}
-        >
-          {text}
-        </Text>
-      ))}
-    </Animated.View>
+    <View aria-hidden style={styles.layer}>
+      <Animated.View entering={FadeIn.duration(durations.short)} style={StyleSheet.absoluteFill}>
+        {selectLabels(parcels, viewport, selectedParcel).map(({ id, text, x, y, isSelected }) => (
+          <View key={id} style={[styles.anchor, { left: x, top: y }]}>
+            <Text
+              allowFontScaling={false}
+              style={[
+                styles.label,
+                isSelected ? [styles.bold, labelStyles.selectedLabel] : labelStyles.label,
+              ]}
+            >
+              {text}
+            </Text>
+          </View>
+        ))}
+      </Animated.View>
+    </View>
   );
 });
 
 const styles = StyleSheet.create({
   layer: { ...StyleSheet.absoluteFill, pointerEvents: 'none' },
-  label: {
+  anchor: {
     position: 'absolute',
+    alignItems: 'center',
     width: LABEL_WIDTH,
-    textAlign: 'center',
+    marginLeft: -LABEL_WIDTH / 2,
+    marginTop: -LABEL_HEIGHT / 2,
+  },
+  label: {
+    paddingHorizontal: 3,
+    borderRadius: 4,
     fontFamily: fontFamilies.medium,
     fontSize: 12,
     lineHeight: LABEL_HEIGHT,
   },
-  selected: { fontFamily: fontFamilies.bold, fontSize: 13, color: mapColors.selectedLabel },
+  bold: { fontFamily: fontFamilies.bold, fontSize: 13 },
 });
