@@ -106,8 +106,8 @@ func newHouse(id parcel.ID, bearing, distanceM float64) dvftest.Row {
 	return dvftest.Row{ParcelID: id, Location: location, PremisesType: dvf.House, BuiltAreaM2: 100}
 }
 
-func newPremises(premisesType dvf.PremisesType, builtAreaM2, lot int) dvftest.Row {
-	return dvftest.Row{ParcelID: neighbourID, Location: target.Center, PremisesType: premisesType, BuiltAreaM2: builtAreaM2, Lot: lot}
+func newFlat(builtAreaM2, lot int) dvftest.Row {
+	return dvftest.Row{ParcelID: neighbourID, Location: target.Center, PremisesType: dvf.Apartment, BuiltAreaM2: builtAreaM2, Lot: lot}
 }
 
 func addLand(row dvftest.Row, use string, areaM2 int) dvftest.Row {

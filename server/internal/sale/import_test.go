@@ -10,7 +10,6 @@ import (
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
-	"lopin/internal/provider/dvf"
 	"lopin/internal/provider/dvf/dvftest"
 	"lopin/internal/sale"
 )
@@ -59,7 +58,7 @@ func TestImportReplacesThePreviousRelease(t *testing.T) {
 
 func TestEqualFlatsSoldOnOneDayStayDistinct(t *testing.T) {
 	t.Parallel()
-	flat := newSale("2025-01-01", 90_000, newPremises(dvf.Apartment, 30, 0))
+	flat := newSale("2025-01-01", 90_000, newFlat(30, 0))
 
 	assert.Len(t, listSales(t, newServiceWith(t, flat, flat, flat), target), 3)
 }

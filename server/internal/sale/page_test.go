@@ -8,7 +8,6 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"lopin/internal/parcel"
-	"lopin/internal/provider/dvf"
 	"lopin/internal/sale"
 )
 
@@ -56,7 +55,7 @@ func TestPagePastTheEndIsEmpty(t *testing.T) {
 
 func TestTypeFiltersTheSalesButNotTheStatistics(t *testing.T) {
 	t.Parallel()
-	service := newServiceWith(t, append(newHouseSales(2), newSale("2025-06-01", 90_000, newPremises(dvf.Apartment, 30, 1)))...)
+	service := newServiceWith(t, append(newHouseSales(2), newSale("2025-06-01", 90_000, newFlat(30, 1)))...)
 
 	page := getPage(t, service, target, sale.PageQuery{Type: sale.Apartment, Limit: 50})
 
@@ -68,10 +67,10 @@ func TestTypeFiltersTheSalesButNotTheStatistics(t *testing.T) {
 
 func TestMediansLeaveOutBulkAndUnpricedSales(t *testing.T) {
 	t.Parallel()
-	flat := newPremises(dvf.Apartment, 50, 1)
+	flat := newFlat(50, 1)
 	service := newServiceWith(t,
 		newSale("2024-02-01", 100_000, flat), newSale("2024-03-01", 150_000, flat), newSale("2025-02-01", 500_000, flat),
-		newSale("2025-03-01", 0, flat), newSale("2025-04-01", 900_000, flat, newPremises(dvf.Apartment, 60, 2)))
+		newSale("2025-03-01", 0, flat), newSale("2025-04-01", 900_000, flat, newFlat(60, 2)))
 
 	statistics := getPage(t, service, target, sale.PageQuery{}).Statistics[0]
 
