@@ -1,0 +1,104 @@
+import { getButton, goOffline, tapButton } from '../support/actions';
+import { expect, test } from '../support/fixtures';
+import {
+  expectSelectedParcel,
+  getParcel,
+  openMap,
+  openReferenceForm,
+  openSearch,
+  submitReference,
+  typeSearch,
+} from '../support/map';
+import { saveScreenshot, SMALL_VIEWPORT } from '../support/screenshots';
+
+const TILE_URLS = '**/tiles/parcels/**';
+const SIZES = [
+  { suffix: '', viewport: { width: 390, height: 844 } },
+  { suffix: '-small', viewport: SMALL_VIEWPORT },
+];
+
+for (const { suffix, viewport } of SIZES) {
+  test.describe(`${viewport.width} dp`, () => {
+    test.use({ viewport });
+
+    async function saveState(page, name, text) {
+      await expect(page.getByText(text).first()).toBeInViewport();
+      await saveScreenshot(page, name + suffix);
+    }
+
+    test('map', async ({ page, user: _user }) => {
+      await openMap(page);
+      await saveState(page, 'map-street', 'Touchez une parcelle');
+      await tapButton(page, 'Vue aérienne');
+      await saveState(page, 'map-aerial', 'Vue plan');
+      await getParcel(page, '33063000AB0123').click();
+      await expectSelectedParcel(page, 'AB 123');
+      await saveScreenshot(page, `map-aerial-selected${suffix}`);
+      await tapButton(page, 'Vue plan');
+      await saveState(page, 'map-selected', 'AB 123');
+
+      await goOffline(page);
+      await page.reload();
+      await saveState(page, 'map-offline', /^Hors ligne/);
+      await openSearch(page);
+      await saveState(page, 'search-recent-offline', 'Bordeaux · AB 123');
+      await typeSearch(page, 'bordeaux');
+      await saveState(page, 'search-offline', 'Pas de connexion');
+    });
+
+    test('map failures', async ({ page, user: _user }) => {
+      await page.route(TILE_URLS, (route) => route.abort());
+      await page.goto('/');
+      await saveState(page, 'map-tiles-failed', /n’ont pas pu être chargées/);
+      await page.route(TILE_URLS, () => {});
+      await tapButton(page, 'Réessayer');
+      await saveState(page, 'map-loading', 'Chargement des parcelles');
+      await tapButton(page, 'Me situer');
+      await saveState(page, 'map-location-denied', 'Zoomez pour voir les parcelles');
+      await page.goto('/parcels/33063000ZZ9999');
+      await expect(getButton(page, 'Fermer')).toBeVisible();
+      await saveScreenshot(page, `map-parcel-not-found${suffix}`);
+    });
+
+    test('search', async ({ page, user: _user }) => {
+      await openMap(page);
+      await openSearch(page);
+      await saveState(page, 'search-examples', 'Vous pouvez chercher');
+      await typeSearch(page, 'zzzzzz');
+      await saveState(page, 'search-empty', 'Aucun résultat');
+      await typeSearch(page, '20004');
+      await saveState(page, 'search-refused', /2A/);
+      await typeSearch(page, '13100 BI 78');
+      await saveState(page, 'search-parcels', 'Saint-Rémy-de-Provence · BI 78');
+      await typeSearch(page, '14 rue des tilleuls');
+      await saveState(page, 'search-addresses', '14 Rue des Tilleuls');
+      await tapButton(page, /^14 Rue des Tilleuls.*Bordeaux/);
+      await saveState(page, 'map-choice-nearest', /placée sur la voie/);
+      await tapButton(page, 'Fermer');
+
+      await openSearch(page);
+      await openReferenceForm(page);
+      await saveState(page, 'search-reference', 'Trouver la parcelle');
+      await submitReference(page, '13100', 'BI', '78');
+      await page.getByText('Aix-en-Provence').scrollIntoViewIfNeeded();
+      await saveState(page, 'search-reference-ambiguous', /Plusieurs communes/);
+      await submitReference(page, '49228', 'ZZ', '9');
+      await saveState(page, 'search-reference-not-found', /n’a pas de parcelle/);
+      await submitReference(page, '49228', 'AL', '104');
+      await saveState(page, 'map-choice-prefix', /existe plusieurs fois/);
+    });
+  });
+}
+
+test.describe('English', () => {
+  test.use({ locale: 'en-GB', viewport: SMALL_VIEWPORT });
+
+  test('map and reference form', async ({ page, user: _user }) => {
+    await openMap(page);
+    await saveScreenshot(page, 'map-street-small-en');
+    await tapButton(page, /^Search for an address/);
+    await page.getByRole('radio', { name: 'Reference' }).click();
+    await expect(getButton(page, 'Find the parcel')).toBeVisible();
+    await saveScreenshot(page, 'search-reference-small-en');
+  });
+});
