@@ -11,6 +11,7 @@ import (
 	"gorm.io/gorm"
 
 	"lopin/internal/job"
+	"lopin/internal/parcel"
 	"lopin/internal/provider/directory"
 )
 
@@ -99,7 +100,7 @@ func (s *Service) replaceRows(ctx context.Context, offices []directory.Office, a
 func newOfficeRow(office directory.Office, importedAt time.Time) officeRow {
 	row := officeRow{
 		Office:         Office{ID: office.ID, Name: office.Name, Email: office.Email, PostalAddress: office.PostalAddress, Phone: office.Phone},
-		DepartmentCode: getDepartmentCode(office.SeatInseeCode),
+		DepartmentCode: parcel.GetDepartmentCode(office.SeatInseeCode),
 		ImportedAt:     importedAt,
 	}
 	if office.Location != nil {

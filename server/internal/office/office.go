@@ -7,7 +7,6 @@ import (
 	"fmt"
 	"math"
 	"slices"
-	"strings"
 	"time"
 
 	"github.com/paulmach/orb"
@@ -16,6 +15,7 @@ import (
 
 	"lopin/internal/apperror"
 	"lopin/internal/clock"
+	"lopin/internal/parcel"
 	"lopin/internal/provider/directory"
 )
 
@@ -65,7 +65,7 @@ const candidatesQuery = `
 // Offices that all share one email address count as one.
 func (s *Service) List(ctx context.Context, inseeCode string, near *orb.Point) ([]Office, error) {
 	var rows []officeRow
-	arguments := map[string]any{"inseeCode": inseeCode, "departmentCode": getDepartmentCode(inseeCode)}
+	arguments := map[string]any{"inseeCode": inseeCode, "departmentCode": parcel.GetDepartmentCode(inseeCode)}
 	if err := s.DB.WithContext(ctx).Raw(candidatesQuery, arguments).Scan(&rows).Error; err != nil {
 		return nil, fmt.Errorf("list offices of commune %s: %w", inseeCode, err)
 	}
@@ -106,11 +106,4 @@ func haveSameEmail(offices []Office) bool {
 	return !slices.ContainsFunc(offices, func(office Office) bool {
 		return office.Email == "" || office.Email != offices[0].Email
 	})
-}
-
-func getDepartmentCode(inseeCode string) string {
-	if strings.HasPrefix(inseeCode, "97") {
-		return fmt.Sprintf("%.3s", inseeCode)
-	}
-	return fmt.Sprintf("%.2s", inseeCode)
 }

@@ -4,10 +4,10 @@ import "strings"
 
 // GetDepartmentName returns the department of a commune, or "" when inseeCode belongs to none.
 func GetDepartmentName(inseeCode string) string {
-	return departmentNames[getDepartmentCode(inseeCode)]
+	return departmentNames[GetDepartmentCode(inseeCode)]
 }
 
-func getDepartmentCode(inseeCode string) string {
+func GetDepartmentCode(inseeCode string) string {
 	length := 2
 	if strings.HasPrefix(inseeCode, "97") {
 		length = 3

@@ -15,7 +15,7 @@ func (id ID) Section() string   { return string(id[8:10]) }
 func (id ID) Number() string    { return string(id[10:]) }
 
 // DepartmentCode has three characters overseas and two elsewhere.
-func (id ID) DepartmentCode() string { return getDepartmentCode(id.InseeCode()) }
+func (id ID) DepartmentCode() string { return GetDepartmentCode(id.InseeCode()) }
 
 // FormatSection returns "AB", or "073 AL" with a prefix.
 func (id ID) FormatSection() string {
