@@ -12,10 +12,38 @@ import {
 
 test.beforeEach(({ page, user: _user }) => openMap(page));
 
-test('a tap selects a parcel', async ({ page }) => {
+test('a tap opens the sheet of a parcel', async ({ page }) => {
   await getParcel(page, '33063000AB0123').click();
 
   await expectSelectedParcel(page, 'AB 123');
+  await expect(page.getByTestId('parcel-identity')).toContainText('33063000AB0123');
+});
+
+test('a drag loads the parcels of the next streets', async ({ page }) => {
+  const parcels = page.getByTestId(/^parcel-33063000/);
+  const listIds = () => parcels.evaluateAll((nodes) => nodes.map((node) => node.dataset.testid));
+  const initialIds = await listIds();
+
+  await page.mouse.move(370, 400);
+  await page.mouse.down();
+  await page.mouse.move(20, 400, { steps: 3 });
+  await page.mouse.up();
+
+  await expect(getParcel(page, '33063000AB0123')).toBeHidden();
+  await expect
+    .poll(async () => (await listIds()).some((id) => !initialIds.includes(id)))
+    .toBe(true);
+});
+
+test('a failed banner moves no control', async ({ page }) => {
+  await expect(page.getByTestId('ad-banner')).toBeVisible();
+  const expectedBox = await getButton(page, 'Me situer').boundingBox();
+
+  await page.evaluate(() => localStorage.setItem('dev.adBanner', 'failed'));
+  await openMap(page);
+
+  await expect(page.getByTestId('ad-banner')).toBeHidden();
+  expect(await getButton(page, 'Me situer').boundingBox()).toEqual(expectedBox);
 });
 
 test('a denied location centres France, and search still works', async ({ page }) => {
@@ -39,6 +67,7 @@ test('a viewed parcel opens after an offline restart', async ({ page }) => {
   await getParcel(page, '33063000AB0123').click();
 
   await expectSelectedParcel(page, 'AB 123');
+  await expect(page.getByText(/^642\sm²$/)).toBeInViewport();
 });
 
 test.describe('search', () => {
@@ -50,6 +79,7 @@ test.describe('search', () => {
     await submitReference(page, '33063', 'AB', '0123');
 
     await expectSelectedParcel(page, 'AB 123');
+    await expect(page.getByText(/^642\sm²$/)).toBeInViewport();
   });
 
   test('each spelling of a reference finds the same parcel', async ({ page }) => {

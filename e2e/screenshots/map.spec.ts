@@ -83,8 +83,10 @@ for (const { suffix, viewport } of SIZES) {
       await page.getByText('Aix-en-Provence').scrollIntoViewIfNeeded();
       await saveState(page, 'search-reference-ambiguous', /Plusieurs communes/);
       await submitReference(page, '49228', 'ZZ', '9');
+      await expect(getParcel(page, '33063000AB0123')).toBeHidden();
       await saveState(page, 'search-reference-not-found', /n’a pas de parcelle/);
       await submitReference(page, '49228', 'AL', '104');
+      await expect(page.getByText('073 AL 104', { exact: true })).toBeInViewport();
       await saveState(page, 'map-choice-prefix', /existe plusieurs fois/);
     });
   });

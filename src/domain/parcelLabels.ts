@@ -6,7 +6,7 @@ import { formatParcelReference, stripPadding } from './parcelId';
 export interface ParcelLabel extends Point {
   id: string;
   text: string;
-  isSelected: boolean;
+  isReference: boolean;
 }
 
 export const MAX_LABELS = 80;
@@ -16,9 +16,9 @@ const MIN_LABELLED_AREA = 900;
 const CHARACTER_WIDTH = 9;
 const LINE_HEIGHT = 20;
 
-function createLabel(parcel: Parcel, viewport: Viewport, isSelected: boolean): ParcelLabel {
-  const text = isSelected ? formatParcelReference(parcel.id) : stripPadding(parcel.number);
-  return { id: parcel.id, text, isSelected, ...toScreenPoint(parcel.center, viewport) };
+function createLabel(parcel: Parcel, viewport: Viewport, isReference: boolean): ParcelLabel {
+  const text = isReference ? formatParcelReference(parcel.id) : stripPadding(parcel.number);
+  return { id: parcel.id, text, isReference, ...toScreenPoint(parcel.center, viewport) };
 }
 
 function overlaps(a: ParcelLabel, b: ParcelLabel): boolean {
@@ -30,11 +30,11 @@ function isOnScreen({ x, y }: Point, { width, height }: Viewport): boolean {
   return x > 0 && x < width && y > 0 && y < height;
 }
 
-/** The selected parcel's reference, then the numbers that fit, largest parcel first. */
+/** The references of `namedParcels`, then the numbers that fit, largest parcel first. */
 export function selectLabels(
   parcels: Parcel[],
   viewport: Viewport,
-  selectedParcel?: Parcel,
+  namedParcels: Parcel[] = [],
 ): ParcelLabel[] {
   const { center, zoom } = viewport.camera;
   const minAreaM2 = MIN_LABELLED_AREA * getMetersPerDp(center, zoom) ** 2;
@@ -43,7 +43,7 @@ export function selectLabels(
     .filter((parcel) => getArea(parcel) >= minAreaM2)
     .sort((a, b) => getArea(b) - getArea(a));
 
-  const labels = selectedParcel ? [createLabel(selectedParcel, viewport, true)] : [];
+  const labels = namedParcels.map((parcel) => createLabel(parcel, viewport, true));
   for (const parcel of candidates) {
     if (labels.length === MAX_LABELS) break;
     const label = createLabel(parcel, viewport, false);

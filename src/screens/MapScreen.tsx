@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ParcelChooser } from '../components/map/ParcelChooser';
 import { ParcelMap } from '../components/map/ParcelMap';
+import { PARCEL_SHEET_LOW_HEIGHT, ParcelSheet } from '../components/parcel/ParcelSheet';
 import { Header } from '../components/ui';
 import { useAndroidBack } from '../hooks/useAndroidBack';
 import { useSelectParcel } from '../hooks/useSelectParcel';
@@ -27,7 +28,7 @@ export function MapScreen({ navigation, route }: TabScreenProps<'Map'>) {
   const tabBarStyle = useTabBarStyle();
   const { selectParcel } = useSelectParcel();
   const parcelId = route.params?.parcelId;
-  const sheetHeight = 320 + insets.bottom;
+  const sheetHeight = PARCEL_SHEET_LOW_HEIGHT + insets.bottom;
 
   useAndroidBack(selection !== undefined, clearSelection);
 
@@ -57,6 +58,9 @@ export function MapScreen({ navigation, route }: TabScreenProps<'Map'>) {
           onChoose={(parcel) => selectParcel(parcel, 'frame')}
           onClose={clearSelection}
         />
+      )}
+      {selection?.kind === 'parcel' && (
+        <ParcelSheet parcel={selection.parcel} onClose={clearSelection} />
       )}
     </View>
   );

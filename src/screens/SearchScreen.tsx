@@ -1,9 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { MapPreview } from '../components/search/MapPreview';
 import { RecentParcels } from '../components/search/RecentParcels';
 import { ReferenceForm } from '../components/search/ReferenceForm';
 import { SearchField } from '../components/search/SearchField';
@@ -88,20 +89,15 @@ export function SearchScreen({ navigation }: ScreenProps<'Search'>) {
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         style={[styles.fill, segment === 'text' && styles.page]}
-        contentContainerStyle={[styles.content, { paddingBottom: insets.bottom }]}
+        contentContainerStyle={styles.content}
       >
         {segment === 'reference' ? (
           <>
             <ReferenceForm form={referenceForm} />
-            <Pressable
-              role="button"
-              aria-label={t('showMap')}
-              onPress={() => returnToMap()}
-              style={styles.fill}
-            />
+            <MapPreview onOpen={() => returnToMap()} />
           </>
         ) : (
-          <View style={styles.list}>
+          <View style={[styles.list, { marginBottom: insets.bottom }]}>
             {isSearchable(text) ? (
               <SearchResults
                 search={search}

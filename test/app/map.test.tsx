@@ -1,4 +1,5 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { BackHandler, Platform } from 'react-native';
 
 import { FRANCE_CAMERA } from '../../src/domain/camera';
 import { createFakeServer, createRefusal } from '../support/fakeServer';
@@ -68,6 +69,18 @@ describe('a tap', () => {
 
     expect(map.cameraMoves).toEqual([{ center: BORDEAUX, zoom: 8 }]);
   });
+});
+
+test("Android's back button closes the sheet", async () => {
+  const addListener = jest.spyOn(BackHandler, 'addEventListener');
+  await renderMap({ parcels: [parcel] });
+  const platform = jest.replaceProperty(Platform, 'OS', 'android');
+  await tapMap(BORDEAUX);
+
+  await act(async () => addListener.mock.lastCall[1]());
+  platform.restore();
+
+  expect(screen.queryByTestId('parcel-identity')).toBeNull();
 });
 
 test('a distant map asks to zoom in and requests no parcel', async () => {
@@ -157,6 +170,15 @@ describe('a link to a parcel', () => {
     await openUrl(link);
 
     expect(getMapProps().selectedParcel).toEqual(parcel);
+  });
+
+  test('that was tapped earlier opens offline', async () => {
+    const { restartApp } = await renderMap({ parcels: [parcel] });
+    await tapMap(BORDEAUX);
+
+    await restartApp({ isOnline: false, initialUrl: link });
+
+    await waitFor(() => expect(getMapProps().selectedParcel).toEqual(parcel));
   });
 
   test("that does not exist shows the server's message", async () => {

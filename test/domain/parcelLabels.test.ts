@@ -10,7 +10,7 @@ test('writes the number without padding at the centre of the parcel', () => {
 });
 
 test('writes the reference of the selected parcel instead of its number', () => {
-  expect(getTexts(selectLabels([parcel], viewport, parcel))).toEqual(['AB 23']);
+  expect(getTexts(selectLabels([parcel], viewport, [parcel]))).toEqual(['AB 23']);
 });
 
 test('skips a parcel too small for its number', () => {

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 
 import { GoogleMapView } from '../../src/adapters/map/GoogleMapView';
 import { createFakeAdapters } from '../support/fakeAdapters';
@@ -38,4 +38,15 @@ test('among 500 parcels, a tap renders only the highlight', async () => {
   await tapParcel(251);
 
   expect(Polygon).toHaveBeenCalledTimes(1);
+});
+
+test("among 500 parcels, a tap shows the sheet's header without the server", async () => {
+  const { server } = await renderDenseMap();
+  server.on('GET /parcels/{id}', () => new Promise(() => {}));
+
+  await tapParcel(250);
+
+  const header = within(screen.getByTestId('parcel-identity'));
+  expect(header.getByText(new RegExp(parcels[250].id))).toBeOnTheScreen();
+  expect(server.getCalls('GET /parcels/{id}')).toEqual([]);
 });

@@ -1,4 +1,4 @@
-import { toScreenPoint, type Viewport } from '../../../src/domain/camera';
+import { isParcelZoom, toScreenPoint, type Viewport } from '../../../src/domain/camera';
 import { projectPosition } from '../../../src/domain/mercator';
 import type { BaseLayer } from '../../../src/domain/tiles';
 import { createRandom, toPathData } from './drawing';
@@ -42,7 +42,8 @@ interface Props {
 export function Backdrop({ viewport, baseLayer, hasParcels }: Props) {
   const colors = COLORS[baseLayer];
   const { center, zoom } = viewport.camera;
-  if (hasParcels) return <rect width="100%" height="100%" fill={colors.road} />;
+  if (hasParcels && isParcelZoom(zoom))
+    return <rect width="100%" height="100%" fill={colors.road} />;
 
   if (zoom < COUNTRY_MAX_ZOOM) {
     const rings = FRANCE_OUTLINE.map((ring) => ring.map((point) => toScreenPoint(point, viewport)));

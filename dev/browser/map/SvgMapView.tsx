@@ -46,7 +46,8 @@ const ParcelShape = memo(function ParcelShape(props: ParcelShapeProps) {
 
 /** Stands in for Google Maps in the browser. It requests nothing from the network. */
 export function SvgMapView(props: MapViewProps) {
-  const { bottomPadding, baseLayer, parcels, selectedParcel, markerPosition } = props;
+  const { bottomPadding, baseLayer, parcels, candidateParcels, selectedParcel, markerPosition } =
+    props;
   const [size, setSize] = useState({ width: 0, height: 0 });
   const { width } = size;
   const height = size.height - bottomPadding;
@@ -62,7 +63,7 @@ export function SvgMapView(props: MapViewProps) {
     `translate(${width / 2} ${height / 2}) scale(${2 ** (camera.zoom - DRAWING_ZOOM)}) ` +
     `translate(${origin.x - center.x} ${origin.y - center.y})`;
   const marker = markerPosition && toScreenPoint(markerPosition, viewport);
-  const { outline, selected } = parcelStyles[baseLayer];
+  const { outline, candidate, selected } = parcelStyles[baseLayer];
 
   return (
     <View
@@ -80,6 +81,15 @@ export function SvgMapView(props: MapViewProps) {
               parcel={parcel}
               polygonStyle={outline}
               hasAerialPlot={baseLayer === 'aerial'}
+              {...origin}
+            />
+          ))}
+          {candidateParcels?.map((parcel) => (
+            <ParcelShape
+              key={parcel.id}
+              testID="candidate-parcel"
+              parcel={parcel}
+              polygonStyle={candidate}
               {...origin}
             />
           ))}

@@ -22,6 +22,7 @@ export function GoogleMapView({
   baseLayer,
   isOffline,
   parcels,
+  candidateParcels,
   selectedParcel,
   markerPosition,
   onPress,
@@ -56,7 +57,7 @@ export function GoogleMapView({
     if (camera?.zoom) onCameraIdle({ center: fromLatLng(camera.center), zoom: camera.zoom });
   }
 
-  const { outline, selected } = parcelStyles[baseLayer];
+  const { outline, candidate, selected } = parcelStyles[baseLayer];
   return (
     <MapView
       ref={mapRef}
@@ -82,6 +83,9 @@ export function GoogleMapView({
       <TileLayers baseLayer={baseLayer} isOffline={isOffline} />
       {parcels.map((parcel) => (
         <ParcelPolygons key={parcel.id} parcel={parcel} polygonStyle={outline} zIndex={0} />
+      ))}
+      {candidateParcels?.map((parcel) => (
+        <ParcelPolygons key={parcel.id} parcel={parcel} polygonStyle={candidate} zIndex={1} />
       ))}
       {selectedParcel && (
         <ParcelPolygons

@@ -18,6 +18,8 @@ export interface MapViewProps {
   /** Draws the base layer from the tile store instead of the network. */
   isOffline: boolean;
   parcels: Parcel[];
+  /** The parcels that the user is asked to choose among. */
+  candidateParcels?: Parcel[];
   selectedParcel?: Parcel;
   /** The address that was searched for, or the user's position. */
   markerPosition?: Position;

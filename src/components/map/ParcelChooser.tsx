@@ -7,7 +7,8 @@ import type { Parcel } from '../../domain/api.gen';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useFormat } from '../../hooks/useFormat';
 import type { ChoiceReason } from '../../stores/mapSelection';
-import { colors, PaletteProvider, palettes, radius, spacing } from '../../theme';
+import { PaletteProvider, spacing } from '../../theme';
+import { darkSheetStyles } from '../../theme/sheetStyles';
 import { ParcelRow } from '../parcel/ParcelRow';
 import { RowsCard } from '../search/RowsCard';
 import { IconButton, Text } from '../ui';
@@ -42,8 +43,7 @@ export function ParcelChooser({ parcels, reason, height, onChoose, onClose }: Pr
         enableDynamicSizing={false}
         enablePanDownToClose
         onClose={onClose}
-        backgroundStyle={styles.background}
-        handleIndicatorStyle={styles.handle}
+        {...darkSheetStyles}
       >
         <BottomSheetScrollView
           contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}
@@ -76,14 +76,7 @@ export function ParcelChooser({ parcels, reason, height, onChoose, onClose }: Pr
 }
 
 const styles = StyleSheet.create({
-  background: {
-    borderRadius: radius.sheet,
-    borderTopWidth: 4,
-    borderColor: colors.accentLine,
-    backgroundColor: colors.navy,
-  },
-  handle: { width: 42, marginTop: spacing.xs, backgroundColor: palettes.dark.strongBorder },
-  content: { gap: spacing.md, paddingHorizontal: spacing.lg },
+  content: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
   heading: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md },
   texts: { flex: 1, gap: spacing.xs },
 });

@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 
@@ -14,7 +13,8 @@ const LABEL_HEIGHT = 16;
 
 type Props = {
   parcels: Parcel[];
-  selectedParcel?: Parcel;
+  /** Labelled with their section as well as their number. */
+  namedParcels: Parcel[];
   viewport: Viewport;
   baseLayer: BaseLayer;
 };
@@ -23,23 +23,18 @@ type Props = {
  * Plain text over the map, valid while the camera rests. A native marker for each number would
  * cost a bitmap, and on Android would take the taps meant for the neighbouring parcel.
  */
-export const ParcelLabels = memo(function ParcelLabels({
-  parcels,
-  selectedParcel,
-  viewport,
-  baseLayer,
-}: Props) {
+export function ParcelLabels({ parcels, namedParcels, viewport, baseLayer }: Props) {
   const labelStyles = parcelStyles[baseLayer];
   return (
     <View aria-hidden style={styles.layer}>
       <Animated.View entering={FadeIn.duration(durations.short)} style={StyleSheet.absoluteFill}>
-        {selectLabels(parcels, viewport, selectedParcel).map(({ id, text, x, y, isSelected }) => (
+        {selectLabels(parcels, viewport, namedParcels).map(({ id, text, x, y, isReference }) => (
           <View key={id} style={[styles.anchor, { left: x, top: y }]}>
             <Text
               allowFontScaling={false}
               style={[
                 styles.label,
-                isSelected ? [styles.bold, labelStyles.selectedLabel] : labelStyles.label,
+                isReference ? [styles.bold, labelStyles.referenceLabel] : labelStyles.label,
               ]}
             >
               {text}
@@ -49,7 +44,7 @@ export const ParcelLabels = memo(function ParcelLabels({
       </Animated.View>
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({
   layer: { ...StyleSheet.absoluteFill, pointerEvents: 'none' },

@@ -57,6 +57,9 @@ export function ParcelMap({ sheetHeight }: { sheetHeight: number }) {
   }
 
   const selectedParcel = selection?.kind === 'parcel' ? selection.parcel : undefined;
+  const choice = selection?.kind === 'choice' ? selection : undefined;
+  // Parcels under different prefixes have the same number, and are often far apart.
+  const prefixMatches = choice?.reason === 'prefix' ? choice.parcels : [];
   // The tab bar hides under a sheet. The map keeps its height, or its centre would jump.
   const frameStyle = isSheetOpen && layout ? { height: layout.height } : styles.fill;
   return (
@@ -73,6 +76,7 @@ export function ParcelMap({ sheetHeight }: { sheetHeight: number }) {
         baseLayer={baseLayer}
         isOffline={!isOnline}
         parcels={tiles.parcels}
+        candidateParcels={choice?.parcels}
         selectedParcel={selectedParcel}
         markerPosition={markerPosition}
         onPress={handlePress}
@@ -85,7 +89,7 @@ export function ParcelMap({ sheetHeight }: { sheetHeight: number }) {
       {viewport && !isMoving && (
         <ParcelLabels
           parcels={tiles.parcels}
-          selectedParcel={selectedParcel}
+          namedParcels={selectedParcel ? [selectedParcel] : prefixMatches}
           viewport={viewport}
           baseLayer={baseLayer}
         />

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 
 import { useAdapters } from '../../adapters';
 import { ADDRESS_ZOOM, FRANCE_CAMERA } from '../../domain/camera';
@@ -8,6 +8,12 @@ import { showArea, useMapSelectionStore } from '../../stores/mapSelection';
 export function useLocateUser() {
   const { location } = useAdapters();
   const [failure, setFailure] = useState<'denied' | 'unavailable'>();
+
+  // Once the user has found a parcel another way, the notice has no purpose.
+  useEffect(
+    () => useMapSelectionStore.subscribe(({ selection }) => selection && setFailure(undefined)),
+    [],
+  );
 
   const { isPending, runAction } = usePendingAction(async () => {
     setFailure(undefined);
