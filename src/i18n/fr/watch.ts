@@ -1,1 +1,40 @@
-export const watch = {};
+export const watch = {
+  added: '{{parcel}} est maintenant surveillée.',
+  removed: '{{parcel}} n’est plus surveillée.',
+  removalFailed: 'La parcelle n’a pas pu être retirée. Elle reste surveillée.',
+  undo: 'Annuler',
+  unwatch: 'Ne plus surveiller {{parcel}}',
+  watches: 'Parcelles surveillées',
+  checked: 'Vérifiée {{moment}}',
+  inactive: 'En pause',
+  openMap: 'Ouvrir la carte',
+  tabLabel_one: 'Veille, {{count}} alerte non lue',
+  tabLabel_other: 'Veille, {{count}} alertes non lues',
+  empty: {
+    title: 'Aucune parcelle surveillée',
+    message: 'Choisissez une parcelle sur la carte, puis touchez « Surveiller ».',
+  },
+  lapsed: {
+    title: 'Votre abonnement est terminé.',
+    message: 'Vos parcelles sont conservées, mais ne sont plus vérifiées.',
+  },
+  pushDisabled: {
+    message: 'Les notifications sont désactivées : vos alertes n’apparaissent qu’ici.',
+  },
+  alerts: {
+    title: 'Alertes',
+    recent: 'Alertes récentes',
+    showAll: 'Voir toutes les alertes',
+    markAllRead: 'Tout marquer comme lu',
+    unread: 'Non lue',
+    unreadLabel_one: 'Alertes, {{count}} non lue',
+    unreadLabel_other: 'Alertes, {{count}} non lues',
+    new_sale: 'Nouvelle vente',
+    zoning_change: 'Le zonage a changé',
+    description: '{{parcel}} : {{summary}}',
+    emptyTitle: 'Aucune alerte',
+    emptyMessage:
+      'Une vente ou un changement de zonage sur une parcelle surveillée apparaîtra ici.',
+    openWatchlist: 'Ouvrir la Veille',
+  },
+};
