@@ -1,0 +1,72 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { useAdapters } from '../../adapters';
+import type { Request } from '../../domain/api.gen';
+import { useRequestPdf, type RequestDocument } from '../../services/requestPdf';
+import { showSnackbar } from '../../stores/snackbar';
+import { spacing } from '../../theme';
+import { Button, ErrorNotice, IconButton } from '../ui';
+
+/** Below this width, at the default font size, the three buttons fit a row only without icons. */
+const MIN_WIDTH_WITH_ICONS = 360;
+
+type Props = { request: Request; document?: RequestDocument };
+
+/** Print, share and save. The file is downloaded on mount, so that a tap answers at once. */
+export function PdfActions({ request, document = 'form' }: Props) {
+  const { t } = useTranslation('requests');
+  const { documents } = useAdapters();
+  const { width, fontScale } = useWindowDimensions();
+  const pdf = useRequestPdf(request, document);
+  const [error, setError] = useState<unknown>();
+  const hasIcons = width / fontScale >= MIN_WIDTH_WITH_ICONS;
+
+  async function runWithFile(action: (uri: string) => Promise<void>) {
+    setError(undefined);
+    try {
+      const uri = pdf.data ?? (await pdf.refetch({ throwOnError: true })).data;
+      if (uri) await action(uri);
+    } catch (failure) {
+      setError(failure);
+    }
+  }
+
+  async function saveFile(uri: string) {
+    if ((await documents.save(uri)) === 'saved') showSnackbar(t('pdf.saved'));
+  }
+
+  return (
+    <View style={styles.container}>
+      <ErrorNotice error={error} />
+      <View style={styles.row}>
+        <Button
+          label={t('pdf.print')}
+          icon={hasIcons ? 'printer-outline' : undefined}
+          onPress={() => runWithFile(documents.print)}
+          style={styles.button}
+        />
+        <Button
+          label={t('pdf.share')}
+          icon={hasIcons ? 'share-variant-outline' : undefined}
+          variant="secondary"
+          onPress={() => runWithFile(documents.share)}
+          style={styles.button}
+        />
+        <IconButton
+          label={t('pdf.save')}
+          icon="tray-arrow-down"
+          variant="plain"
+          onPress={() => runWithFile(saveFile)}
+        />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { gap: spacing.sm },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
+  button: { flexGrow: 1 },
+});

@@ -1,0 +1,29 @@
+import { parseISO } from 'date-fns/parseISO';
+
+import type { Request } from './api.gen';
+
+const MIN_POLL_INTERVAL_MS = 1500;
+const MAX_POLL_INTERVAL_MS = 30_000;
+const POLL_BACKOFF_RATIO = 0.3;
+
+/** The server allows no user step on a submitted request until its delivery report times out. */
+export function isAwaitingReport(request: Request): boolean {
+  return request.status === 'submitted' && request.allowedStatuses.length === 0;
+}
+
+/** The interval grows with the age of the newest awaited request. False when none is awaited. */
+export function getPollInterval(requests: Request[], lastPollTime: number): number | false {
+  const ages = requests
+    .filter(isAwaitingReport)
+    // The phone's clock may be behind the server's.
+    .map((request) => Math.abs(lastPollTime - parseISO(request.createdAt).getTime()));
+  if (ages.length === 0) return false;
+  const interval = Math.min(...ages) * POLL_BACKOFF_RATIO;
+  return Math.min(Math.max(interval, MIN_POLL_INTERVAL_MS), MAX_POLL_INTERVAL_MS);
+}
+
+/** Whether the office may have the request, and so may have replied. */
+export function hasBeenSent({ status, sentAt }: Request): boolean {
+  if (status === 'submitted') return sentAt !== undefined;
+  return status !== 'failed' && status !== 'ready_to_post';
+}
