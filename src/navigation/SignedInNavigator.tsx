@@ -19,6 +19,7 @@ import { SalesScreen } from '../screens/SalesScreen';
 import { SearchScreen } from '../screens/SearchScreen';
 import { SettingsScreen } from '../screens/SettingsScreen';
 import { useAccount } from '../services/account';
+import { useSubmitRecovery } from '../services/submission';
 import { Stack, STACK_OPTIONS } from './stack';
 import { TabNavigator } from './TabNavigator';
 import { usePendingLinkNavigation } from './useDeepLinks';
@@ -26,6 +27,7 @@ import { usePendingLinkNavigation } from './useDeepLinks';
 /** The tabs are the first screen that needs a profile, so a pending link opens from here. */
 function HomeScreen() {
   usePendingLinkNavigation();
+  useSubmitRecovery();
   return <TabNavigator />;
 }
 

@@ -14,10 +14,14 @@ export const useDraftStore = createAccountStore({
   createActions: (set, get) => {
     const findDraft = (id: string) => get().drafts.find((draft) => draft.id === id);
     const getOtherDrafts = (id: string) => get().drafts.filter((draft) => draft.id !== id);
-    const saveDraft = (draft: Draft) => set({ drafts: [draft, ...getOtherDrafts(draft.id)] });
+    const saveDraft = (draft: Draft) =>
+      set({
+        drafts: [{ ...draft, updatedAt: new Date().toISOString() }, ...getOtherDrafts(draft.id)],
+      });
     const removeDraft = (id: string) => set({ drafts: getOtherDrafts(id) });
 
     return {
+      findDraft,
       /** Returns the ID of the parcel's draft, which is created when there is none. */
       openDraft(parcel: Parcel): string {
         const existing = get().drafts.find((draft) => draft.parcel.id === parcel.id);
@@ -30,7 +34,7 @@ export const useDraftStore = createAccountStore({
       updateDraft(id: string, change: DraftChange) {
         const draft = findDraft(id);
         if (!draft || draft.isOutcomeUnknown) return;
-        saveDraft({ ...draft, ...change, updatedAt: new Date().toISOString() });
+        saveDraft({ ...draft, ...change });
       },
       /** Cancels a draft. Does nothing while the outcome of a submit is unknown. */
       deleteDraft(id: string) {

@@ -1,0 +1,64 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import type { Account, Office } from '../../domain/api.gen';
+import { selectOffice, type Draft, type Step } from '../../domain/draft';
+import { ParcelRow } from '../parcel/ParcelRow';
+import { Card, Divider, ListRow } from '../ui';
+import { OfficeRow } from './OfficeRow';
+import { REASON_ICONS } from './ReasonTiles';
+
+type Props = {
+  draft: Draft;
+  account: Account;
+  /** Undefined while the directory has not answered. */
+  offices: Office[] | undefined;
+  onOpenStep: (step: Step) => void;
+};
+
+/** Each row opens the place where it is edited, unless the draft is locked. */
+export function DraftRecap({ draft, account, offices, onOpenStep }: Props) {
+  const { t } = useTranslation('wizard');
+  const navigation = useNavigation();
+  const { parcel, reason, isOutcomeUnknown: isLocked } = draft;
+  const office = selectOffice(offices ?? [], draft.officeId);
+  const lotNumbers = draft.lotNumbers.trim();
+  const postalAddress = `${account.address}, ${account.postcode} ${account.city}`;
+
+  return (
+    <Card isPadded={false}>
+      <ParcelRow
+        parcel={parcel}
+        subtitle={lotNumbers ? t('submit.lots', { lotNumbers }) : parcel.id}
+        onPress={isLocked ? undefined : () => onOpenStep('parcel')}
+      />
+      <Divider isInset />
+      {reason && (
+        <ListRow
+          icon={REASON_ICONS[reason]}
+          title={t(`reasons.${reason}`)}
+          subtitle={draft.reasonText.trim()}
+          onPress={isLocked ? undefined : () => onOpenStep('reason')}
+        />
+      )}
+      <Divider isInset />
+      {offices && (
+        <>
+          <OfficeRow
+            office={office}
+            onPress={isLocked || offices.length < 2 ? undefined : () => onOpenStep('parcel')}
+          />
+          <Divider isInset />
+        </>
+      )}
+      <ListRow
+        icon="account-outline"
+        title={account.fullName}
+        subtitle={t('submit.replyTo', {
+          address: office?.acceptsEmail ? account.email : postalAddress,
+        })}
+        onPress={isLocked ? undefined : () => navigation.navigate('EditProfile')}
+      />
+    </Card>
+  );
+}

@@ -1,0 +1,23 @@
+import { useTranslation } from 'react-i18next';
+
+import { useDescribeError } from '../../hooks/useDescribeError';
+import { ConnectionError } from '../../services/errors';
+import { Button, ListSkeleton, Notice } from '../ui';
+
+/** Stands for the office while the directory has not answered. */
+export function OfficePlaceholder({ error, onRetry }: { error: unknown; onRetry: () => unknown }) {
+  const { t } = useTranslation(['wizard', 'common']);
+  const describeError = useDescribeError();
+  if (!error) return <ListSkeleton rowCount={1} />;
+
+  const isOffline = error instanceof ConnectionError;
+  return (
+    <Notice
+      tone="warning"
+      icon={isOffline ? 'cloud-off-outline' : undefined}
+      message={isOffline ? t('office.offline') : describeError(error)}
+    >
+      <Button label={t('common:retry')} variant="text" isCompact onPress={onRetry} />
+    </Notice>
+  );
+}

@@ -1,0 +1,99 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { LimitNotice } from '../../components/billing/LimitNotice';
+import { Button, Notice, Text } from '../../components/ui';
+import { CorrectionButton } from '../../components/wizard/CorrectionButton';
+import { DraftRecap } from '../../components/wizard/DraftRecap';
+import { OfficePlaceholder } from '../../components/wizard/OfficePlaceholder';
+import { StepLayout } from '../../components/wizard/StepLayout';
+import { findCorrection, selectOffice } from '../../domain/draft';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { ApiError, ConnectionError } from '../../services/errors';
+import { useOffices } from '../../services/offices';
+import { isConclusiveRefusal, useCurrentAccount, useSubmitDraft } from '../../services/submission';
+import type { StepProps } from './stepProps';
+
+export function SubmitStep({ draft, onChange, onOpenStep }: StepProps) {
+  const { t } = useTranslation(['wizard', 'common']);
+  const isOnline = useIsOnline();
+  const { data: account, error: accountError, refetch: refetchAccount } = useCurrentAccount();
+  const { data: offices, error: officesError, refetch: refetchOffices } = useOffices(draft.parcel);
+  const { submitDraft, isSending, error, clearError } = useSubmitDraft(draft.id);
+  // The user may be back from correcting the profile.
+  useFocusEffect(clearError);
+  if (!account) return null;
+
+  const { reachedLimit } = account.quota;
+  const refusal = isConclusiveRefusal(error) ? error : undefined;
+  const correction = account.creditCount === 0 ? 'credit' : refusal && findCorrection(refusal);
+  const isDuplicate = refusal?.code === 'duplicate_request';
+  const isEmail = selectOffice(offices ?? [], draft.officeId)?.acceptsEmail;
+
+  function getState() {
+    if (isSending) return 'sending';
+    if (draft.isOutcomeUnknown) return 'outcomeUnknown';
+    if (!isOnline || accountError instanceof ConnectionError) return 'unreachable';
+    if (reachedLimit) return 'limited';
+    if (correction) return 'needsCorrection';
+    return offices ? 'ready' : 'officeUnknown';
+  }
+  const state = getState();
+
+  const footerErrors: Partial<Record<typeof state, string>> = {
+    outcomeUnknown: error instanceof ApiError ? error.message : t('submit.connectionNeeded'),
+    unreachable: t('submit.connectionNeeded'),
+    needsCorrection: correction === 'credit' ? t('submit.noCredit') : refusal?.message,
+    ready: refusal?.message,
+  };
+
+  function confirmSubmit() {
+    if (isDuplicate) onChange({ confirmDuplicate: true });
+    submitDraft();
+  }
+
+  const footer =
+    state === 'needsCorrection' && correction ? (
+      <CorrectionButton correction={correction} onOpenStep={(step) => onOpenStep(step, refusal)} />
+    ) : (
+      <Button
+        label={t(isDuplicate ? 'submit.repeat' : isEmail ? 'submit.send' : 'submit.finalize')}
+        icon={isEmail ? 'send' : 'check'}
+        isLoading={state === 'sending'}
+        isDisabled={state !== 'ready' && state !== 'sending'}
+        onPress={confirmSubmit}
+      />
+    );
+
+  const renderRetry = (onRetry: () => unknown) =>
+    isOnline && <Button label={t('common:retry')} variant="text" isCompact onPress={onRetry} />;
+
+  return (
+    <StepLayout title={t('submit.title')} error={footerErrors[state]} footer={footer}>
+      {state === 'outcomeUnknown' && (
+        <Notice
+          tone="warning"
+          icon="cloud-question-outline"
+          title={t('submit.unknownTitle')}
+          message={t('submit.unknownMessage')}
+        >
+          {renderRetry(submitDraft)}
+        </Notice>
+      )}
+      {state === 'unreachable' && (
+        <Notice tone="warning" icon="cloud-off-outline" message={t('submit.draftKept')}>
+          {renderRetry(() => Promise.all([refetchAccount(), refetchOffices()]))}
+        </Notice>
+      )}
+      {state === 'limited' && reachedLimit && <LimitNotice limit={reachedLimit} />}
+      {state === 'officeUnknown' && (
+        <OfficePlaceholder error={officesError} onRetry={refetchOffices} />
+      )}
+      {state === 'ready' && error && !refusal && <Notice message={t('submit.notReceived')} />}
+      <DraftRecap draft={draft} account={account} offices={offices} onOpenStep={onOpenStep} />
+      <Text variant="caption" color="secondary">
+        {t(isEmail ? 'submit.emailTerms' : 'submit.postalTerms')}
+      </Text>
+    </StepLayout>
+  );
+}

@@ -1,0 +1,170 @@
+import {
+  useIsMutating,
+  useMutation,
+  useQueries,
+  useQuery,
+  useQueryClient,
+} from '@tanstack/react-query';
+import { useEffect } from 'react';
+
+import { useAdapters } from '../adapters';
+import { REQUEST_TIMEOUT_MS } from '../config/network';
+import type { Request, RequestInput } from '../domain/api.gen';
+import { buildRequestInput, type Draft } from '../domain/draft';
+import { useDraftStore } from '../stores/drafts';
+import { ACCOUNT_QUERY_KEY, useAccount } from './account';
+import { unwrap, type Api } from './client';
+import { ApiError } from './errors';
+import { useStoreRequest } from './requests';
+import { useApi, useUserId } from './SessionProvider';
+
+const SUBMIT_MUTATION_KEY = ['submitRequest'];
+const PREVIEW_FILE_NAME = 'preview.pdf';
+const OUTCOME_POLL_INTERVAL_MS = 3000;
+
+/** The server sends these without looking the request up, so they say nothing of an earlier call. */
+const INCONCLUSIVE_CODES = ['unauthorized', 'rate_limited', 'idempotency_conflict'];
+/** The only server errors that are raised before the submit's transaction. */
+const CONCLUSIVE_SERVER_CODES = ['form_unavailable', 'offices_unavailable', 'provider_unavailable'];
+
+/** True when `error` proves that the server has no request for the draft. */
+export function isConclusiveRefusal(error: unknown): error is ApiError {
+  if (!(error instanceof ApiError)) return false;
+  return error.status < 500
+    ? !INCONCLUSIVE_CODES.includes(error.code)
+    : CONCLUSIVE_SERVER_CODES.includes(error.code);
+}
+
+/** The account, read again on mount: its credits and limits decide whether a submit can succeed. */
+export function useCurrentAccount() {
+  const query = useAccount();
+  const { refetch } = query;
+  useEffect(() => void refetch({ cancelRefetch: false }), [refetch]);
+  return query;
+}
+
+/** `submittedAt` is set when the user requested the parcel in the last 30 days. */
+export function useRecentRequest(id: string) {
+  const api = useApi();
+  return useQuery({
+    queryKey: ['recentRequest', id],
+    queryFn: ({ signal }) =>
+      unwrap(api.GET('/parcels/{id}/recent-request', { params: { path: { id } }, signal })),
+    staleTime: 0,
+  });
+}
+
+/** The URI of the filled form, with a watermark. It spends nothing. */
+export function usePreview(draft: Draft) {
+  const api = useApi();
+  const userId = useUserId();
+  const { documents } = useAdapters();
+  const { fullName, address, postcode, city } = useAccount().data ?? {};
+  const body = buildRequestInput(draft);
+  return useQuery({
+    queryKey: ['preview', body, fullName, address, postcode, city],
+    queryFn: async ({ signal }) => {
+      const pdf = await unwrap(
+        api.POST('/requests/preview', { body, parseAs: 'arrayBuffer', signal }),
+      );
+      return documents.write(userId, PREVIEW_FILE_NAME, new Uint8Array(pdf));
+    },
+    staleTime: Infinity,
+    // Every preview overwrites the same file, so an earlier result must not be reused.
+    gcTime: 0,
+  });
+}
+
+function useDraftOutcome() {
+  const queryClient = useQueryClient();
+  const storeRequest = useStoreRequest();
+  const { completeDraft, setOutcomeUnknown } = useDraftStore.getState();
+  return {
+    recordAcceptance(request: Request) {
+      storeRequest(request);
+      completeDraft(request.id);
+    },
+    recordRefusal(draftId: string) {
+      setOutcomeUnknown(draftId, false);
+      void queryClient.invalidateQueries({ queryKey: ACCOUNT_QUERY_KEY });
+    },
+  };
+}
+
+/** The draft is locked before the call, so it is still locked if the app is killed during it. */
+export function useSubmitDraft(draftId: string) {
+  const api = useApi();
+  const queryClient = useQueryClient();
+  const { recordAcceptance, recordRefusal } = useDraftOutcome();
+  const mutationKey = [...SUBMIT_MUTATION_KEY, draftId];
+  const { mutate, error, reset } = useMutation({
+    mutationKey,
+    mutationFn: (body: RequestInput) => {
+      useDraftStore.getState().setOutcomeUnknown(draftId, true);
+      return unwrap(api.POST('/requests', { body }));
+    },
+    onSuccess: recordAcceptance,
+    onError: (failure) => {
+      if (isConclusiveRefusal(failure)) recordRefusal(draftId);
+    },
+  });
+  // Also true for a call that began before the wizard was closed and opened again.
+  const isSending = useIsMutating({ mutationKey }) > 0;
+
+  function submitDraft() {
+    const draft = useDraftStore.getState().findDraft(draftId);
+    if (draft && queryClient.isMutating({ mutationKey }) === 0) mutate(buildRequestInput(draft));
+  }
+
+  return { submitDraft, isSending, error, clearError: reset };
+}
+
+/** The server abandons a call before `REQUEST_TIMEOUT_MS`. Until then, it may still commit. */
+function hasSubmitExpired(draftId: string, now: number): boolean {
+  const draft = useDraftStore.getState().findDraft(draftId);
+  // The absolute value covers a phone clock that was set back.
+  return !!draft && Math.abs(now - Date.parse(draft.updatedAt)) >= REQUEST_TIMEOUT_MS;
+}
+
+/** Resolves to the draft's request, or to null when there is none. Rejects while it is unknown. */
+async function fetchOutcome(api: Api, id: string, signal: AbortSignal): Promise<Request | null> {
+  const startedAt = Date.now();
+  try {
+    return await unwrap(api.GET('/requests/{id}', { params: { path: { id } }, signal }));
+  } catch (error) {
+    const isAbsent = error instanceof ApiError && error.code === 'not_found';
+    if (isAbsent && hasSubmitExpired(id, startedAt)) return null;
+    throw error;
+  }
+}
+
+/** Polls the server for each submit whose outcome is unknown, then completes or unlocks its draft. */
+export function useSubmitRecovery() {
+  const api = useApi();
+  const { recordAcceptance, recordRefusal } = useDraftOutcome();
+  const lockedDrafts = useDraftStore((state) => state.drafts).filter(
+    (draft) => draft.isOutcomeUnknown,
+  );
+  const isSubmitting = useIsMutating({ mutationKey: SUBMIT_MUTATION_KEY }) > 0;
+
+  async function resolveOutcome(id: string, signal: AbortSignal) {
+    const request = await fetchOutcome(api, id, signal);
+    if (request) recordAcceptance(request);
+    else recordRefusal(id);
+    return request;
+  }
+
+  useQueries({
+    queries: lockedDrafts.map(({ id }) => ({
+      queryKey: ['submitOutcome', id],
+      queryFn: ({ signal }: { signal: AbortSignal }) => resolveOutcome(id, signal),
+      enabled: !isSubmitting,
+      // Offline, the polling pauses until the network returns.
+      networkMode: 'online' as const,
+      refetchInterval: OUTCOME_POLL_INTERVAL_MS,
+      retry: false,
+      staleTime: 0,
+      gcTime: 0,
+    })),
+  });
+}
