@@ -1,17 +1,24 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { Share, StyleSheet, View } from 'react-native';
+import { Share, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { LINK_PREFIX } from '../../config/links';
 import type { Parcel } from '../../domain/api.gen';
 import { formatParcelTitle } from '../../domain/parcelId';
+import { useWatchToggle } from '../../hooks/useWatchToggle';
 import { showSnackbar } from '../../stores/snackbar';
-import { MIN_TARGET_SIZE, spacing } from '../../theme';
+import { MIN_TARGET_SIZE, palettes, spacing } from '../../theme';
 import { Button, IconButton } from '../ui';
+
+/** On a narrower screen, the three actions fit on one line only without their icons. */
+const MIN_WIDTH_FOR_ICONS = 350;
 
 export function ParcelActions({ parcel }: { parcel: Parcel }) {
   const { t } = useTranslation('parcel');
   const navigation = useNavigation();
+  const { isWatched, isPending, toggleWatch } = useWatchToggle(parcel);
+  const hasIcons = useWindowDimensions().width >= MIN_WIDTH_FOR_ICONS;
+  const watchIcon = isWatched ? 'eye-check' : 'eye-outline';
 
   async function shareParcel() {
     const title = formatParcelTitle(parcel.id, parcel.communeName);
@@ -27,7 +34,16 @@ export function ParcelActions({ parcel }: { parcel: Parcel }) {
     <View style={styles.actions}>
       <Button
         variant="secondary"
-        icon="image-outline"
+        icon={hasIcons ? watchIcon : undefined}
+        label={t(isWatched ? 'watched' : 'watch')}
+        accessibilityLabel={t(isWatched ? 'unwatch' : 'watch')}
+        isLoading={isPending}
+        onPress={toggleWatch}
+        style={[styles.button, isWatched && styles.watched]}
+      />
+      <Button
+        variant="secondary"
+        icon={hasIcons ? 'image-outline' : undefined}
         label={t('replies')}
         onPress={() => navigation.navigate('Replies', { parcelId: parcel.id })}
         style={styles.button}
@@ -40,4 +56,5 @@ export function ParcelActions({ parcel }: { parcel: Parcel }) {
 const styles = StyleSheet.create({
   actions: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
   button: { flexGrow: 1, minHeight: MIN_TARGET_SIZE, paddingHorizontal: spacing.xs },
+  watched: { borderColor: palettes.dark.icon, backgroundColor: palettes.dark.tones.info.chip },
 });

@@ -7,17 +7,24 @@ import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { Parcel } from '../../domain/api.gen';
-import { colors, PaletteProvider, palettes, radius, spacing } from '../../theme';
+import { PaletteProvider, spacing } from '../../theme';
+import { darkSheetStyles } from '../../theme/sheetStyles';
+import { Glossary } from './Glossary';
 import { ParcelActions } from './ParcelActions';
 import { ParcelIdentity } from './ParcelIdentity';
 import { ParcelTiles } from './ParcelTiles';
 import { RequestFooter } from './RequestFooter';
+import { RisksBlock } from './RisksBlock';
+import { SalesBlock } from './sales/SalesBlock';
+import { ZoningBlock } from './ZoningBlock';
 
 /** The height of the low snap point, without the bottom safe-area inset. */
 export const PARCEL_SHEET_LOW_HEIGHT = 350;
 
 const LOW_INDEX = 0;
 const FULL_INDEX = 1;
+/** Only a vertical drag moves the sheet, which leaves horizontal drags to the chart. */
+const DRAG_OFFSET = 8;
 
 type Props = { parcel: Parcel; onClose: () => void };
 
@@ -47,12 +54,11 @@ export function ParcelSheet({ parcel, onClose }: Props) {
         topInset={insets.top + spacing.sm}
         enableDynamicSizing={false}
         enablePanDownToClose
+        activeOffsetY={[-DRAG_OFFSET, DRAG_OFFSET]}
         onChange={(index) => setIsExpanded(index === FULL_INDEX)}
         onClose={onClose}
         footerComponent={renderFooter}
-        backgroundStyle={styles.background}
-        handleStyle={styles.handle}
-        handleIndicatorStyle={styles.handleIndicator}
+        {...darkSheetStyles}
       >
         <ParcelIdentity
           parcel={parcel}
@@ -68,6 +74,10 @@ export function ParcelSheet({ parcel, onClose }: Props) {
         >
           <ParcelTiles parcel={parcel} />
           <ParcelActions parcel={parcel} />
+          <SalesBlock parcelId={parcel.id} />
+          <ZoningBlock parcelId={parcel.id} />
+          <RisksBlock parcelId={parcel.id} />
+          <Glossary />
         </BottomSheetScrollView>
       </BottomSheet>
     </PaletteProvider>
@@ -75,15 +85,5 @@ export function ParcelSheet({ parcel, onClose }: Props) {
 }
 
 const styles = StyleSheet.create({
-  background: {
-    borderRadius: 0,
-    borderTopLeftRadius: radius.sheet,
-    borderTopRightRadius: radius.sheet,
-    borderTopWidth: 4,
-    borderColor: colors.accentLine,
-    backgroundColor: colors.navy,
-  },
-  handle: { paddingTop: spacing.md, paddingBottom: spacing.xs },
-  handleIndicator: { width: 42, backgroundColor: palettes.dark.strongBorder },
   content: { gap: 10, paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
 });

@@ -14,7 +14,7 @@ export const parcel: typeof french = {
   request: 'Request owner extract',
   watch: 'Watch',
   watched: 'Watching',
-  unwatch: 'Watching. Stop watching',
+  unwatch: 'Watching, stop watching',
   replies: 'Replies',
   expand: 'Expand the parcel sheet',
   collapse: 'Collapse the parcel sheet',

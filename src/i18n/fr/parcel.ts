@@ -12,7 +12,7 @@ export const parcel = {
   request: 'Demander l’extrait du propriétaire',
   watch: 'Surveiller',
   watched: 'Surveillée',
-  unwatch: 'Surveillée. Ne plus surveiller',
+  unwatch: 'Surveillée, ne plus surveiller',
   replies: 'Réponses',
   expand: 'Agrandir la fiche',
   collapse: 'Réduire la fiche',

@@ -1,1 +1,60 @@
-export const sales = {};
+export const sales = {
+  title: 'Ventes à proximité',
+  source: 'DVF · 500\u00a0m',
+  sourceNote: 'Source\u00a0: DVF, le fichier des ventes publié par les impôts. Prix indicatifs.',
+  period: 'À moins de 500\u00a0m, entre {{start}} et {{end}}.',
+  around: 'Autour de la parcelle {{reference}}',
+  showAll: 'Voir les {{total}} ventes',
+  typeFilter: 'Type de bien',
+  allTypes: 'Toutes',
+  types: {
+    Maison: 'Maison',
+    Appartement: 'Appartement',
+    Local: 'Local d’activité',
+    Dépendance: 'Dépendance',
+    Terrain: 'Terrain',
+    Mixte: 'Biens mixtes',
+    Autre: 'Neuf sur plan ou autre',
+  },
+  typePlurals: {
+    Maison: 'Maisons',
+    Appartement: 'Appartements',
+    Local: 'Locaux',
+    Dépendance: 'Dépendances',
+    Terrain: 'Terrains',
+    Mixte: 'Biens mixtes',
+    Autre: 'Neuf sur plan ou autre',
+  },
+  median: {
+    basis_one: '{{type}}\u00a0: prix de {{total}} seule vente',
+    basis_other: '{{type}}\u00a0: prix médian de {{total}} ventes',
+    unreliable: 'Trop peu de ventes pour refléter le marché.',
+    none: 'Pas de prix au m²\u00a0: il ne se calcule que pour un logement ou un local vendu seul.',
+  },
+  chart: {
+    summary: 'Graphique des prix au m². Prix médian par année.',
+    year_one: '{{year}}\u00a0: {{price}}, {{count}} vente.',
+    year_other: '{{year}}\u00a0: {{price}}, {{count}} ventes.',
+    sale: 'Vente, en €/m²',
+    median: 'Médiane annuelle',
+    hint: 'Touchez un point pour voir la vente',
+    outlier: 'prix hors échelle',
+  },
+  onParcel: 'Cette parcelle',
+  bulk_one: 'Vente groupée · {{count}} bien',
+  bulk_other: 'Vente groupée · {{count}} biens',
+  noPrice: 'Prix non publié',
+  distance: 'à {{distance}}',
+  landArea: 'Terrain de {{area}}',
+  empty: {
+    title: 'Aucune vente à proximité',
+    message: 'Aucune vente n’a été publiée à moins de 500\u00a0m ces cinq dernières années.',
+  },
+  notCovered: {
+    title: 'Ventes non publiées ici',
+    alsaceMoselle:
+      'En Alsace et en Moselle, les ventes sont inscrites au livre foncier, un registre local que le fichier national ne reprend pas. Un notaire peut vous renseigner.',
+    mayotte:
+      'Le fichier national des ventes ne couvre pas Mayotte, qui a son propre régime foncier. Un notaire peut vous renseigner.',
+  },
+};
