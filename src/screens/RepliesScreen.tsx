@@ -1,8 +1,85 @@
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { BackButton, Header, Screen } from '../components/ui';
+import { ParcelRow } from '../components/parcel/ParcelRow';
+import { AddPhotoCard } from '../components/photo/AddPhotoCard';
+import { PhotoGrid } from '../components/photo/PhotoGrid';
+import { RequestCard } from '../components/request/RequestCard';
+import {
+  BackButton,
+  Button,
+  Card,
+  EmptyState,
+  Header,
+  ListSkeleton,
+  Notice,
+  Screen,
+} from '../components/ui';
+import { hasBeenSent } from '../domain/requestTracking';
+import { useStartRequest } from '../hooks/useStartRequest';
+import type { ScreenProps } from '../navigation/types';
+import { useParcel } from '../services/parcels';
+import { useRequestList } from '../services/requests';
+import { useReplyPhotoStore } from '../stores/replyPhotos';
 
-export function RepliesScreen() {
-  const { t } = useTranslation();
-  return <Screen header={<Header title={t('appName')} left={<BackButton />} />} />;
+/** Loads pages until one has a request for the parcel, and prefers a request that was sent. */
+function useParcelRequest(parcelId: string) {
+  const { data, error, hasNextPage, isFetching, fetchNextPage } = useRequestList();
+  const requests = data?.requests.filter((request) => request.parcelId === parcelId) ?? [];
+  const request = requests.find(hasBeenSent) ?? requests[0];
+  const isSearching = !request && !error && (!data || hasNextPage);
+
+  useEffect(() => {
+    if (isSearching && hasNextPage && !isFetching) void fetchNextPage();
+  }, [isSearching, hasNextPage, isFetching, fetchNextPage, data]);
+
+  return { request, isSearching };
+}
+
+export function RepliesScreen({ route }: ScreenProps<'Replies'>) {
+  const { parcelId } = route.params;
+  const { t } = useTranslation('photos');
+  const { data: parcel } = useParcel(parcelId);
+  const { request, isSearching } = useParcelRequest(parcelId);
+  const startRequest = useStartRequest();
+  const allPhotos = useReplyPhotoStore((state) => state.photos);
+  const photos = allPhotos.filter((photo) => photo.parcelId === parcelId);
+  const header = <Header title={t('replies.title')} left={<BackButton />} />;
+
+  if (photos.length === 0 && isSearching) {
+    return (
+      <Screen header={header}>
+        <ListSkeleton rowCount={2} />
+      </Screen>
+    );
+  }
+  return (
+    <Screen header={header}>
+      {request && <RequestCard request={request} />}
+      {!request && parcel && (
+        <Card isPadded={false}>
+          <ParcelRow parcel={parcel} subtitle={parcel.departmentName} />
+        </Card>
+      )}
+      {photos.length > 0 ? (
+        <PhotoGrid photos={photos} />
+      ) : (
+        <EmptyState
+          icon="camera-outline"
+          title={t('replies.empty')}
+          message={t(request ? 'replies.emptyWithRequest' : 'replies.emptyWithoutRequest')}
+        >
+          {!request && parcel && (
+            <Button label={t('replies.request')} onPress={() => startRequest(parcel)} />
+          )}
+        </EmptyState>
+      )}
+      {request && hasBeenSent(request) && (
+        <AddPhotoCard requestId={request.id} parcelId={parcelId} />
+      )}
+      {photos.length > 0 && (
+        <Notice tone="neutral" icon="cellphone-lock" message={t('replies.privacy')} />
+      )}
+    </Screen>
+  );
 }

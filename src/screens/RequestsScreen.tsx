@@ -1,8 +1,98 @@
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { FlatList, StyleSheet, View } from 'react-native';
 
-import { Header, Screen } from '../components/ui';
+import { useAdapters } from '../adapters';
+import { DraftCard } from '../components/request/DraftCard';
+import { RefreshNotice } from '../components/request/RefreshNotice';
+import { RequestCard } from '../components/request/RequestCard';
+import {
+  Button,
+  EmptyState,
+  ErrorState,
+  Header,
+  IconButton,
+  ListSkeleton,
+  Screen,
+  SectionTitle,
+} from '../components/ui';
+import { buildRequestList, type RequestListItem } from '../domain/requestGroups';
+import { usePullToRefresh } from '../hooks/usePullToRefresh';
+import type { TabScreenProps } from '../navigation/types';
+import { useRequestList } from '../services/requests';
+import { useDraftStore } from '../stores/drafts';
+import { spacing } from '../theme';
 
-export function RequestsScreen() {
-  const { t } = useTranslation();
-  return <Screen header={<Header title={t('tabs.requests')} />} />;
+function ListItem({ item }: { item: RequestListItem }) {
+  const { t } = useTranslation('requests');
+  if (item.kind === 'request') return <RequestCard request={item.request} />;
+  if (item.kind === 'draft') return <DraftCard draft={item.draft} />;
+  return <SectionTitle title={t(`groups.${item.key}`)} count={item.count} style={styles.title} />;
 }
+
+export function RequestsScreen({ navigation }: TabScreenProps<'Requests'>) {
+  const { t } = useTranslation(['requests', 'common']);
+  const { AdBanner } = useAdapters();
+  const { data, error, refetch, hasNextPage, fetchNextPage, isFetchingNextPage } = useRequestList();
+  const drafts = useDraftStore((state) => state.drafts);
+  const pullToRefresh = usePullToRefresh(refetch);
+  const items = useMemo(
+    () =>
+      buildRequestList({
+        requests: data?.requests ?? [],
+        drafts,
+        countByStatus: hasNextPage ? data?.countByStatus : undefined,
+      }),
+    [data, drafts, hasNextPage],
+  );
+  const isLoading = !data && !error;
+  const openMap = () => navigation.navigate('Map');
+
+  const emptyState = data ? (
+    <EmptyState icon="file-document-outline" title={t('list.empty')} message={t('list.emptyHint')}>
+      <Button label={t('list.openMap')} icon="map-outline" onPress={openMap} />
+    </EmptyState>
+  ) : (
+    error && <ErrorState error={error} onRetry={refetch} />
+  );
+
+  return (
+    <Screen
+      isScrollable={false}
+      header={
+        <Header
+          title={t('common:tabs.requests')}
+          right={<IconButton icon="plus" label={t('list.newRequest')} onPress={openMap} />}
+        />
+      }
+    >
+      <FlatList
+        {...pullToRefresh}
+        testID="request-list"
+        data={items}
+        renderItem={({ item }) => (
+          <View style={styles.item}>
+            <ListItem item={item} />
+          </View>
+        )}
+        onEndReached={() => hasNextPage && void fetchNextPage({ cancelRefetch: false })}
+        ListHeaderComponent={
+          items.length > 0 ? (
+            <RefreshNotice hasFailed={!!error} onRetry={refetch} style={styles.item} />
+          ) : null
+        }
+        ListEmptyComponent={emptyState}
+        ListFooterComponent={isLoading || isFetchingNextPage ? <ListSkeleton /> : null}
+        contentContainerStyle={styles.content}
+      />
+      <AdBanner />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, padding: spacing.lg, paddingBottom: spacing.xs },
+  // A margin rather than the container's gap, which the list does not count in its offsets.
+  item: { marginBottom: spacing.md },
+  title: { marginTop: spacing.xs },
+});

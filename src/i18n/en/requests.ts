@@ -6,7 +6,6 @@ export const requests: typeof french = {
     empty: 'No request yet — pick a parcel on the map.',
     emptyHint: 'Lopin fills in the official form, then you follow each step here.',
     openMap: 'Open the map',
-    refreshFailed: 'The list could not be refreshed.',
   },
   groups: {
     failed: 'Not delivered',
@@ -45,11 +44,16 @@ export const requests: typeof french = {
     reason: 'Reason',
     lots: 'Co-ownership lots: {{lotNumbers}}',
     ownerDate: 'The extract shows the owner on 1 January: a more recent sale may not appear.',
-    refreshFailed: 'The status could not be refreshed.',
   },
   timeline: {
     title: 'Progress of the request',
-    states: { done: 'done', failed: 'failed', current: 'current step', upcoming: 'to come' },
+    states: {
+      skipped: 'unconfirmed',
+      done: 'done',
+      failed: 'failed',
+      current: 'current step',
+      upcoming: 'to come',
+    },
     queued: { title: 'Sending by email', hint: 'In the queue, you have nothing to do' },
     sent: { title: 'Sent by email' },
     delivered: { title: 'Delivered to the office', hint: 'As soon as its mail server confirms' },
@@ -70,7 +74,6 @@ export const requests: typeof french = {
     notified: 'Mark notified',
     undo: 'Undo the last step',
     undone: 'Last step undone.',
-    offline: 'Connection needed to update the status.',
   },
   bounce: {
     title: 'Your credit is back.',
@@ -90,7 +93,7 @@ export const requests: typeof french = {
     followUp: 'Chase the office',
     followUpHint: 'Your follow-up letter is ready, as a PDF.',
     townHall: 'Ask the town hall',
-    townHallHint: 'It issues the same extract free of charge ({{commune}}).',
+    townHallHint: 'It issues the same extract free of charge.',
     messaging: 'Write on impots.gouv.fr',
     messagingHint: 'Through the secure messaging of your personal account.',
     appeal: 'Appeal to the CADA by {{date}}',
@@ -127,5 +130,6 @@ export const requests: typeof french = {
     saved: 'PDF saved.',
     unreadable: 'The preview is unavailable. You can still print or share the PDF.',
   },
+  refreshFailed: 'The statuses could not be refreshed.',
   linkFailed: 'No app on this phone can open this link.',
 };

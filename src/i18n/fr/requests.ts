@@ -4,7 +4,6 @@ export const requests = {
     empty: 'Aucune demande pour l’instant — choisissez une parcelle sur la carte.',
     emptyHint: 'Lopin remplit le formulaire officiel, puis vous suivez ici chaque étape.',
     openMap: 'Ouvrir la carte',
-    refreshFailed: 'La liste n’a pas pu être actualisée.',
   },
   groups: {
     failed: 'Non remises',
@@ -45,11 +44,16 @@ export const requests = {
     lots: 'Lots de copropriété : {{lotNumbers}}',
     ownerDate:
       'L’extrait indique le propriétaire au 1er janvier : une vente plus récente peut ne pas y figurer.',
-    refreshFailed: 'Le suivi n’a pas pu être actualisé.',
   },
   timeline: {
     title: 'Suivi de la demande',
-    states: { done: 'fait', failed: 'échec', current: 'étape en cours', upcoming: 'à venir' },
+    states: {
+      skipped: 'sans confirmation',
+      done: 'fait',
+      failed: 'échec',
+      current: 'étape en cours',
+      upcoming: 'à venir',
+    },
     queued: { title: 'Envoi par e-mail', hint: 'Dans la file d’envoi, vous n’avez rien à faire' },
     sent: { title: 'Envoyée par e-mail' },
     delivered: { title: 'Remise au service', hint: 'Dès que sa messagerie confirme la remise' },
@@ -70,7 +74,6 @@ export const requests = {
     notified: 'Marquer la réponse comme reçue',
     undo: 'Annuler la dernière étape',
     undone: 'Dernière étape annulée.',
-    offline: 'Connexion nécessaire pour mettre à jour le suivi.',
   },
   bounce: {
     title: 'Votre crédit vous a été rendu.',
@@ -90,7 +93,7 @@ export const requests = {
     followUp: 'Relancer le service',
     followUpHint: 'Votre lettre de relance est prête, en PDF.',
     townHall: 'Demander à la mairie',
-    townHallHint: 'Elle délivre gratuitement le même extrait ({{commune}}).',
+    townHallHint: 'Elle délivre gratuitement le même extrait.',
     messaging: 'Écrire sur impots.gouv.fr',
     messagingHint: 'Par la messagerie sécurisée de votre espace particulier.',
     appeal: 'Saisir la CADA d’ici le {{date}}',
@@ -127,5 +130,6 @@ export const requests = {
     saved: 'PDF enregistré.',
     unreadable: 'L’aperçu n’est pas disponible. Vous pouvez imprimer ou partager le PDF.',
   },
+  refreshFailed: 'Le suivi n’a pas pu être actualisé.',
   linkFailed: 'Aucune application de ce téléphone ne peut ouvrir ce lien.',
 };

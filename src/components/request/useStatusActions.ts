@@ -1,0 +1,31 @@
+import { useTranslation } from 'react-i18next';
+
+import { useAdapters } from '../../adapters';
+import { useDescribeError } from '../../hooks/useDescribeError';
+import { useChangeStatus } from '../../services/requests';
+import { showSnackbar } from '../../stores/snackbar';
+import type { RequestStatus } from '../../domain/api.gen';
+
+/** The next step's button replaces the pressed one, so it stays busy for longer than a double tap. */
+const DOUBLE_TAP_WINDOW_MS = 400;
+
+export function useStatusActions(requestId: string) {
+  const { t } = useTranslation('requests');
+  const { haptics } = useAdapters();
+  const describeError = useDescribeError();
+  const { mutateAsync, isPending } = useChangeStatus(requestId);
+
+  async function changeStatus(change: RequestStatus | 'undo') {
+    const doubleTapWindow = new Promise((resolve) => setTimeout(resolve, DOUBLE_TAP_WINDOW_MS));
+    try {
+      await mutateAsync(change);
+      haptics.playSuccess();
+      if (change === 'undo') showSnackbar(t('actions.undone'));
+    } catch (error) {
+      showSnackbar(describeError(error));
+    }
+    await doubleTapWindow;
+  }
+
+  return { changeStatus, isPending };
+}
