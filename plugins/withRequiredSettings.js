@@ -1,5 +1,10 @@
 const MAPS_KEY_NAMES = { ios: 'GOOGLE_MAPS_IOS_API_KEY', android: 'GOOGLE_MAPS_ANDROID_API_KEY' };
 
+// The legal pages must name the operator.
+const OPERATOR_SETTING_NAMES = ['NAME', 'REGISTRATION', 'ADDRESS', 'EMAIL', 'HOST'].map(
+  (suffix) => `EXPO_PUBLIC_OPERATOR_${suffix}`,
+);
+
 // These write the native project, keys included, which then serves debug and release builds.
 const PREBUILD_COMMANDS = ['prebuild', 'run:ios', 'run:android'];
 
@@ -18,8 +23,8 @@ function getPlatforms(args) {
 }
 
 /**
- * Stops a native build that would have no map or no server; `expo start` and `expo export` still
- * run. It reads the command line because a mod would fail after the template is copied, and
+ * Stops a native build that would have no map, server or operator; `expo start` and `expo export`
+ * still run. It reads the command line because a mod would fail after the template is copied, and
  * `expo run` would then build that unconfigured project.
  */
 module.exports = function withRequiredSettings(config) {
@@ -36,5 +41,7 @@ module.exports = function withRequiredSettings(config) {
   if (isRelease && !process.env.EXPO_PUBLIC_API_URL?.startsWith('https://')) {
     failBuild('Set EXPO_PUBLIC_API_URL to an https:// URL before a release build.');
   }
+  const missingName = OPERATOR_SETTING_NAMES.find((name) => !process.env[name]?.trim());
+  if (isRelease && missingName) failBuild(`Set ${missingName} before a release build.`);
   return config;
 };

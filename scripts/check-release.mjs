@@ -11,6 +11,11 @@ const MAX_BUNDLE_BYTES = 6_000_000;
 const PLATFORMS = ['ios', 'android'];
 const SETTINGS = {
   EXPO_PUBLIC_API_URL: 'https://api.lopin.example',
+  EXPO_PUBLIC_OPERATOR_NAME: 'operator-name',
+  EXPO_PUBLIC_OPERATOR_REGISTRATION: 'operator-registration',
+  EXPO_PUBLIC_OPERATOR_ADDRESS: 'operator-address',
+  EXPO_PUBLIC_OPERATOR_EMAIL: 'contact@lopin.example',
+  EXPO_PUBLIC_OPERATOR_HOST: 'operator-host',
   GOOGLE_MAPS_IOS_API_KEY: 'ios-maps-key',
   GOOGLE_MAPS_ANDROID_API_KEY: 'android-maps-key',
 };
@@ -154,8 +159,12 @@ describe('missing settings', () => {
     });
   }
 
-  for (const url of ['', 'http://api.lopin.example']) {
-    test(`a release fails with EXPO_PUBLIC_API_URL="${url}"`, () => {
+  for (const [name, value] of [
+    ['EXPO_PUBLIC_API_URL', ''],
+    ['EXPO_PUBLIC_API_URL', 'http://api.lopin.example'],
+    ['EXPO_PUBLIC_OPERATOR_NAME', ''],
+  ]) {
+    test(`a release fails with ${name}="${value}"`, () => {
       const bundlePath = path.join(temporaryDirectory, 'index.bundle');
       const args = [
         'export:embed',
@@ -166,10 +175,10 @@ describe('missing settings', () => {
         '--bundle-output',
         bundlePath,
       ];
-      const { status, stderr } = runExpo(projectDirectory, args, { EXPO_PUBLIC_API_URL: url });
+      const { status, stderr } = runExpo(projectDirectory, args, { [name]: value });
 
       assert.equal(status, 1);
-      assert.match(stderr, /^error: Set EXPO_PUBLIC_API_URL /m);
+      assert.match(stderr, new RegExp(`^error: Set ${name} `, 'm'));
     });
   }
 });

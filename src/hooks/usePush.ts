@@ -5,9 +5,15 @@ import { useAdapters } from '../adapters';
 import { ACCOUNT_QUERY_KEY } from '../services/account';
 import { ALERTS_QUERY_KEY } from '../services/alerts';
 import { usePushPermission, usePushRegistration } from '../services/push';
+import { REQUESTS_QUERY_KEY } from '../services/requests';
 import { WATCHES_QUERY_KEY } from '../services/watches';
 
-const NOTIFIED_QUERY_KEYS = [ACCOUNT_QUERY_KEY, ['requests'], ALERTS_QUERY_KEY, WATCHES_QUERY_KEY];
+const NOTIFIED_QUERY_KEYS = [
+  ACCOUNT_QUERY_KEY,
+  REQUESTS_QUERY_KEY,
+  ALERTS_QUERY_KEY,
+  WATCHES_QUERY_KEY,
+];
 
 /**
  * `permission` is undefined until it is read. `enablePush` shows the system prompt when the system

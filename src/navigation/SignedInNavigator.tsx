@@ -1,3 +1,6 @@
+import { useBillingSync } from '../hooks/useBillingSync';
+import { usePushSync } from '../hooks/usePush';
+import { useUnwatchSync } from '../hooks/useUnwatch';
 import { AccountLoadingScreen } from '../screens/AccountLoadingScreen';
 import { AlertsScreen } from '../screens/AlertsScreen';
 import { CreditsScreen } from '../screens/CreditsScreen';
@@ -27,6 +30,9 @@ import { usePendingLinkNavigation } from './useDeepLinks';
 /** The tabs are the first screen that needs a profile, so a pending link opens from here. */
 function HomeScreen() {
   usePendingLinkNavigation();
+  useBillingSync();
+  usePushSync();
+  useUnwatchSync();
   useSubmitRecovery();
   return <TabNavigator />;
 }

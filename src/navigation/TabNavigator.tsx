@@ -7,9 +7,12 @@ import { AccountScreen } from '../screens/AccountScreen';
 import { MapScreen } from '../screens/MapScreen';
 import { RequestsScreen } from '../screens/RequestsScreen';
 import { WatchlistScreen } from '../screens/WatchlistScreen';
-import { fontFamilies, palettes } from '../theme';
+import { useUnreadAlertCount } from '../services/alerts';
+import { colors, fontFamilies, palettes } from '../theme';
 import type { TabParamList } from './types';
 import { useTabBarStyle } from './useTabBarStyle';
+
+const MAX_BADGE_COUNT = 99;
 
 const Tab = createBottomTabNavigator<TabParamList>();
 
@@ -24,7 +27,8 @@ function createTabOptions(title: string, activeIcon: IconName, idleIcon: IconNam
 }
 
 export function TabNavigator() {
-  const { t } = useTranslation();
+  const { t } = useTranslation(['common', 'watch']);
+  const unreadCount = useUnreadAlertCount();
   const tabBarStyle = useTabBarStyle();
   return (
     <Tab.Navigator
@@ -35,6 +39,7 @@ export function TabNavigator() {
         tabBarAllowFontScaling: false,
         tabBarLabelPosition: 'below-icon',
         tabBarLabelStyle: styles.label,
+        tabBarBadgeStyle: styles.badge,
         tabBarStyle,
       }}
     >
@@ -51,7 +56,13 @@ export function TabNavigator() {
       <Tab.Screen
         name="Watchlist"
         component={WatchlistScreen}
-        options={createTabOptions(t('tabs.watchlist'), 'eye', 'eye-outline')}
+        options={{
+          ...createTabOptions(t('tabs.watchlist'), 'eye', 'eye-outline'),
+          ...(unreadCount > 0 && {
+            tabBarBadge: unreadCount > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : unreadCount,
+            tabBarAccessibilityLabel: t('watch:tabLabel', { count: unreadCount }),
+          }),
+        }}
       />
       <Tab.Screen
         name="Account"
@@ -64,4 +75,10 @@ export function TabNavigator() {
 
 const styles = StyleSheet.create({
   label: { fontFamily: fontFamilies.semiBold, fontSize: 12, lineHeight: 16 },
+  badge: {
+    fontFamily: fontFamilies.bold,
+    fontSize: 11,
+    color: colors.midnight,
+    backgroundColor: colors.cyan,
+  },
 });

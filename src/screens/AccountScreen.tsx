@@ -1,8 +1,67 @@
 import { useTranslation } from 'react-i18next';
+import { RefreshControl } from 'react-native';
 
-import { Header, Screen } from '../components/ui';
+import { BalanceCard } from '../components/account/BalanceCard';
+import { ProfileCard } from '../components/account/ProfileCard';
+import { LimitNotice } from '../components/billing/LimitNotice';
+import { useSubscriptionSummary } from '../components/billing/useSubscriptionSummary';
+import { Button, Card, Divider, Header, ListRow, OfflineNotice, Screen } from '../components/ui';
+import { useRefresh } from '../hooks/useRefresh';
+import type { TabScreenProps } from '../navigation/types';
+import { ACCOUNT_QUERY_KEY, useAccount } from '../services/account';
+import { useSignOut } from '../services/auth';
 
-export function AccountScreen() {
-  const { t } = useTranslation();
-  return <Screen header={<Header title={t('tabs.account')} />} />;
+const QUERY_KEYS = [ACCOUNT_QUERY_KEY];
+
+export function AccountScreen({ navigation }: TabScreenProps<'Account'>) {
+  const { t } = useTranslation(['account', 'billing', 'legal', 'common']);
+  const { data: account } = useAccount();
+  const subscriptionSummary = useSubscriptionSummary();
+  const refreshProps = useRefresh(QUERY_KEYS);
+  const signOut = useSignOut();
+  if (!account) return null;
+
+  const { reachedLimit } = account.quota;
+  return (
+    <Screen
+      header={<Header title={t('common:tabs.account')} />}
+      refreshControl={<RefreshControl {...refreshProps} />}
+    >
+      <OfflineNotice />
+      <ProfileCard account={account} onPress={() => navigation.navigate('EditProfile')} />
+      <BalanceCard
+        account={account}
+        onAdd={reachedLimit ? undefined : () => navigation.navigate('Credits')}
+      />
+      {reachedLimit ? <LimitNotice limit={reachedLimit} /> : null}
+      <Card isPadded={false}>
+        <ListRow
+          icon="receipt-text-outline"
+          title={t('billing:history.title')}
+          subtitle={subscriptionSummary}
+          onPress={() => navigation.navigate('Purchases')}
+        />
+        <Divider isInset />
+        <ListRow
+          icon="cog-outline"
+          title={t('settings.title')}
+          subtitle={t('settings.subtitle')}
+          onPress={() => navigation.navigate('Settings')}
+        />
+        <Divider isInset />
+        <ListRow
+          icon="scale-balance"
+          title={t('legal:title')}
+          subtitle={t('legal:subtitle')}
+          onPress={() => navigation.navigate('Legal')}
+        />
+      </Card>
+      <Button label={t('common:signOut')} variant="secondary" onPress={signOut} />
+      <Button
+        label={t('deletion.title')}
+        variant="destructiveText"
+        onPress={() => navigation.navigate('DeleteAccount')}
+      />
+    </Screen>
+  );
 }

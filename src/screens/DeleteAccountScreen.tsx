@@ -1,8 +1,102 @@
+import { noop } from '@tanstack/react-query';
+import { Fragment, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { BackButton, Header, Screen } from '../components/ui';
+import {
+  BackButton,
+  Button,
+  Card,
+  ConfirmDialog,
+  Divider,
+  ErrorNotice,
+  Header,
+  ListRow,
+  Notice,
+  OfflineNotice,
+  Screen,
+  SectionTitle,
+  Text,
+} from '../components/ui';
+import { useIsOnline } from '../hooks/useIsOnline';
+import { useAccount } from '../services/account';
+import { useDeleteAccount } from '../services/auth';
+import { useReplyPhotoStore } from '../stores/replyPhotos';
+import { showSnackbar } from '../stores/snackbar';
+
+const ERASED_ITEMS = [
+  ['profile', 'file-document-outline'],
+  ['credits', 'ticket-confirmation-outline'],
+  ['watches', 'eye-outline'],
+] as const;
 
 export function DeleteAccountScreen() {
-  const { t } = useTranslation();
-  return <Screen header={<Header title={t('appName')} left={<BackButton />} />} />;
+  const { t } = useTranslation('account');
+  const isOnline = useIsOnline();
+  const email = useAccount().data?.email;
+  const photoCount = useReplyPhotoStore((state) => state.photos.length);
+  const deletion = useDeleteAccount();
+  const [question, setQuestion] = useState<'account' | 'photos'>();
+  const closeDialog = () => setQuestion(undefined);
+
+  function deleteAccount() {
+    closeDialog();
+    deletion.mutateAsync().then(() => showSnackbar(t('deletion.done')), noop);
+  }
+
+  return (
+    <Screen
+      header={<Header title={t('deletion.title')} left={<BackButton />} />}
+      footer={
+        <>
+          <OfflineNotice message={t('deletion.offline')} />
+          {isOnline && <ErrorNotice error={deletion.error} />}
+          <Button
+            label={t('deletion.title')}
+            variant="destructive"
+            isLoading={deletion.isPending}
+            isDisabled={!isOnline}
+            onPress={() => setQuestion('account')}
+          />
+        </>
+      }
+    >
+      <Notice tone="warning" title={t('deletion.warningTitle')} message={t('deletion.warning')} />
+      <SectionTitle title={t('deletion.erased')} />
+      <Card isPadded={false}>
+        {ERASED_ITEMS.map(([name, icon], index) => (
+          <Fragment key={name}>
+            {index > 0 && <Divider isInset />}
+            <ListRow
+              icon={icon}
+              title={t(`deletion.${name}.title`)}
+              subtitle={t(`deletion.${name}.description`)}
+            />
+          </Fragment>
+        ))}
+      </Card>
+      <Notice title={t('deletion.subscriptionTitle')} message={t('deletion.subscription')} />
+      <Text variant="caption" color="secondary">
+        {t('deletion.retained')}
+      </Text>
+      <ConfirmDialog
+        isVisible={question === 'account'}
+        title={t('deletion.confirmTitle')}
+        message={t('deletion.confirmMessage', { email })}
+        confirmLabel={t('deletion.confirm')}
+        isDestructive
+        onConfirm={photoCount > 0 ? () => setQuestion('photos') : deleteAccount}
+        onCancel={closeDialog}
+      />
+      {/* Asked first: once the account is gone, no screen could show photos that were kept. */}
+      <ConfirmDialog
+        isVisible={question === 'photos'}
+        title={t('deletion.photosTitle', { count: photoCount })}
+        message={t('deletion.photosMessage')}
+        confirmLabel={t('deletion.photosConfirm')}
+        isDestructive
+        onConfirm={deleteAccount}
+        onCancel={closeDialog}
+      />
+    </Screen>
+  );
 }

@@ -1,8 +1,36 @@
+import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { BackButton, Header, Screen } from '../components/ui';
+import { OperatorCard } from '../components/account/OperatorCard';
+import { BackButton, Card, Divider, Header, ListRow, Screen } from '../components/ui';
+import type { ScreenProps } from '../navigation/types';
 
-export function LegalScreen() {
-  const { t } = useTranslation();
-  return <Screen header={<Header title={t('appName')} left={<BackButton />} />} />;
+const PAGES = [
+  ['independence', 'information-outline'],
+  ['freeRoute', 'bank-outline'],
+  ['terms', 'file-sign'],
+  ['privacy', 'shield-lock-outline'],
+  ['sources', 'database-outline'],
+] as const;
+
+export function LegalScreen({ navigation }: ScreenProps<'Legal'>) {
+  const { t } = useTranslation('legal');
+  return (
+    <Screen header={<Header title={t('title')} left={<BackButton />} />}>
+      <Card isPadded={false}>
+        {PAGES.map(([page, icon], index) => (
+          <Fragment key={page}>
+            {index > 0 && <Divider isInset />}
+            <ListRow
+              icon={icon}
+              title={t(`${page}.title`)}
+              subtitle={t(`${page}.summary`)}
+              onPress={() => navigation.navigate('LegalPage', { page })}
+            />
+          </Fragment>
+        ))}
+      </Card>
+      <OperatorCard />
+    </Screen>
+  );
 }

@@ -1,9 +1,11 @@
-import { noop, useMutation } from '@tanstack/react-query';
+import { noop, useMutation, useQuery } from '@tanstack/react-query';
 
 import { useAdapters } from '../adapters';
 import { eraseAccountStorage } from '../stores/accountStore';
+import { useEraseReplyPhotos } from '../stores/replyPhotos';
 import { clearSession, saveSession } from '../stores/session';
 import { unwrap } from './client';
+import { revokeLeftoverToken, revokeToken } from './revocation';
 import { useApi, useSessionScope, useUserId } from './SessionProvider';
 
 export function useSendCode() {
@@ -15,32 +17,58 @@ export function useSendCode() {
 
 export function useVerifyCode() {
   const api = useApi();
-  const { tokenStore, haptics } = useAdapters();
+  const adapters = useAdapters();
   return useMutation({
-    mutationFn: async (body: { email: string; code: string }) =>
-      saveSession(tokenStore, await unwrap(api.POST('/auth/verify', { body }))),
-    onSuccess: () => haptics.playSuccess(),
+    mutationFn: async (body: { email: string; code: string }) => {
+      const session = await unwrap(api.POST('/auth/verify', { body }));
+      await revokeLeftoverToken(adapters);
+      await saveSession(adapters.tokenStore, session);
+    },
+    onSuccess: () => adapters.haptics.playSuccess(),
   });
 }
 
-/** Returns a function that signs out, offline too. The account's data stays on the phone. */
+/**
+ * Returns a function that signs out, offline too. Drafts and photos stay on the phone. When the
+ * server was not reached, the token is kept without a session, for `usePendingRevocation`.
+ */
 export function useSignOut() {
-  const api = useApi();
-  const { tokenStore } = useAdapters();
+  const { session } = useSessionScope();
+  const userId = useUserId();
+  const { apiUrl, tokenStore, documents } = useAdapters();
   return async () => {
-    await api.POST('/auth/logout').catch(noop);
+    if (!session) return;
+    const isRevoked = await revokeToken(apiUrl, session.token);
     await clearSession(tokenStore);
+    if (!isRevoked) await tokenStore.setToken(session.token).catch(noop);
+    await documents.eraseAccount(userId).catch(noop);
   };
 }
 
-/** Returns a function that erases the account's stores and cached queries, then signs out. */
-export function useEraseLocalAccount() {
+/** Finishes an offline sign-out at launch, and when the network or the foreground returns. */
+export function usePendingRevocation() {
+  const adapters = useAdapters();
+  useQuery({
+    queryKey: ['pendingRevocation'],
+    queryFn: () => revokeLeftoverToken(adapters),
+    staleTime: 0,
+  });
+}
+
+/** Deletes the account on the server, then everything that the phone holds for it. */
+export function useDeleteAccount() {
   const scope = useSessionScope();
   const userId = useUserId();
-  const { tokenStore } = useAdapters();
-  return async () => {
-    // Closing first prevents a pending write from recreating a key.
-    scope.close();
-    await Promise.all([clearSession(tokenStore), eraseAccountStorage(userId)]);
-  };
+  const { tokenStore, documents } = useAdapters();
+  const eraseReplyPhotos = useEraseReplyPhotos();
+  return useMutation({
+    mutationFn: async () => {
+      await unwrap(scope.api.DELETE('/me'));
+      // The account is gone, so a file that resists must not keep the user signed in.
+      await Promise.allSettled([eraseReplyPhotos(), documents.eraseAccount(userId)]);
+      // Closing first prevents a pending write from recreating a key.
+      scope.close();
+      await Promise.all([clearSession(tokenStore), eraseAccountStorage(userId)]);
+    },
+  });
 }

@@ -1,16 +1,19 @@
 import { useInfiniteQuery, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { hoursToMilliseconds } from 'date-fns';
 
 import { useAdapters } from '../adapters';
 import type { ProductId } from '../adapters/commerce/types';
+import { isRenewalDue } from '../domain/entitlement';
 import { getNextOffset, mergePages, PAGE_SIZE } from '../domain/paging';
 import { usePendingGrantStore, type Grant } from '../stores/pendingGrants';
-import { ACCOUNT_QUERY_KEY } from './account';
+import { ACCOUNT_QUERY_KEY, useAccount } from './account';
 import { unwrap } from './client';
 import { restoreReceipts, submitGrant, type GrantOutcome } from './grants';
 import { useApi } from './SessionProvider';
 import { WATCHES_QUERY_KEY } from './watches';
 
 const PURCHASES_QUERY_KEY = ['purchases'];
+const RENEWAL_CHECK_INTERVAL_MS = hoursToMilliseconds(1);
 
 export type CheckoutOutcome = GrantOutcome | 'cancelled' | 'unavailable';
 
@@ -101,5 +104,17 @@ export function useRetryGrants() {
   const { redeemGrant } = useGrants();
   return useMutation({
     mutationFn: () => Promise.all(usePendingGrantStore.getState().grants.map(redeemGrant)),
+  });
+}
+
+/** The store renews a subscription without telling the server, so the app forwards the receipts. */
+export function useRenewalCheck() {
+  const { data: account, dataUpdatedAt } = useAccount();
+  const { restorePurchases } = useGrants();
+  useQuery({
+    queryKey: ['renewalCheck', account?.entitlement],
+    queryFn: restorePurchases,
+    enabled: account !== undefined && isRenewalDue(account.entitlement, dataUpdatedAt),
+    staleTime: RENEWAL_CHECK_INTERVAL_MS,
   });
 }

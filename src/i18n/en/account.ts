@@ -48,11 +48,6 @@ export const account: typeof french = {
     action: 'Export my data',
     fileName: 'lopin-my-data.json',
   },
-  signOut: {
-    title: 'Sign out?',
-    message:
-      'Your drafts and photos stay on this phone. You will find them when you sign in again.',
-  },
   deletion: {
     title: 'Delete my account',
     warningTitle: 'Deletion is permanent.',

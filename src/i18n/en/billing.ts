@@ -56,9 +56,8 @@ export const billing: typeof french = {
   },
   restore: {
     action: 'Restore purchases',
-    done: 'Your purchases are up to date.',
     empty: 'No purchase to restore.',
-    noSubscription: 'No current subscription was found.',
+    noSubscription: 'Your purchases are up to date. There is no current subscription.',
   },
   subscription: {
     title: 'Watch subscription',
@@ -74,6 +73,7 @@ export const billing: typeof french = {
     title: 'Purchases and subscription',
     section: 'History',
     empty: 'No purchase yet',
+    showMore: 'Show more',
     emptyHint: 'Your purchases and renewals will appear here.',
     single_request: 'One request',
     watch_monthly: 'Watch, one month',

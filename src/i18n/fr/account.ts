@@ -46,11 +46,6 @@ export const account = {
     action: 'Exporter mes données',
     fileName: 'lopin-mes-donnees.json',
   },
-  signOut: {
-    title: 'Se déconnecter ?',
-    message:
-      'Vos brouillons et vos photos restent sur ce téléphone. Vous les retrouverez en vous reconnectant.',
-  },
   deletion: {
     title: 'Supprimer mon compte',
     warningTitle: 'La suppression est définitive.',

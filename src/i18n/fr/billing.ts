@@ -58,9 +58,8 @@ export const billing = {
   },
   restore: {
     action: 'Restaurer mes achats',
-    done: 'Vos achats sont à jour.',
     empty: 'Aucun achat à restaurer.',
-    noSubscription: 'Aucun abonnement en cours n’a été trouvé.',
+    noSubscription: 'Vos achats sont à jour. Aucun abonnement n’est en cours.',
   },
   subscription: {
     title: 'Abonnement Veille',
@@ -76,6 +75,7 @@ export const billing = {
     title: 'Achats et abonnement',
     section: 'Historique',
     empty: 'Aucun achat pour le moment',
+    showMore: 'Voir plus',
     emptyHint: 'Vos achats et renouvellements apparaîtront ici.',
     single_request: 'Une demande',
     watch_monthly: 'Veille, un mois',

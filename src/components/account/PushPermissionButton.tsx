@@ -1,0 +1,21 @@
+import { useTranslation } from 'react-i18next';
+
+import { useAdapters } from '../../adapters';
+import { useEnablePush } from '../../hooks/usePush';
+import { Button } from '../ui';
+
+/** Shows the system prompt, or else leads to the system settings, where the choice then lies. */
+export function PushPermissionButton({ isCompact = false }: { isCompact?: boolean }) {
+  const { t } = useTranslation('account');
+  const { openSettings } = useAdapters();
+  const { permission, enablePush } = useEnablePush();
+  const canAsk = permission === 'undetermined' || permission === 'denied';
+  return (
+    <Button
+      label={t(canAsk ? 'settings.enable' : 'settings.openSystemSettings')}
+      variant={isCompact ? 'text' : 'secondary'}
+      isCompact={isCompact}
+      onPress={canAsk ? enablePush : openSettings}
+    />
+  );
+}

@@ -1,0 +1,100 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { useProduct, usePurchase } from '../../services/billing';
+import { showSnackbar } from '../../stores/snackbar';
+import { spacing } from '../../theme';
+import {
+  Button,
+  FeatureList,
+  Notice,
+  OfflineNotice,
+  Skeleton,
+  Text,
+  WelcomeLayout,
+  WelcomePage,
+} from '../ui';
+import { PendingGrantNotice } from './PendingGrantNotice';
+import { RestoreButton } from './RestoreButton';
+import { StoreErrorNotice } from './StoreErrorNotice';
+import { SubscriptionTerms } from './SubscriptionTerms';
+import { useCheckout } from './useCheckout';
+
+const FEATURES = [
+  ['sales', 'currency-eur'],
+  ['zoning', 'home-city-outline'],
+  ['alerts', 'bell-ring-outline'],
+] as const;
+
+const PRICE_HEIGHT = 30;
+
+type Props = {
+  /** A control at the top right. */
+  action?: ReactNode;
+  /** Keeps the button busy after the purchase. */
+  isFinishing?: boolean;
+};
+
+export function Paywall({ action, isFinishing = false }: Props) {
+  const { t } = useTranslation('billing');
+  const isOnline = useIsOnline();
+  const product = useProduct('watch_monthly');
+  const purchase = usePurchase('watch_monthly');
+  const { runCheckout, isRunning, failure, pendingKinds } = useCheckout();
+  const hasPendingReceipt = pendingKinds.includes('receipt');
+  const isUnavailable = product.data === null;
+
+  async function buySubscription() {
+    if (await runCheckout('purchase', purchase.mutateAsync)) showSnackbar(t('paywall.subscribed'));
+  }
+
+  const footer = isUnavailable ? (
+    <Notice title={t('paywall.unavailableTitle')} message={t('paywall.unavailable')} />
+  ) : (
+    <>
+      <View style={styles.offer}>
+        <OfflineNotice message={t('offline')} />
+        {failure ? <Notice tone="danger" message={failure} /> : null}
+        {hasPendingReceipt && <PendingGrantNotice kind="receipt" />}
+        {product.isLoadingError && isOnline && <StoreErrorNotice onRetry={product.refetch} />}
+        {product.isPending && (
+          <Skeleton width={160} height={PRICE_HEIGHT} style={styles.centered} />
+        )}
+        {product.data ? (
+          <Text variant="title" isCentered>
+            {product.data.price} <Text>{t('paywall.period')}</Text>
+          </Text>
+        ) : null}
+        <Button
+          label={t('paywall.subscribe')}
+          isLoading={isFinishing}
+          isDisabled={!product.data || !isOnline || hasPendingReceipt}
+          onPress={buySubscription}
+        />
+      </View>
+      <RestoreButton isDisabled={!isOnline || isRunning || isFinishing} />
+    </>
+  );
+
+  return (
+    <WelcomeLayout action={action} footer={footer}>
+      <WelcomePage headline={t('paywall.headline')} accentHeadline={t('paywall.accentHeadline')}>
+        <FeatureList
+          features={FEATURES.map(([name, icon]) => ({
+            icon,
+            title: t(`paywall.${name}.title`),
+            description: t(`paywall.${name}.description`),
+          }))}
+        />
+        {!isUnavailable && <SubscriptionTerms />}
+      </WelcomePage>
+    </WelcomeLayout>
+  );
+}
+
+const styles = StyleSheet.create({
+  offer: { gap: spacing.sm },
+  centered: { alignSelf: 'center' },
+});

@@ -1,0 +1,64 @@
+import { Fragment } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useFormat } from '../../hooks/useFormat';
+import { usePurchaseHistory } from '../../services/billing';
+import { Button, Card, Divider, ErrorNotice, ErrorState, ListRow, ListSkeleton } from '../ui';
+
+const ICONS = {
+  single_request: 'ticket-confirmation-outline',
+  watch_monthly: 'eye-outline',
+} as const;
+
+export function PurchaseHistory() {
+  const { t } = useTranslation('billing');
+  const { formatDate, formatDay } = useFormat();
+  const query = usePurchaseHistory();
+  const { data: purchases, error } = query;
+  if (!purchases) {
+    return error ? <ErrorState error={error} onRetry={query.refetch} /> : <ListSkeleton />;
+  }
+  if (purchases.length === 0) {
+    return (
+      <Card isPadded={false} variant="dashed">
+        <ListRow
+          icon="receipt-text-outline"
+          title={t('history.empty')}
+          subtitle={t('history.emptyHint')}
+        />
+      </Card>
+    );
+  }
+
+  return (
+    <>
+      <Card isPadded={false}>
+        {purchases.map(({ id, productId, purchasedAt, expiresAt }, index) => (
+          <Fragment key={id}>
+            {index > 0 && <Divider isInset />}
+            <ListRow
+              icon={ICONS[productId]}
+              title={t(`history.${productId}`)}
+              subtitle={
+                expiresAt
+                  ? t('history.period', {
+                      start: formatDay(purchasedAt),
+                      end: formatDate(expiresAt),
+                    })
+                  : formatDate(purchasedAt)
+              }
+            />
+          </Fragment>
+        ))}
+      </Card>
+      {query.isFetchNextPageError && <ErrorNotice error={error} />}
+      {query.hasNextPage && (
+        <Button
+          label={t('history.showMore')}
+          variant="text"
+          onPress={() => query.fetchNextPage()}
+        />
+      )}
+    </>
+  );
+}

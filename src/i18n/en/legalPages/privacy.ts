@@ -1,0 +1,49 @@
+export const privacy = {
+  title: 'Privacy',
+  summary: 'Your data and your rights',
+  introduction:
+    'Lopin never receives the administration’s reply, so it never knows the name of any owner.',
+  sections: [
+    {
+      title: 'What Lopin keeps',
+      paragraphs: [
+        'Your email, name and address; your requests, with their reason, their tracking and their PDF, the only place that holds your signature; your balance and purchases; your watched parcels and their alerts; your sessions and your phone’s notification identifier.',
+      ],
+    },
+    {
+      title: 'Why',
+      paragraphs: [
+        'This data is used to provide the service that you ask for (performance of the contract), and to enforce the legal limits and prevent fraud (legitimate interest). The operator is the data controller. It does not sell the data.',
+      ],
+    },
+    {
+      title: 'What stays on your phone',
+      paragraphs: [
+        'Reply photos never leave the phone and are excluded from its backups. A draft is transmitted only to preview it and to send it.',
+        'Your location is used to centre the map and is not attached to your account. The area on screen and your searches are transmitted to load the map and the results.',
+      ],
+    },
+    {
+      title: 'Who receives data',
+      paragraphs: [
+        'The tax office receives your signed form and your email, in order to reply to you.',
+        'The server’s host and the email provider process your data on the operator’s behalf. Expo, then Apple or Google, carry notifications. Google Maps and IGN, which supply the base maps, receive your IP address and the area on screen. Expo, Apple and Google may process this data in the United States.',
+        'Your app store handles payments: Lopin does not see your bank card. When an ad is shown, Lopin gives the ad network neither your profile nor your requests.',
+      ],
+    },
+    {
+      title: 'For how long',
+      paragraphs: [
+        'Your data is kept for as long as your account exists. Deleting it erases the data at once, with two exceptions.',
+        'The numbers of purchase receipts are kept with no link to you, so that a receipt cannot be used twice.',
+        'For 31 days, a cryptographic fingerprint of your email is kept with the dates of your latest requests and of your free request, so that signing up again does not reset the limits.',
+      ],
+    },
+    {
+      title: 'Your rights',
+      paragraphs: [
+        'From the Account tab, you can correct your profile, export your data and delete your account. To object to or restrict processing, or to ask a question, write to the operator. You can also complain to the CNIL, the French data protection authority, at cnil.fr.',
+      ],
+    },
+  ],
+};
