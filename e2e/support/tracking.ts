@@ -1,0 +1,39 @@
+import { expect, type Page } from '@playwright/test';
+
+import { tapButton } from './actions';
+
+/** A parcel for each kind of office. */
+export const PARCEL_IDS = {
+  postal: '33063000AB0123',
+  email: '01053000AD0048',
+  bouncing: '02408000AC0007',
+  withoutOffice: '05061000AB0012',
+};
+
+export const NOTIFIED_STEPS = ['posted', 'taken_in_charge', 'notified'];
+
+export const EMPTY_LIST_TEXT =
+  'Aucune demande pour l’instant — choisissez une parcelle sur la carte.';
+
+/** Waits for the chip of Request Detail. */
+export async function expectStatus(page: Page, label: string) {
+  await expect(page.getByTestId('request-status').getByText(label, { exact: true })).toBeVisible();
+}
+
+/** Opens the wizard from the parcel's sheet, which saves a draft, and restarts the app. */
+export async function createDraft(page: Page, parcelId: string) {
+  await page.goto(`/parcels/${parcelId}`);
+  await tapButton(page, 'Demander l’extrait du propriétaire');
+  await expect(page.getByText(/^Étape 1 sur 6/)).toBeVisible();
+  await page.goto('/');
+}
+
+/** Takes `count` pictures from a screen that offers the camera, and returns to it. */
+export async function takePhotos(page: Page, count: number) {
+  await tapButton(page, /Photographier la réponse/);
+  for (let number = 1; number <= count; number++) {
+    await tapButton(page, 'Prendre la photo');
+    await expect(page.getByText(new RegExp(`^${number} photos? enregistrées?`))).toBeVisible();
+  }
+  await tapButton(page, 'Terminé');
+}
