@@ -11,7 +11,7 @@ async function expectNoPriceMounted(page) {
 }
 
 async function exportAccount(user) {
-  const { exportedAt: _, ...data } = await user.getJson('/me/export');
+  const { exported_at: _, ...data } = await user.getJson('/me/export');
   return data;
 }
 

@@ -1,0 +1,98 @@
+import { act, screen, waitFor } from '@testing-library/react-native';
+
+import { useReplyPhotoStore } from '../../src/stores/replyPhotos';
+import { createFakeAdapters } from '../support/fakeAdapters';
+import { buildRequest, PARCEL_ID, REQUEST_ID } from '../support/fixtures';
+import { getCurrentRoute, navigateTo, renderApp } from '../support/renderApp';
+import { createRequestServer } from '../support/requestFixtures';
+import { pressButton } from '../support/signIn';
+
+const LIBRARY_URIS = ['file:///cache/page-1.jpg', 'file:///cache/page-2.jpg'];
+
+async function openReplies(state: Parameters<typeof createFakeAdapters>[0] = {}) {
+  const app = await renderApp({
+    server: createRequestServer([buildRequest({ status: 'notified' })]),
+    adapters: createFakeAdapters(state),
+  });
+  await navigateTo('Replies', { parcelId: PARCEL_ID });
+  return app;
+}
+
+const getPhotos = () => useReplyPhotoStore.getState().photos;
+
+test('library photos are filed with the request and its parcel, in order', async () => {
+  await openReplies({ libraryUris: LIBRARY_URIS });
+
+  await pressButton('Choisir dans la galerie');
+
+  expect(getPhotos()).toMatchObject([
+    { requestId: REQUEST_ID, parcelId: PARCEL_ID, fileName: 'photo-1.jpg' },
+    { requestId: REQUEST_ID, parcelId: PARCEL_ID, fileName: 'photo-2.jpg' },
+  ]);
+});
+
+test('a photo that cannot be stored is reported, and the others are kept', async () => {
+  const { adapters } = await openReplies({ libraryUris: LIBRARY_URIS });
+  adapters.photos.store.mockRejectedValueOnce(new Error('No space left on device.'));
+
+  await pressButton('Choisir dans la galerie');
+
+  expect(screen.getByText(/^Une photo n’a pas pu être enregistrée/)).toBeOnTheScreen();
+  expect(getPhotos()).toHaveLength(1);
+});
+
+test('the camera opens when a denied permission is granted', async () => {
+  const { adapters } = await openReplies({ permissionAnswer: 'denied' });
+  await pressButton(/Photographier la réponse/);
+  await screen.findByText('Lopin a besoin de l’appareil photo');
+  adapters.state.permissionAnswer = 'granted';
+
+  await pressButton('Autoriser l’appareil photo');
+
+  expect(await screen.findByTestId('camera-preview')).toBeOnTheScreen();
+});
+
+test('a blocked camera leads to the system settings', async () => {
+  const { adapters } = await openReplies({ cameraPermission: 'blocked' });
+  await pressButton(/Photographier la réponse/);
+
+  await pressButton('Ouvrir les réglages');
+
+  expect(adapters.openSettings).toHaveBeenCalledTimes(1);
+});
+
+test('a camera that fails to start offers the library', async () => {
+  const { adapters } = await openReplies();
+  await pressButton(/Photographier la réponse/);
+  await screen.findByTestId('camera-preview');
+
+  await act(async () => screen.UNSAFE_getByType(adapters.camera.Preview).props.onError());
+  await pressButton('Choisir dans la galerie');
+
+  expect(getPhotos()).toHaveLength(1);
+});
+
+test('deleting the only photo removes its file and closes the viewer', async () => {
+  const { adapters } = await openReplies();
+  await pressButton('Choisir dans la galerie');
+  await pressButton(/^Photo 1,/);
+
+  await pressButton('Supprimer la photo');
+  await pressButton('Supprimer');
+
+  await waitFor(() => expect(getCurrentRoute()?.name).toBe('Replies'));
+  expect(adapters.state.photoFileNames.size).toBe(0);
+});
+
+test('Replies finds the request of the parcel on a later page', async () => {
+  const others = Array.from({ length: 60 }, (_, index) =>
+    buildRequest({ id: `id-${index}`, parcelId: '33063000AB0001' }),
+  );
+  await renderApp({
+    server: createRequestServer([...others, buildRequest({ status: 'notified' })]),
+  });
+
+  await navigateTo('Replies', { parcelId: PARCEL_ID });
+
+  expect(await screen.findByText('Photographier la réponse')).toBeOnTheScreen();
+});
