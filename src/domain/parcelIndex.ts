@@ -23,11 +23,14 @@ export function getParcelsBounds(parcels: Parcel[]): Bounds {
   return getGeometryBounds({ type: 'MultiPolygon', coordinates });
 }
 
+export function indexParcel(parcel: Parcel): IndexedParcel {
+  return { parcel, bounds: getGeometryBounds(parcel.geometry) };
+}
+
 export function indexFeatures(features: ParcelFeature[]): IndexedParcel[] {
-  return features.map(({ id, geometry, properties }) => ({
-    parcel: { id, ...splitParcelId(id), ...properties, geometry },
-    bounds: getGeometryBounds(geometry),
-  }));
+  return features.map(({ id, geometry, properties }) =>
+    indexParcel({ id, ...splitParcelId(id), ...properties, geometry }),
+  );
 }
 
 /** Tiles are not clipped, so a parcel on a tile's edge is in several of them. */

@@ -7,6 +7,7 @@ import { ParcelChooser } from '../components/map/ParcelChooser';
 import { ParcelMap } from '../components/map/ParcelMap';
 import { PARCEL_SHEET_LOW_HEIGHT, ParcelSheet } from '../components/parcel/ParcelSheet';
 import { Header } from '../components/ui';
+import { AlertsButton } from '../components/watch/AlertsButton';
 import { useAndroidBack } from '../hooks/useAndroidBack';
 import { useSelectParcel } from '../hooks/useSelectParcel';
 import type { TabScreenProps } from '../navigation/types';
@@ -48,7 +49,7 @@ export function MapScreen({ navigation, route }: TabScreenProps<'Map'>) {
 
   return (
     <View style={styles.screen}>
-      <Header title={t('appName')} />
+      <Header title={t('appName')} right={<AlertsButton />} />
       <ParcelMap sheetHeight={sheetHeight} />
       {selection?.kind === 'choice' && (
         <ParcelChooser

@@ -4,9 +4,8 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { MapPreview } from '../components/search/MapPreview';
 import { RecentParcels } from '../components/search/RecentParcels';
-import { ReferenceForm } from '../components/search/ReferenceForm';
+import { ReferenceSegment } from '../components/search/ReferenceSegment';
 import { SearchField } from '../components/search/SearchField';
 import { SearchResults } from '../components/search/SearchResults';
 import { useReferenceForm } from '../components/search/useReferenceForm';
@@ -19,9 +18,6 @@ import { isSearchable, useLocationSearch } from '../services/search';
 import { useMapStore } from '../stores/map';
 import { lookUpAddress, resetMapSelection, showArea } from '../stores/mapSelection';
 import { palettes, spacing } from '../theme';
-
-/** Keeps the hints and the button of the reference form above the keyboard. */
-const KEYBOARD_OFFSET = 110;
 
 export function SearchScreen({ navigation }: ScreenProps<'Search'>) {
   const { t } = useTranslation('search');
@@ -84,42 +80,35 @@ export function SearchScreen({ navigation }: ScreenProps<'Search'>) {
           />
         )}
       </Header>
-      <KeyboardAwareScrollView
-        bottomOffset={segment === 'reference' ? KEYBOARD_OFFSET : 0}
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
-        style={[styles.fill, segment === 'text' && styles.page]}
-        contentContainerStyle={styles.content}
-      >
-        {segment === 'reference' ? (
-          <>
-            <ReferenceForm form={referenceForm} />
-            <MapPreview onOpen={() => returnToMap()} />
-          </>
-        ) : (
-          <View style={[styles.list, { marginBottom: insets.bottom }]}>
-            {isSearchable(text) ? (
-              <SearchResults
-                search={search}
-                onChoose={openResult}
-                onUseReference={() => setSegment('reference')}
-              />
-            ) : (
-              <>
-                <OfflineNotice message={t('offline')} />
-                <RecentParcels onChoose={(parcel) => openParcels([parcel])} />
-              </>
-            )}
-          </View>
-        )}
-      </KeyboardAwareScrollView>
+      {segment === 'reference' ? (
+        <ReferenceSegment form={referenceForm} onOpenMap={() => returnToMap()} />
+      ) : (
+        <KeyboardAwareScrollView
+          keyboardShouldPersistTaps="handled"
+          keyboardDismissMode="on-drag"
+          style={styles.page}
+          contentContainerStyle={[styles.list, { paddingBottom: spacing.lg + insets.bottom }]}
+        >
+          {isSearchable(text) ? (
+            <SearchResults
+              search={search}
+              onChoose={openResult}
+              onUseReference={() => setSegment('reference')}
+            />
+          ) : (
+            <>
+              <OfflineNotice message={t('offline')} />
+              <RecentParcels onChoose={(parcel) => openParcels([parcel])} />
+            </>
+          )}
+        </KeyboardAwareScrollView>
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  page: { backgroundColor: palettes.light.background },
-  content: { flexGrow: 1 },
+  page: { flex: 1, backgroundColor: palettes.light.background },
   list: { gap: spacing.md, padding: spacing.lg },
 });

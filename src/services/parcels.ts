@@ -8,7 +8,10 @@ import { useApi } from './SessionProvider';
 /** The cadastre is republished a few times a year. */
 export const PARCEL_STALE_TIME_MS = hoursToMilliseconds(24);
 
-const getParcelQueryKey = (id: string | undefined) => ['parcel', id];
+const PARCEL_QUERY_KEY = ['parcel'];
+const PERSISTED = { meta: { persist: true } };
+
+const getParcelQueryKey = (id: string | undefined) => [...PARCEL_QUERY_KEY, id];
 
 /** Without an `id`, the query is idle. */
 export function useParcel(id: string | undefined) {
@@ -20,14 +23,17 @@ export function useParcel(id: string | undefined) {
         ? skipToken
         : ({ signal }) => unwrap(api.GET('/parcels/{id}', { params: { path: { id } }, signal })),
     staleTime: PARCEL_STALE_TIME_MS,
-    meta: { persist: true },
+    ...PERSISTED,
   });
 }
 
 /** Lets `useParcel` answer without a network call. A parcel that is already cached is kept. */
 export function seedParcel(queryClient: QueryClient, parcel: Parcel) {
   const queryKey = getParcelQueryKey(parcel.id);
-  if (!queryClient.getQueryData(queryKey)) queryClient.setQueryData(queryKey, parcel);
+  if (queryClient.getQueryData(queryKey)) return;
+  // `setQueryData` takes no `meta`, so only the defaults can mark the new query as persisted.
+  queryClient.setQueryDefaults(PARCEL_QUERY_KEY, PERSISTED);
+  queryClient.setQueryData(queryKey, parcel);
 }
 
 /** Without a `position`, the query is idle. */

@@ -4,7 +4,7 @@ import type { Parcel } from '../domain/api.gen';
 import { parcelSchema } from '../domain/parcelSchema';
 import { createAccountStore } from './accountStore';
 
-export const MAX_RECENT_PARCELS = 20;
+const MAX_RECENT_PARCELS = 20;
 
 /** The parcels that the user opened, latest first. */
 export const useRecentParcelsStore = createAccountStore({

@@ -191,6 +191,18 @@ describe('commune, section and number', () => {
     await waitForSelection(absorbed);
   });
 
+  test('a parcel of the choice can be tapped on a distant map', async () => {
+    const { server } = await renderForm();
+    const absorbed = createSquareParcel('33063073AB0123', [-0.6, 44.86]);
+    server.on('GET /parcels', { parcels: [parcel, absorbed] });
+    await submitReference('33063', 'AB', '123');
+    await screen.findByText(/Préfixe 073/);
+
+    await tapMap(absorbed.center);
+
+    expect(getMapProps().selectedParcel).toEqual(absorbed);
+  });
+
   test('an unknown reference is named and the text is kept', async () => {
     const { server } = await renderForm();
     server.on('GET /parcels', { parcels: [] });

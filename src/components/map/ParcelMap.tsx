@@ -5,7 +5,7 @@ import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { useAdapters } from '../../adapters';
 import type { Position } from '../../domain/api.gen';
 import { isParcelZoom, zoomTowardParcels } from '../../domain/camera';
-import { findParcelsAt } from '../../domain/parcelIndex';
+import { findParcelsAt, indexParcel, mergeTiles } from '../../domain/parcelIndex';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useSelectParcel } from '../../hooks/useSelectParcel';
 import { createTileCache } from '../../services/tileCache';
@@ -49,17 +49,23 @@ export function ParcelMap({ sheetHeight }: { sheetHeight: number }) {
   const tiles = useParcelTiles(cache, viewport);
   useRasterTileDownload(cache, viewport, baseLayer);
 
+  const selectedParcel = selection?.kind === 'parcel' ? selection.parcel : undefined;
+  const choice = selection?.kind === 'choice' ? selection : undefined;
+  // Parcels under different prefixes have the same number, and are often far apart.
+  const prefixMatches = choice?.reason === 'prefix' ? choice.parcels : [];
+
   function handlePress(position: Position) {
-    const parcels = findParcelsAt(tiles.index, position);
+    // A highlighted parcel can be tapped even when the map is too far out to load tiles.
+    const highlighted = selectedParcel ? [selectedParcel] : (choice?.parcels ?? []);
+    const parcels = findParcelsAt(
+      mergeTiles([tiles.index, highlighted.map(indexParcel)]),
+      position,
+    );
     if (parcels.length > 0) selectAmong(parcels, 'overlap', 'reveal');
     else if (selection || isParcelZoom(camera.zoom)) clearSelection();
     else showArea(zoomTowardParcels(position, camera.zoom), markerPosition);
   }
 
-  const selectedParcel = selection?.kind === 'parcel' ? selection.parcel : undefined;
-  const choice = selection?.kind === 'choice' ? selection : undefined;
-  // Parcels under different prefixes have the same number, and are often far apart.
-  const prefixMatches = choice?.reason === 'prefix' ? choice.parcels : [];
   // The tab bar hides under a sheet. The map keeps its height, or its centre would jump.
   const frameStyle = isSheetOpen && layout ? { height: layout.height } : styles.fill;
   return (

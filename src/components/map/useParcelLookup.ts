@@ -8,8 +8,6 @@ import { useMapSelectionStore } from '../../stores/mapSelection';
 export function useParcelLookup() {
   const selection = useMapSelectionStore((state) => state.selection);
   const { selectParcel, selectAmong } = useSelectParcel();
-  // Observing the selected parcel saves it on the phone, where a later link finds it offline.
-  useParcel(selection?.kind === 'parcel' ? selection.parcel.id : undefined);
   const parcelQuery = useParcel(selection?.kind === 'idLookup' ? selection.id : undefined);
   const nearbyQuery = useNearbyParcels(
     selection?.kind === 'addressLookup' ? selection.position : undefined,
