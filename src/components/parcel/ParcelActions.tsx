@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { Share, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Share, StyleSheet, View } from 'react-native';
 
 import { LINK_PREFIX } from '../../config/links';
 import type { Parcel } from '../../domain/api.gen';
@@ -9,15 +9,13 @@ import { useWatchToggle } from '../../hooks/useWatchToggle';
 import { showSnackbar } from '../../stores/snackbar';
 import { MIN_TARGET_SIZE, palettes, spacing } from '../../theme';
 import { Button, IconButton } from '../ui';
-
-/** On a narrower screen, the three actions fit on one line only without their icons. */
-const MIN_WIDTH_FOR_ICONS = 350;
+import { useHasButtonIcons } from './useHasButtonIcons';
 
 export function ParcelActions({ parcel }: { parcel: Parcel }) {
   const { t } = useTranslation('parcel');
   const navigation = useNavigation();
   const { isWatched, isPending, toggleWatch } = useWatchToggle(parcel);
-  const hasIcons = useWindowDimensions().width >= MIN_WIDTH_FOR_ICONS;
+  const hasIcons = useHasButtonIcons();
   const watchIcon = isWatched ? 'eye-check' : 'eye-outline';
 
   async function shareParcel() {

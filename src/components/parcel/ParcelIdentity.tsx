@@ -10,6 +10,8 @@ import { IconButton, Text } from '../ui';
 
 /** The identity does not scroll, so it must leave room for the content at any text size. */
 const MAX_FONT_SCALE = 1.4;
+/** A longer commune name takes a smaller font, for the same reason. */
+const MAX_LARGE_NAME_LENGTH = 18;
 
 type Props = { parcel: Parcel; isExpanded: boolean; onToggle: () => void; onClose: () => void };
 
@@ -20,7 +22,7 @@ export function ParcelIdentity({ parcel, isExpanded, onToggle, onClose }: Props)
   useAnnouncement(formatParcelTitle(parcel.id, parcel.communeName));
 
   function describeAddress(): string {
-    if (address) return t('address.near', { address });
+    if (address) return t(/^\d/.test(address) ? 'address.nearNumber' : 'address.near', { address });
     if (addressQuery.data) return t('address.none');
     return addressQuery.isError ? t('address.unavailable') : t('address.loading');
   }
@@ -32,7 +34,11 @@ export function ParcelIdentity({ parcel, isExpanded, onToggle, onClose }: Props)
       </Text>
       <View style={styles.row}>
         <View style={styles.texts}>
-          <Text variant="title" role="heading" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+          <Text
+            variant={parcel.communeName.length > MAX_LARGE_NAME_LENGTH ? 'heading' : 'title'}
+            role="heading"
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+          >
             {parcel.communeName}
           </Text>
           {/* One line in every state: the content below stays in place when the address arrives. */}
@@ -58,6 +64,6 @@ export function ParcelIdentity({ parcel, isExpanded, onToggle, onClose }: Props)
 
 const styles = StyleSheet.create({
   identity: { gap: 2, paddingHorizontal: spacing.lg, paddingBottom: 10 },
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  row: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm },
   texts: { flex: 1 },
 });

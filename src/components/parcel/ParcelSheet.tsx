@@ -1,6 +1,7 @@
 import BottomSheet, {
   BottomSheetScrollView,
   type BottomSheetFooterProps,
+  type BottomSheetScrollViewMethods,
 } from '@gorhom/bottom-sheet';
 import { useCallback, useEffect, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
@@ -19,7 +20,7 @@ import { SalesBlock } from './sales/SalesBlock';
 import { ZoningBlock } from './ZoningBlock';
 
 /** The height of the low snap point, without the bottom safe-area inset. */
-export const PARCEL_SHEET_LOW_HEIGHT = 350;
+export const PARCEL_SHEET_LOW_HEIGHT = 332;
 
 const LOW_INDEX = 0;
 const FULL_INDEX = 1;
@@ -31,6 +32,7 @@ type Props = { parcel: Parcel; onClose: () => void };
 export function ParcelSheet({ parcel, onClose }: Props) {
   const insets = useSafeAreaInsets();
   const sheet = useRef<BottomSheet>(null);
+  const scrollView = useRef<BottomSheetScrollViewMethods>(null);
   const [isExpanded, setIsExpanded] = useState(false);
   const shownParcelId = useRef(parcel.id);
 
@@ -39,6 +41,11 @@ export function ParcelSheet({ parcel, onClose }: Props) {
     shownParcelId.current = parcel.id;
     sheet.current?.snapToIndex(LOW_INDEX);
   }, [parcel.id]);
+
+  function handleSnap(index: number) {
+    setIsExpanded(index === FULL_INDEX);
+    if (index === LOW_INDEX) scrollView.current?.scrollTo({ y: 0 });
+  }
 
   const renderFooter = useCallback(
     (props: BottomSheetFooterProps) => <RequestFooter {...props} parcel={parcel} />,
@@ -55,7 +62,7 @@ export function ParcelSheet({ parcel, onClose }: Props) {
         enableDynamicSizing={false}
         enablePanDownToClose
         activeOffsetY={[-DRAG_OFFSET, DRAG_OFFSET]}
-        onChange={(index) => setIsExpanded(index === FULL_INDEX)}
+        onChange={handleSnap}
         onClose={onClose}
         footerComponent={renderFooter}
         {...darkSheetStyles}
@@ -69,6 +76,7 @@ export function ParcelSheet({ parcel, onClose }: Props) {
         {/* The key resets the scroll offset and the state of each block for another parcel. */}
         <BottomSheetScrollView
           key={parcel.id}
+          ref={scrollView}
           enableFooterMarginAdjustment
           contentContainerStyle={styles.content}
         >

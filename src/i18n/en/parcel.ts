@@ -2,6 +2,7 @@ import type { parcel as french } from '../fr/parcel';
 
 export const parcel: typeof french = {
   address: {
+    nearNumber: 'Near {{address}}',
     near: 'Near {{address}}',
     loading: 'Finding the address…',
     none: 'No address nearby',

@@ -1,6 +1,7 @@
 export const parcel = {
   address: {
-    near: 'Proche de\u00a0: {{address}}',
+    nearNumber: 'Près du {{address}}',
+    near: 'À proximité\u00a0: {{address}}',
     loading: 'Recherche de l’adresse…',
     none: 'Aucune adresse à proximité',
     unavailable: 'Adresse indisponible',

@@ -1,0 +1,166 @@
+import { getButton, goOffline, tapButton } from '../support/actions';
+import { expect, test } from '../support/fixtures';
+import {
+  editResponse,
+  expandSheet,
+  getBlock,
+  openExpandedSheet,
+  scrollToBlock,
+} from '../support/parcelSheet';
+import { saveScreenshot, SMALL_VIEWPORT } from '../support/screenshots';
+import { API_URL } from '../support/urls';
+
+const PARCEL_ID = '33063000AB0123';
+const PARCEL_PATH = `/parcels/${PARCEL_ID}`;
+const BLOCK_URL = new RegExp(`^${API_URL}/parcels/\\w+/(address|sales|zoning|risks)`);
+const SHOW_ALL_LABEL = /^(Voir les|See all) \d+/;
+
+// Requesting the fixture signs the page in.
+test.beforeEach(({ user: _user }) => {});
+
+async function saveBlock(page, block, name) {
+  await expect(page.getByRole('progressbar')).toHaveCount(0);
+  await scrollToBlock(page, block);
+  await saveScreenshot(page, `sheet-${name}`);
+}
+
+async function saveTour(page, suffix) {
+  await page.goto(PARCEL_PATH);
+  await expect(getButton(page, SHOW_ALL_LABEL)).toBeVisible();
+  await saveScreenshot(page, `sheet-low${suffix}`);
+  await expandSheet(page);
+  await saveScreenshot(page, `sheet-full${suffix}`);
+  await scrollToBlock(page, 'sales');
+  await getBlock(page, 'sales').getByRole('img').first().click();
+  await expect(page.getByTestId('chart-caption')).toContainText(/20\d\d/);
+  await saveBlock(page, 'sales', `sales${suffix}`);
+  await saveBlock(page, 'zoning', `zoning${suffix}`);
+  await saveBlock(page, 'risks', `risks${suffix}`);
+  await tapButton(page, SHOW_ALL_LABEL);
+  await expect(page.getByTestId('sales-list')).toBeVisible();
+  await saveScreenshot(page, `sales-list${suffix}`);
+}
+
+test('filled', async ({ page }) => {
+  await saveTour(page, '');
+  await page.getByRole('radio', { name: /^Terrains/ }).click();
+  await expect(page.getByTestId('sale-row').first()).toContainText('Terrain · ');
+  await saveScreenshot(page, 'sales-list-filtered');
+});
+
+test('small screen with long names and an unknown area', async ({ page }) => {
+  await page.setViewportSize(SMALL_VIEWPORT);
+  await editResponse(page, PARCEL_PATH, (parcel) => ({
+    ...parcel,
+    communeName: 'Saint-Remy-en-Bouzemont-Saint-Genest-et-Isson',
+    departmentName: 'Alpes-de-Haute-Provence',
+    areaM2: undefined,
+  }));
+  await editResponse(page, `${PARCEL_PATH}/address`, () => ({
+    nearestAddress: '1250 bis avenue du Maréchal Jean de Lattre de Tassigny',
+  }));
+  await saveTour(page, '-small');
+});
+
+test.describe('in English', () => {
+  test.use({ locale: 'en-GB' });
+  test('filled', ({ page }) => saveTour(page, '-english'));
+});
+
+test('loading, then unavailable', async ({ page }) => {
+  let failCalls;
+  const hasFailed = new Promise((resolve) => (failCalls = resolve));
+  await page.route(BLOCK_URL, (route) => hasFailed.then(() => route.abort()));
+  await openExpandedSheet(page, PARCEL_ID);
+  await expect(page.getByRole('progressbar')).toHaveCount(3);
+  await saveScreenshot(page, 'sheet-loading');
+
+  failCalls();
+  await expect(page.getByText('Données indisponibles')).toHaveCount(3);
+  await saveScreenshot(page, 'sheet-unavailable');
+});
+
+test('watched, then offline', async ({ page, dev, user }) => {
+  await dev.subscribe(user.email);
+  await page.goto(PARCEL_PATH);
+  await tapButton(page, 'Surveiller');
+  await expect(getButton(page, /^Surveillée/)).toBeVisible();
+  await expect(page.getByRole('progressbar')).toHaveCount(0);
+  await saveScreenshot(page, 'sheet-watched');
+
+  await goOffline(page);
+  await openExpandedSheet(page, PARCEL_ID);
+  await expect(page.getByText('Données du')).toHaveCount(3);
+  await saveScreenshot(page, 'sheet-offline');
+  await saveBlock(page, 'zoning', 'offline-zoning');
+  await tapButton(page, SHOW_ALL_LABEL);
+  await page.getByRole('radio', { name: /^Terrains/ }).click();
+  await expect(getButton(page, 'Réessayer')).toBeVisible();
+  await saveScreenshot(page, 'sales-list-offline');
+});
+
+const TOWN_CASES = [
+  ['split', '33063000AB0130', 'zoning', 'à cheval sur 2 zones'],
+  ['point-only', '33063000AB0140', 'zoning', 'un seul point'],
+  ['agricultural', '012900000B0712', 'zoning', 'Non constructible en principe'],
+  ['communal-map', '480920000A0315', 'zoning', 'carte communale'],
+  ['national-rules', '05061000AB0012', 'zoning', 'Règles nationales'],
+  ['no-plan', '49228000AL0104', 'zoning', 'Aucun plan en ligne'],
+  ['not-covered', '67482000640001', 'sales', 'livre foncier'],
+  ['no-price', '33063000AB0124', 'sales', 'Prix non publié'],
+  ['flood-frequent', '33063000AB0210', 'risks', 'crue fréquente'],
+  ['flood-medium', '33063000AB0215', 'risks', 'une fois par siècle'],
+  ['flood-rare', '33063000AC0017', 'risks', 'crue rare'],
+  ['flood-plan', '2A0040000A1162', 'risks', 'dans une zone du plan'],
+  ['flood-commune', '69384000AV0059', 'risks', 'hors des zones cartographiées'],
+  ['flood-no-map', '02408000AC0007', 'risks', 'sans carte en ligne'],
+  ['pollution-high', '67482000640001', 'risks', 'réglementé par l’État'],
+] as const;
+
+for (const [name, parcelId, block, expectedText] of TOWN_CASES) {
+  test(`${block}: ${name}`, async ({ page }) => {
+    await openExpandedSheet(page, parcelId);
+    await expect(getBlock(page, block)).toContainText(expectedText);
+    await saveBlock(page, block, `${block}-${name}`);
+  });
+}
+
+const SALES_CASES = {
+  empty: {
+    expectedText: 'Aucune vente à proximité',
+    edit: (body) => ({ ...body, totalCount: 0, sales: [], statistics: [] }),
+  },
+  few: {
+    expectedText: 'Trop peu de ventes',
+    edit: ({ sales, statistics, ...body }) => ({
+      ...body,
+      totalCount: 3,
+      statistics: [{ ...statistics[0], pricedCount: 1 }],
+      sales: [
+        sales[0],
+        { ...sales[1], isBulk: true, unitCount: 6, pricePerM2: undefined },
+        { ...sales[2], type: 'Autre', builtAreaM2: undefined, pricePerM2: undefined },
+      ],
+    }),
+  },
+};
+
+for (const [name, { expectedText, edit }] of Object.entries(SALES_CASES)) {
+  test(`sales: ${name}`, async ({ page }) => {
+    await editResponse(page, `${PARCEL_PATH}/sales`, edit);
+    await openExpandedSheet(page, PARCEL_ID);
+    await expect(getBlock(page, 'sales')).toContainText(expectedText);
+    await saveBlock(page, 'sales', `sales-${name}`);
+  });
+}
+
+test('risks: one source fails', async ({ page }) => {
+  await editResponse(page, `${PARCEL_PATH}/risks`, (risks) => ({
+    ...risks,
+    flood: { level: 'unknown', scope: 'parcel', basis: 'provider_failure' },
+    clay: { level: 'unknown', scope: 'parcel', basis: 'not_mapped' },
+  }));
+  await openExpandedSheet(page, PARCEL_ID);
+  await expect(getButton(page, /^Réessayer\s: Risques$/)).toBeVisible();
+  await saveBlock(page, 'risks', 'risks-partial');
+});

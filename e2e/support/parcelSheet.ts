@@ -1,0 +1,38 @@
+import { expect, type Page } from '@playwright/test';
+
+import { getButton, tapButton } from './actions';
+import { API_URL } from './urls';
+
+export const getBlock = (page: Page, name: 'sales' | 'zoning' | 'risks') =>
+  page.getByTestId(`${name}-block`);
+
+export async function expandSheet(page: Page) {
+  await tapButton(page, /^(Agrandir la fiche|Expand the parcel sheet)$/);
+  await expect(getButton(page, /^(Réduire la fiche|Collapse the parcel sheet)$/)).toBeVisible();
+}
+
+export async function openExpandedSheet(page: Page, parcelId: string) {
+  await page.goto(`/parcels/${parcelId}`);
+  await expandSheet(page);
+}
+
+/** Scrolls the sheet until the block is at its top. */
+export async function scrollToBlock(page: Page, name: Parameters<typeof getBlock>[1]) {
+  await getBlock(page, name).evaluate((element) => {
+    let container = element.parentElement;
+    while (getComputedStyle(container).overflowY !== 'auto') container = container.parentElement;
+    container.scrollTop +=
+      element.getBoundingClientRect().top - container.getBoundingClientRect().top;
+  });
+}
+
+/** Edits the server's answers at `path`, for the cases that the dev town does not have. */
+export async function editResponse(page: Page, path: string, edit: (body) => object) {
+  await page.route(
+    (url) => url.origin === API_URL && url.pathname === path,
+    async (route) => {
+      const response = await route.fetch();
+      await route.fulfill({ response, json: edit(await response.json()) });
+    },
+  );
+}

@@ -1,0 +1,33 @@
+import { screen, waitFor } from '@testing-library/react-native';
+
+import type { Parcel } from '../../src/domain/api.gen';
+import { createFakeServer } from './fakeServer';
+import { buildParcel } from './fixtures';
+import { buildRiskSet, buildSalesPage, buildZoning } from './parcelDataFixtures';
+import { navigateTo, renderApp } from './renderApp';
+
+export function createSheetServer(parcel: Parcel = buildParcel()) {
+  const server = createFakeServer();
+  server.on('GET /parcels/{id}', ({ params }) => ({ ...parcel, id: params.id ?? parcel.id }));
+  server.on('GET /parcels/{id}/address', { nearestAddress: '12 rue des Tilleuls' });
+  server.on('GET /parcels/{id}/sales', buildSalesPage());
+  server.on('GET /parcels/{id}/zoning', buildZoning());
+  server.on('GET /parcels/{id}/risks', buildRiskSet());
+  return server;
+}
+
+export const getBlock = (name: 'sales' | 'zoning' | 'risks') => screen.getByTestId(`${name}-block`);
+
+/** Selects a parcel, and waits until each block has an answer or an error. */
+export async function openSheet(parcelId = buildParcel().id) {
+  await navigateTo('Tabs', { screen: 'Map', params: { parcelId } });
+  await screen.findByText(new RegExp(parcelId));
+  await waitFor(() => expect(screen.queryAllByLabelText(/^Loading: /)).toHaveLength(0));
+}
+
+/** Renders the app in English, with the sheet of a parcel open. */
+export async function renderSheet(server = createSheetServer(), parcelId?: string) {
+  const app = await renderApp({ server, language: 'en' });
+  await openSheet(parcelId);
+  return app;
+}
