@@ -2,7 +2,6 @@ package cerfa_test
 
 import (
 	"net/http"
-	"net/http/httptest"
 	"os"
 	"path/filepath"
 	"strconv"
@@ -15,17 +14,17 @@ import (
 	"lopin/dev/specimen"
 	"lopin/internal/cerfa"
 	"lopin/internal/database/databasetest"
+	"lopin/internal/provider/providertest"
 )
 
 // startTemplateServer serves the file at the returned path, which starts as the specimen.
-func startTemplateServer(t *testing.T) (server *httptest.Server, path string) {
+func startTemplateServer(t *testing.T) (server *providertest.Server, path string) {
 	t.Helper()
 	path = filepath.Join(t.TempDir(), "form.pdf")
 	writeSpecimen(t, path)
-	server = httptest.NewServer(http.HandlerFunc(func(writer http.ResponseWriter, request *http.Request) {
+	server = providertest.NewServer(t, http.HandlerFunc(func(writer http.ResponseWriter, request *http.Request) {
 		http.ServeFile(writer, request, path)
 	}))
-	t.Cleanup(server.Close)
 	return server, path
 }
 

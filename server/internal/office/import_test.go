@@ -12,7 +12,6 @@ import (
 	"golang.org/x/sync/errgroup"
 
 	"lopin/dev/fakedirectory"
-	"lopin/dev/fakedirectory/officetest"
 	"lopin/internal/clock/clocktest"
 	"lopin/internal/office"
 )
@@ -24,7 +23,7 @@ var (
 
 func setDirectory(t *testing.T, service *office.Service, offices ...fakedirectory.Office) {
 	t.Helper()
-	service.Directory = officetest.NewDirectory(t, fakedirectory.NewHandler(offices))
+	service.Directory = newDirectory(t, fakedirectory.NewHandler(offices))
 }
 
 func TestImportReplacesTheOffices(t *testing.T) {
@@ -41,7 +40,7 @@ func TestFailedImportKeepsTheOffices(t *testing.T) {
 	t.Parallel()
 	for name, causeFailure := range map[string]func(*testing.T, *office.Service){
 		"directory error": func(t *testing.T, service *office.Service) {
-			service.Directory = officetest.NewDirectory(t, http.NotFoundHandler())
+			service.Directory = newDirectory(t, http.NotFoundHandler())
 		},
 		"database error": func(t *testing.T, service *office.Service) {
 			setDirectory(t, service, replacementOffice, replacementOffice)

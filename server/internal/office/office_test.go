@@ -1,6 +1,7 @@
 package office_test
 
 import (
+	"net/http"
 	"testing"
 
 	"github.com/paulmach/orb"
@@ -8,11 +9,16 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"lopin/dev/fakedirectory"
-	"lopin/dev/fakedirectory/officetest"
 	"lopin/internal/clock/clocktest"
 	"lopin/internal/database/databasetest"
 	"lopin/internal/office"
+	"lopin/internal/provider/directory"
+	"lopin/internal/provider/providertest"
 )
+
+func newDirectory(t testing.TB, handler http.Handler) *directory.Client {
+	return directory.NewClient(providertest.NewServer(t, handler).URL, nil)
+}
 
 // newService returns a service that has imported nothing yet from a directory of offices.
 func newService(t testing.TB, offices ...fakedirectory.Office) *office.Service {
@@ -20,7 +26,7 @@ func newService(t testing.TB, offices ...fakedirectory.Office) *office.Service {
 	return &office.Service{
 		DB:              databasetest.New(t),
 		Clock:           clocktest.New(),
-		Directory:       officetest.NewDirectory(t, fakedirectory.NewHandler(offices)),
+		Directory:       newDirectory(t, fakedirectory.NewHandler(offices)),
 		MinOfficeCount:  1,
 		MinCommuneCount: 1,
 	}
@@ -54,7 +60,7 @@ func listIDs(t testing.TB, service *office.Service, inseeCode string, near *orb.
 
 func TestListReturnsTheContactDetails(t *testing.T) {
 	t.Parallel()
-	service := officetest.NewService(t, databasetest.New(t))
+	service := importOffices(t, fakedirectory.ListDevOffices()...)
 
 	offices, err := service.List(t.Context(), "01290", nil)
 

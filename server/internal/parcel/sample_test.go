@@ -19,6 +19,7 @@ import (
 
 	"lopin/dev/fakecadastre/parceltest"
 	"lopin/internal/parcel"
+	"lopin/internal/provider/providertest"
 	"lopin/internal/sampletest"
 )
 
@@ -35,7 +36,7 @@ func readCommuneFile(t testing.TB, inseeCode string) []*geojson.Feature {
 
 func serveFeatures(t testing.TB, selectFeatures func(orb.Bound) []*geojson.Feature) *parceltest.Fixture {
 	fixture := parceltest.New(t)
-	fixture.Cadastre = parceltest.Serve(t, http.HandlerFunc(func(w http.ResponseWriter, r *http.Request) {
+	fixture.Cadastre = providertest.NewServer(t, http.HandlerFunc(func(w http.ResponseWriter, r *http.Request) {
 		geometry, err := geojson.UnmarshalGeometry([]byte(r.FormValue("geom")))
 		assert.NoError(t, err)
 		features := selectFeatures(geometry.Geometry().Bound())

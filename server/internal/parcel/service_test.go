@@ -12,6 +12,7 @@ import (
 	"lopin/internal/cache"
 	"lopin/internal/parcel"
 	"lopin/internal/provider"
+	"lopin/internal/provider/providertest"
 )
 
 const (
@@ -60,7 +61,7 @@ func TestMergedCommuneGivesOneParcelForEachPrefix(t *testing.T) {
 func TestIDsThatLookLikeNumbersSurviveTheCache(t *testing.T) {
 	fixture := newFixture(t)
 	for _, id := range []parcel.ID{"614600000E0012", "67482000640001"} {
-		fixture.Cadastre = parceltest.ServeBody(t, `{"numberMatched":1,"features":[{"properties":{"idu":"`+string(id)+`"},
+		fixture.Cadastre = providertest.ServeBody(t, `{"numberMatched":1,"features":[{"properties":{"idu":"`+string(id)+`"},
 			"geometry":{"type":"Polygon","coordinates":[[[0,48],[1,48],[0,49],[0,48]]]}}]}`)
 		for range 2 {
 			fixture.Restart()
@@ -103,7 +104,7 @@ func TestNearestAddressIsChosenAndFormatted(t *testing.T) {
 	} {
 		t.Run(name, func(t *testing.T) {
 			fixture := newFixture(t)
-			fixture.Geocoder = parceltest.ServeBody(t, `{"features":[{"properties":{`+testCase.properties+`}}]}`)
+			fixture.Geocoder = providertest.ServeBody(t, `{"features":[{"properties":{`+testCase.properties+`}}]}`)
 			fixture.Restart()
 			address, err := fixture.Parcels.GetNearestAddress(t.Context(), centralID)
 			require.NoError(t, err)

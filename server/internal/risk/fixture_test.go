@@ -57,7 +57,7 @@ func newFixture(t testing.TB, overrides routes) fixture {
 
 func newFixtureWithDB(t testing.TB, db *gorm.DB, overrides routes) fixture {
 	f := fixture{
-		portal:   providertest.NewServer(t),
+		portal:   providertest.NewServer(t, http.NotFoundHandler()),
 		clock:    clocktest.New(),
 		cadastre: &geometrytest.Cadastre{Outline: geometrytest.NewRectangle(0, 0, 100, 100)},
 	}

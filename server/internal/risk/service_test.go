@@ -100,11 +100,11 @@ func TestCompleteAnswerIsCached(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t, nil)
 	f.getRisks(t, parcelID)
-	f.portal.RequestCount.Store(0)
+	requestCount := len(f.portal.GetQueries())
 
 	f.getRisks(t, parcelID)
 
-	assert.Zero(t, f.portal.RequestCount.Load())
+	assert.Len(t, f.portal.GetQueries(), requestCount)
 }
 
 func TestHitThatSurvivedAFailedCallIsNotCached(t *testing.T) {
@@ -134,11 +134,11 @@ func TestSecondParcelOfACommuneSkipsTheCommuneCalls(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t, nil)
 	f.getRisks(t, parcelID)
-	require.EqualValues(t, 11, f.portal.RequestCount.Swap(0))
+	require.Len(t, f.portal.GetQueries(), 11)
 
 	f.getRisks(t, "77305000AB0002")
 
-	assert.EqualValues(t, 7, f.portal.RequestCount.Load())
+	assert.Len(t, f.portal.GetQueries(), 11+7)
 }
 
 // Each iteration has a new commune, so it makes every call, and a new client, so its rate limiter is at rest.

@@ -3,7 +3,6 @@ package sale_test
 import (
 	"cmp"
 	"net/http"
-	"net/http/httptest"
 	"slices"
 	"testing"
 
@@ -15,6 +14,7 @@ import (
 	"lopin/internal/parcel"
 	"lopin/internal/provider"
 	"lopin/internal/provider/dvf"
+	"lopin/internal/provider/providertest"
 	"lopin/internal/sale"
 )
 
@@ -23,8 +23,7 @@ func newPublishedService(t *testing.T) (*sale.Service, *fakedvf.Server) {
 	t.Helper()
 	service := newService(t)
 	dataset := fakedvf.New(town.New(), service.Clock.Now())
-	server := httptest.NewServer(http.StripPrefix("/dvf", dataset))
-	t.Cleanup(server.Close)
+	server := providertest.NewServer(t, http.StripPrefix("/dvf", dataset))
 	service.Source = dvf.NewClient(server.URL+"/dvf", nil)
 	importLatest(t, service)
 	return service, dataset
@@ -81,8 +80,7 @@ func TestProviderFailureKeepsTheCurrentRelease(t *testing.T) {
 	t.Parallel()
 	service, _ := newPublishedService(t)
 	first := getRelease(t, service)
-	server := httptest.NewServer(http.NotFoundHandler())
-	t.Cleanup(server.Close)
+	server := providertest.NewServer(t, http.NotFoundHandler())
 	service.Source = dvf.NewClient(server.URL, nil)
 
 	_, err := service.ImportLatest(t.Context(), sale.ImportOptions{})

@@ -32,7 +32,7 @@ type fixture struct {
 
 func newFixture(t testing.TB) fixture {
 	f := fixture{
-		portal:   providertest.NewServer(t),
+		portal:   providertest.NewServer(t, http.NotFoundHandler()),
 		clock:    clocktest.New(),
 		cadastre: &geometrytest.Cadastre{Outline: geometrytest.NewRectangle(0, 0, 100, 100)},
 	}

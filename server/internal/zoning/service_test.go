@@ -154,7 +154,7 @@ func TestRefreshMakesOneCallForAParcelInALocalPlan(t *testing.T) {
 	_, err := f.refreshZoning(t)
 
 	require.NoError(t, err)
-	assert.EqualValues(t, 1, f.portal.RequestCount.Load())
+	assert.Len(t, f.portal.GetQueries(), 1)
 }
 
 // The parcel has no plan, so the answer needs all three calls. The delay is the provider's median latency.

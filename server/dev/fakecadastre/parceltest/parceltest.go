@@ -17,29 +17,30 @@ import (
 	"lopin/internal/provider/cadastre"
 	"lopin/internal/provider/commune"
 	"lopin/internal/provider/geocoder"
+	"lopin/internal/provider/providertest"
 	"lopin/internal/search"
 )
 
-var silenceGin = sync.OnceFunc(func() { gin.SetMode(gin.TestMode) })
+var setGinTestMode = sync.OnceFunc(func() { gin.SetMode(gin.TestMode) })
 
 type Fixture struct {
 	DB       *gorm.DB
 	Clock    *clocktest.Clock
-	Cadastre *Provider
-	Geocoder *Provider
-	Communes *Provider
+	Cadastre *providertest.Server
+	Geocoder *providertest.Server
+	Communes *providertest.Server
 	Parcels  *parcel.Service
 	Search   *search.Service
 }
 
 func New(t testing.TB) *Fixture {
-	silenceGin()
+	setGinTestMode()
 	fixture := &Fixture{
 		DB:       databasetest.New(t),
 		Clock:    clocktest.New(),
-		Cadastre: Serve(t, fakecadastre.New(town.New())),
-		Geocoder: Serve(t, fakegeocoder.NewAddressHandler(town.New())),
-		Communes: Serve(t, fakegeocoder.NewCommuneHandler(town.New())),
+		Cadastre: providertest.NewServer(t, fakecadastre.New(town.New())),
+		Geocoder: providertest.NewServer(t, fakegeocoder.NewAddressHandler(town.New())),
+		Communes: providertest.NewServer(t, fakegeocoder.NewCommuneHandler(town.New())),
 	}
 	fixture.Restart()
 	return fixture

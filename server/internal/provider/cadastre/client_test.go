@@ -13,10 +13,10 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"lopin/dev/fakecadastre"
-	"lopin/dev/fakecadastre/parceltest"
 	"lopin/dev/town"
 	"lopin/internal/provider"
 	"lopin/internal/provider/cadastre"
+	"lopin/internal/provider/providertest"
 	"lopin/internal/sampletest"
 )
 
@@ -33,7 +33,7 @@ func formatPage(matchedCount int, features ...string) string {
 }
 
 func readBody(t *testing.T, body string) ([]cadastre.Feature, error) {
-	return cadastre.NewClient(parceltest.ServeBody(t, body).URL, nil).FindInBound(t.Context(), bordeauxBound)
+	return cadastre.NewClient(providertest.ServeBody(t, body).URL, nil).FindInBound(t.Context(), bordeauxBound)
 }
 
 func TestReferenceIsSentWithTheCodesThatTheServiceExpects(t *testing.T) {
@@ -45,7 +45,7 @@ func TestReferenceIsSentWithTheCodesThatTheServiceExpects(t *testing.T) {
 		"2A004": "code_insee=2A004",
 		"97414": "code_insee=97414",
 	} {
-		server := parceltest.ServeBody(t, formatPage(0))
+		server := providertest.ServeBody(t, formatPage(0))
 		reference := cadastre.Reference{InseeCode: inseeCode, Prefix: "000", Section: "AV", Number: "0059"}
 		_, err := cadastre.NewClient(server.URL, nil).FindByReference(t.Context(), reference)
 		require.NoError(t, err)
@@ -63,7 +63,7 @@ func TestArrondissementIsNamedFromTheParcelID(t *testing.T) {
 
 func TestTruncatedResponseIsReadToItsLastPage(t *testing.T) {
 	fake := fakecadastre.New(town.New())
-	client := cadastre.NewClient(parceltest.Serve(t, fake).URL, nil)
+	client := cadastre.NewClient(providertest.NewServer(t, fake).URL, nil)
 	expected, err := client.FindInBound(t.Context(), bordeauxBound)
 	require.NoError(t, err)
 	require.Greater(t, len(expected), 40)

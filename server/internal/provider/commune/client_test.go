@@ -6,13 +6,13 @@ import (
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
-	"lopin/dev/fakecadastre/parceltest"
 	"lopin/internal/provider/commune"
+	"lopin/internal/provider/providertest"
 	"lopin/internal/sampletest"
 )
 
 func readSample(t *testing.T, name string) []commune.Commune {
-	server := parceltest.ServeBody(t, string(sampletest.Read(t, "public-data/samples/geo-api/"+name)))
+	server := providertest.ServeBody(t, string(sampletest.Read(t, "public-data/samples/geo-api/"+name)))
 	communes, err := commune.NewClient(server.URL, nil).FindByPostcode(t.Context(), "60400")
 	require.NoError(t, err)
 	require.NotEmpty(t, communes)

@@ -1,27 +1,22 @@
 package directory_test
 
 import (
-	"io"
-	"net/http"
 	"testing"
 
 	"github.com/paulmach/orb"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
-	"lopin/dev/fakedirectory/officetest"
 	"lopin/internal/provider"
 	"lopin/internal/provider/directory"
+	"lopin/internal/provider/providertest"
 )
 
 const landTaxPivot = `"pivot": "[{\"type_service_local\": \"centre_impots_fonciers\"}]"`
 
 func newClient(t *testing.T, body string) *directory.Client {
 	t.Helper()
-	return officetest.NewDirectory(t, http.HandlerFunc(func(writer http.ResponseWriter, _ *http.Request) {
-		_, err := io.WriteString(writer, body)
-		assert.NoError(t, err)
-	}))
+	return directory.NewClient(providertest.ServeBody(t, body).URL, nil)
 }
 
 func decodeOffice(t *testing.T, fields string) directory.Office {

@@ -1,8 +1,6 @@
 package dvf_test
 
 import (
-	"net/http"
-	"net/http/httptest"
 	"testing"
 
 	"github.com/stretchr/testify/assert"
@@ -10,16 +8,12 @@ import (
 
 	"lopin/internal/provider"
 	"lopin/internal/provider/dvf"
+	"lopin/internal/provider/providertest"
 )
 
 func listFileURLs(t *testing.T, description string) ([]string, error) {
 	t.Helper()
-	server := httptest.NewServer(http.HandlerFunc(func(writer http.ResponseWriter, _ *http.Request) {
-		_, err := writer.Write([]byte(description))
-		assert.NoError(t, err)
-	}))
-	defer server.Close()
-	return dvf.NewClient(server.URL, nil).ListFileURLs(t.Context())
+	return dvf.NewClient(providertest.ServeBody(t, description).URL, nil).ListFileURLs(t.Context())
 }
 
 func TestListFileURLsKeepsTheMainNationalFiles(t *testing.T) {

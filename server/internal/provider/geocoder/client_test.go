@@ -9,16 +9,16 @@ import (
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
-	"lopin/dev/fakecadastre/parceltest"
 	"lopin/internal/provider"
 	"lopin/internal/provider/geocoder"
+	"lopin/internal/provider/providertest"
 	"lopin/internal/sampletest"
 )
 
 const sampleDirectory = "public-data/samples/geocoding"
 
 func readSample(t *testing.T, name string) ([]geocoder.Address, error) {
-	server := parceltest.ServeBody(t, string(sampletest.Read(t, filepath.Join(sampleDirectory, name))))
+	server := providertest.ServeBody(t, string(sampletest.Read(t, filepath.Join(sampleDirectory, name))))
 	return geocoder.NewClient(server.URL, nil).FindNearest(t.Context(), orb.Point{})
 }
 
@@ -27,7 +27,7 @@ func TestTextIsAdaptedToTheQueryRules(t *testing.T) {
 		`  "12 rue Pasteur" `:    "12 rue Pasteur",
 		strings.Repeat("é", 250): strings.Repeat("é", 200),
 	} {
-		server := parceltest.ServeBody(t, `{"features":[]}`)
+		server := providertest.ServeBody(t, `{"features":[]}`)
 		_, err := geocoder.NewClient(server.URL, nil).Search(t.Context(), text, nil)
 		require.NoError(t, err)
 		assert.Equal(t, expected, server.GetQueries()[0].Get("q"))
@@ -35,7 +35,7 @@ func TestTextIsAdaptedToTheQueryRules(t *testing.T) {
 }
 
 func TestShortTextIsNotSent(t *testing.T) {
-	server := parceltest.ServeBody(t, `{"features":[]}`)
+	server := providertest.ServeBody(t, `{"features":[]}`)
 	for _, text := range []string{"", "éé", " #12 ", "---"} {
 		_, err := geocoder.NewClient(server.URL, nil).Search(t.Context(), text, nil)
 		require.NoError(t, err)
