@@ -82,10 +82,18 @@ func TestFloodLevel(t *testing.T) {
 			routes{"/gaspar/risques": respondData(object{"risques_detail": []object{{"num_risque": "112"}}})},
 			newCommuneRisk(risk.Unknown, "flood_commune_without_map"),
 		},
-		"no record is none":                   {nil, nothingRecorded},
-		"a removed route is a failure":        {routes{"/gaspar/pprn": http.NotFound}, providerFailure},
-		"a body without records is a failure": {routes{"/tri_zonage": providertest.Respond(object{"message": "error"})}, providerFailure},
-		"a low hit needs every call":          {routes{"/tri_zonage": respondData(newScenario("04Fai")), "/gaspar/tri": http.NotFound}, providerFailure},
+		"no record is none":                    {nil, nothingRecorded},
+		"a removed route is a failure":         {routes{"/gaspar/pprn": http.NotFound}, providerFailure},
+		"a body without records is a failure":  {routes{"/tri_zonage": providertest.Respond(object{"message": "error"})}, providerFailure},
+		"null is a failure":                    {routes{"/tri_zonage": providertest.Respond(nil)}, providerFailure},
+		"a plan without a hazard is a failure": {newPlanRoutes(newPlan("", "03")), providerFailure},
+		"an error code in the body is a failure": {
+			routes{"/tri_zonage": providertest.Respond(object{"response_code": 500, "data": []object{}})}, providerFailure,
+		},
+		"fewer records than announced are a failure": {
+			routes{"/tri_zonage": providertest.Respond(object{"results": 2, "data": []object{newScenario("04Fai")}})}, providerFailure,
+		},
+		"a low hit needs every call": {routes{"/tri_zonage": respondData(newScenario("04Fai")), "/gaspar/tri": http.NotFound}, providerFailure},
 		"a medium hit survives a failed call": {
 			routes{"/tri_zonage": respondData(newScenario("02Moy")), "/gaspar/pprn": http.NotFound},
 			newParcelRisk(risk.Medium, "flood_medium_scenario"),

@@ -11,6 +11,7 @@ import (
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
+	"lopin/internal/geometry/geometrytest"
 	"lopin/internal/parcel"
 	"lopin/internal/provider"
 	"lopin/internal/provider/providertest"
@@ -64,13 +65,16 @@ func TestFailedCallIsNeverReadAsNoPlan(t *testing.T) {
 		path    string
 		handler http.HandlerFunc
 	}{
-		"outline and point refused": {"/zone-urba", providertest.RespondStatus(http.StatusInternalServerError)},
-		"error with status 200":     {"/zone-urba", providertest.Respond(object{"type": "error"})},
-		"HTML with status 200":      {"/zone-urba", providertest.Respond([]byte("<html>"))},
-		"truncated collection":      {"/zone-urba", providertest.Respond(object{"features": []object{}, "numberMatched": 2})},
-		"zone without geometry":     {"/zone-urba", respondFeatures(&geojson.Feature{})},
-		"communal map route":        {"/secteur-cc", http.NotFound},
-		"municipality route":        {"/municipality", http.NotFound},
+		"outline and point refused":  {"/zone-urba", providertest.RespondStatus(http.StatusInternalServerError)},
+		"error with status 200":      {"/zone-urba", providertest.Respond(object{"type": "error"})},
+		"HTML with status 200":       {"/zone-urba", providertest.Respond([]byte("<html>"))},
+		"truncated collection":       {"/zone-urba", providertest.Respond(object{"features": []object{}, "numberMatched": 2})},
+		"zone without geometry":      {"/zone-urba", respondFeatures(&geojson.Feature{})},
+		"null":                       {"/zone-urba", providertest.Respond(nil)},
+		"zone without properties":    {"/zone-urba", respondFeatures(geojson.NewFeature(geometrytest.NewRectangle(0, 0, 100, 100)))},
+		"commune without properties": {"/municipality", respondFeatures(&geojson.Feature{})},
+		"communal map route":         {"/secteur-cc", http.NotFound},
+		"municipality route":         {"/municipality", http.NotFound},
 	} {
 		t.Run(name, func(t *testing.T) {
 			f := newFixture(t)

@@ -52,7 +52,8 @@ func (c *Client) FindByReference(ctx context.Context, reference Reference) ([]Fe
 	if reference.Prefix != "" {
 		query.Set("com_abs", reference.Prefix)
 	}
-	return c.list(ctx, query)
+	// An unreadable match would otherwise read as "no such parcel".
+	return c.list(ctx, query, 0)
 }
 
 // FindInBound returns every parcel that intersects bound, unclipped.
@@ -61,11 +62,13 @@ func (c *Client) FindInBound(ctx context.Context, bound orb.Bound) ([]Feature, e
 	if err != nil {
 		return nil, fmt.Errorf("encode bound: %w", err)
 	}
-	return c.list(ctx, url.Values{"geom": {string(geometry)}})
+	// One bad feature does not fail a tile. Several, and no good one, mean that the format has changed.
+	return c.list(ctx, url.Values{"geom": {string(geometry)}}, 1)
 }
 
-// list reads every page, and fails rather than return part of them.
-func (c *Client) list(ctx context.Context, query url.Values) ([]Feature, error) {
+// list reads every page, and fails rather than return part of them. It skips unreadable features,
+// and fails when there are more than maxUnreadableCount of them and no readable one.
+func (c *Client) list(ctx context.Context, query url.Values, maxUnreadableCount int) ([]Feature, error) {
 	var features []Feature
 	isListed := map[string]bool{}
 	for offset := 0; ; {
@@ -90,8 +93,7 @@ func (c *Client) list(ctx context.Context, query url.Values) ([]Feature, error) 
 		switch {
 		case page.Features == nil:
 			return nil, c.http.Fail(errors.New("response has no features member"))
-		case offset > 1 && len(features) == 0:
-			// Several bad features and no good one mean that the format has changed.
+		case offset > maxUnreadableCount && len(features) == 0:
 			return nil, c.http.Fail(fmt.Errorf("none of %d features is readable", offset))
 		case offset >= page.MatchedCount:
 			return features, nil

@@ -97,6 +97,8 @@ func TestBadFeatureIsSkippedWithoutFailingThePage(t *testing.T) {
 func TestUnusableResponseIsAFailureRatherThanAnEmptyList(t *testing.T) {
 	for name, body := range map[string]string{
 		"error document":      `{"type":"error","message":"upstream"}`,
+		"null":                "null",
+		"empty object":        "{}",
 		"missing page":        formatPage(3),
 		"no readable feature": formatPage(2, formatFeature("", triangle), formatFeature("", triangle)),
 		"ignored filter":      formatPage(90_000_000, formatFeature("38317000AO0129", triangle)),
@@ -104,6 +106,21 @@ func TestUnusableResponseIsAFailureRatherThanAnEmptyList(t *testing.T) {
 		_, err := readBody(t, body)
 		assert.ErrorIs(t, err, provider.ErrUnavailable, name)
 	}
+}
+
+func TestUnreadableMatchOfAReferenceIsAFailureRatherThanNoParcel(t *testing.T) {
+	server := providertest.ServeBody(t, formatPage(1, formatFeature("38317000AO0129", "null")))
+
+	_, err := cadastre.NewClient(server.URL, nil).FindByReference(t.Context(), cadastre.Reference{InseeCode: "38317", Section: "AO", Number: "0129"})
+
+	assert.ErrorIs(t, err, provider.ErrUnavailable)
+}
+
+func TestOnlyFeatureOfABoundIsSkippedWhenUnreadable(t *testing.T) {
+	features, err := readBody(t, formatPage(1, formatFeature("38317000AO0129", "null")))
+
+	require.NoError(t, err)
+	assert.Empty(t, features)
 }
 
 func TestRecordedResponsesAreReadInFull(t *testing.T) {

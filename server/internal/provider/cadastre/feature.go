@@ -10,6 +10,7 @@ import (
 	"github.com/paulmach/orb/geojson"
 	"github.com/paulmach/orb/planar"
 
+	"lopin/internal/geometry"
 	"lopin/internal/provider/commune"
 )
 
@@ -58,14 +59,10 @@ func decodeFeature(encoded []byte) (Feature, error) {
 }
 
 // getDrawablePolygons drops the polygons and holes that enclose nothing.
-func getDrawablePolygons(geometry orb.Geometry) orb.MultiPolygon {
-	polygons, _ := geometry.(orb.MultiPolygon)
-	if polygon, ok := geometry.(orb.Polygon); ok {
-		polygons = orb.MultiPolygon{polygon}
-	}
+func getDrawablePolygons(shape orb.Geometry) orb.MultiPolygon {
 	var drawable orb.MultiPolygon
-	for _, polygon := range polygons {
-		if len(polygon) > 0 && !isDegenerate(polygon[0]) {
+	for _, polygon := range geometry.ToMultiPolygon(shape) {
+		if !isDegenerate(polygon[0]) {
 			drawable = append(drawable, slices.DeleteFunc(polygon, isDegenerate))
 		}
 	}

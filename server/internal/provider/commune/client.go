@@ -3,6 +3,7 @@ package commune
 
 import (
 	"context"
+	"errors"
 	"net/http"
 	"net/url"
 	"strconv"
@@ -82,8 +83,14 @@ func (c *Client) list(ctx context.Context, query url.Values) ([]Commune, error) 
 	if err := c.http.GetJSON(ctx, "/communes", query, &records); err != nil {
 		return nil, err
 	}
+	if records == nil {
+		return nil, c.http.Fail(errors.New("response is not an array"))
+	}
 	communes := make([]Commune, len(records))
 	for index, record := range records {
+		if record.Code == "" {
+			return nil, c.http.Fail(errors.New("commune without a code"))
+		}
 		communes[index] = Commune{InseeCode: record.Code, Name: record.Name, Postcodes: record.Postcodes, Center: record.Center.Coordinates}
 	}
 	return communes, nil

@@ -6,6 +6,7 @@ import (
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
+	"lopin/internal/provider"
 	"lopin/internal/provider/commune"
 	"lopin/internal/provider/providertest"
 	"lopin/internal/sampletest"
@@ -38,5 +39,13 @@ func TestCodesNextToTheArrondissementsAreOrdinaryCommunes(t *testing.T) {
 	for _, inseeCode := range []string{"75056", "75100", "75121", "69380", "69390", "13200", "13217", "2A004"} {
 		_, ok := commune.FindArrondissement(inseeCode)
 		assert.False(t, ok, inseeCode)
+	}
+}
+
+func TestUnusableResponseIsAFailureRatherThanAnEmptyList(t *testing.T) {
+	for _, body := range []string{"null", "{}", `{"message":"error"}`, "[{}]"} {
+		_, err := commune.NewClient(providertest.ServeBody(t, body).URL, nil).FindByName(t.Context(), "Laon")
+
+		assert.ErrorIs(t, err, provider.ErrUnavailable, body)
 	}
 }

@@ -90,6 +90,11 @@ func (c *Client) GetReceipts(ctx context.Context, ticketIDs []string) (map[strin
 	var response struct {
 		Data map[string]Result `json:"data"`
 	}
-	err := c.http.PostJSON(ctx, "/push/getReceipts", map[string][]string{"ids": ticketIDs}, &response)
-	return response.Data, err
+	if err := c.http.PostJSON(ctx, "/push/getReceipts", map[string][]string{"ids": ticketIDs}, &response); err != nil {
+		return nil, err
+	}
+	if response.Data == nil {
+		return nil, c.http.Fail(errors.New("response has no data member"))
+	}
+	return response.Data, nil
 }

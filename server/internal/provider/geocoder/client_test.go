@@ -71,3 +71,11 @@ func TestRecordedAddressKeepsEveryField(t *testing.T) {
 		Postcode: "33700", InseeCode: "33281", CommuneName: "Mérignac", DistanceM: 11, Point: orb.Point{-0.621601, 44.822531},
 	}}, addresses)
 }
+
+func TestUnusableResponseIsAFailureRatherThanAnEmptyList(t *testing.T) {
+	for _, body := range []string{"null", "{}", "[]", `{"code":500,"message":"error"}`} {
+		_, err := geocoder.NewClient(providertest.ServeBody(t, body).URL, nil).Search(t.Context(), "rue Pasteur", nil)
+
+		assert.ErrorIs(t, err, provider.ErrUnavailable, body)
+	}
+}

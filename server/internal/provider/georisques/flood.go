@@ -2,7 +2,9 @@ package georisques
 
 import (
 	"context"
+	"errors"
 	"net/url"
+	"slices"
 
 	"github.com/paulmach/orb"
 )
@@ -37,13 +39,13 @@ func (c *Client) ListFloodAreas(ctx context.Context, point orb.Point) ([]FloodAr
 // ListPlansAt returns the plans that cover point, each with only the zones at point.
 func (c *Client) ListPlansAt(ctx context.Context, point orb.Point) ([]Plan, error) {
 	query := url.Values{"longitude": {formatDegrees(point.Lon())}, "latitude": {formatDegrees(point.Lat())}}
-	return listAll[Plan](ctx, c, "/gaspar/pprn", query)
+	return c.listPlans(ctx, query)
 }
 
 // ListCommunePlans returns every zone of each plan, so it says nothing about one parcel.
 func (c *Client) ListCommunePlans(ctx context.Context, inseeCode string) ([]Plan, error) {
 	// This route ignores code_insee, and then returns all of France.
-	return listAll[Plan](ctx, c, "/gaspar/pprn", url.Values{"codeInsee": {inseeCode}})
+	return c.listPlans(ctx, url.Values{"codeInsee": {inseeCode}})
 }
 
 // HasFloodTerritory reports whether one of the communes is in a mapped high-risk territory.
@@ -67,4 +69,13 @@ func (c *Client) ListHazardCodes(ctx context.Context, inseeCodes []string) ([]st
 		}
 	}
 	return codes, err
+}
+
+func (c *Client) listPlans(ctx context.Context, query url.Values) ([]Plan, error) {
+	plans, err := listAll[Plan](ctx, c, "/gaspar/pprn", query)
+	// A plan of an unknown hazard would otherwise read as "no flood plan".
+	if err == nil && slices.ContainsFunc(plans, func(plan Plan) bool { return plan.Model == "" }) {
+		err = c.http.Fail(errors.New("/gaspar/pprn: plan without modeleProcedure"))
+	}
+	return plans, err
 }

@@ -68,6 +68,9 @@ func (c *Client) ListMunicipalities(ctx context.Context, point orb.Point) ([]Mun
 	}
 	municipalities := make([]Municipality, len(features))
 	for index, feature := range features {
+		if feature.Properties.InseeCode == "" {
+			return nil, c.http.Fail(errors.New("/municipality: feature without an INSEE code"))
+		}
 		municipalities[index] = feature.Properties
 	}
 	return municipalities, nil
@@ -91,10 +94,10 @@ func (c *Client) listZones(ctx context.Context, path string, shape orb.Geometry)
 	}
 	zones := make([]Zone, len(features))
 	for index, feature := range features {
-		if feature.Geometry == nil {
-			return nil, c.http.Fail(errors.New(path + ": feature without geometry"))
-		}
 		properties := feature.Properties
+		if feature.Geometry == nil || properties.Code+properties.ZoneType+properties.SectorType == "" {
+			return nil, c.http.Fail(errors.New(path + ": feature without a geometry, or with neither a code nor a type"))
+		}
 		zones[index] = Zone{
 			Code:          strings.TrimSpace(properties.Code),
 			Label:         strings.TrimSpace(properties.Label),
