@@ -8,7 +8,8 @@ import (
 )
 
 const (
-	trackedClientCount = 50_000
+	// An evicted client, the least recent one, starts again with a full bucket.
+	trackedClientCount = 10_000
 	// A map move loads a dozen tiles at once, so a client may spend several seconds of its rate in advance.
 	burstSeconds = 10
 )

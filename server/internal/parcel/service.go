@@ -19,8 +19,16 @@ import (
 	"lopin/internal/provider/geocoder"
 )
 
-// cacheTTL suits a cadastre that is published quarterly.
-const cacheTTL = 30 * 24 * time.Hour
+const (
+	// cacheTTL suits a cadastre that is published quarterly.
+	cacheTTL = 30 * 24 * time.Hour
+
+	// In Paris a decoded parcel takes about 800 bytes and a compressed tile 5 KB, so the full caches hold about 30 MB.
+	memoryEntryCount  = 2000
+	recentParcelCount = 20_000
+	// indexedTileCount is about the number of city tiles whose parcels fit in recentParcelCount.
+	indexedTileCount = 200
+)
 
 var ErrNotFound = apperror.New(apperror.NotFound, "parcel_not_found")
 
@@ -40,15 +48,15 @@ type Service struct {
 
 func NewService(db *gorm.DB, clock clock.Clock, cadastre *cadastre.Client, geocoder *geocoder.Client) *Service {
 	// lru.New fails only for a size that is not positive.
-	recentParcels, _ := lru.New[ID, cache.Entry[Parcel]](60_000)
-	indexedTiles, _ := lru.New[maptile.Tile, string](500)
+	recentParcels, _ := lru.New[ID, cache.Entry[Parcel]](recentParcelCount)
+	indexedTiles, _ := lru.New[maptile.Tile, string](indexedTileCount)
 	return &Service{
 		clock:         clock,
 		cadastre:      cadastre,
 		geocoder:      geocoder,
-		references:    cache.New(db, clock, cache.Config[[]Parcel]{Name: "parcel", TTL: cacheTTL, MemoryEntryCount: 2000}),
-		addresses:     cache.New(db, clock, cache.Config[string]{Name: "address", TTL: cacheTTL, MemoryEntryCount: 2000}),
-		tiles:         cache.New(db, clock, cache.Config[Tile]{Name: "tile", TTL: cacheTTL, MemoryEntryCount: 2000}),
+		references:    cache.New(db, clock, cache.Config[[]Parcel]{Name: "parcel", TTL: cacheTTL, MemoryEntryCount: memoryEntryCount}),
+		addresses:     cache.New(db, clock, cache.Config[string]{Name: "address", TTL: cacheTTL, MemoryEntryCount: memoryEntryCount}),
+		tiles:         cache.New(db, clock, cache.Config[Tile]{Name: "tile", TTL: cacheTTL, MemoryEntryCount: memoryEntryCount}),
 		recentParcels: recentParcels,
 		indexedTiles:  indexedTiles,
 	}

@@ -63,7 +63,8 @@ func encodeTile(parcels []Parcel, fetchedAt time.Time) (Tile, error) {
 		return Tile{}, fmt.Errorf("encode tile: %w", err)
 	}
 	hash := sha256.Sum256(compressed.Bytes())
-	return Tile{Gzip: compressed.Bytes(), ETag: fmt.Sprintf(`W/"%x"`, hash[:12])}, nil
+	// The copy frees the spare capacity of the buffer, which the cache would retain.
+	return Tile{Gzip: bytes.Clone(compressed.Bytes()), ETag: fmt.Sprintf(`W/"%x"`, hash[:12])}, nil
 }
 
 // Decompress returns the JSON document.
