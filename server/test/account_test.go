@@ -5,6 +5,7 @@ import (
 	"log/slog"
 	"net/http"
 	"testing"
+	"time"
 
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
@@ -13,6 +14,7 @@ import (
 	"lopin/internal/api"
 	"lopin/internal/app"
 	"lopin/internal/billing"
+	"lopin/internal/clock"
 	"lopin/test/apptest"
 )
 
@@ -120,6 +122,19 @@ func TestSigningUpAgainGrantsNoSecondMonthlyCredit(t *testing.T) {
 	server := apptest.Start(t)
 	user := server.CreateUser(accountEmail)
 	user.Get("/me")
+
+	user.Send(http.MethodDelete, "/me", nil)
+
+	assert.Zero(t, apptest.Decode[api.Account](server.CreateUser(accountEmail).Get("/me")).CreditCount)
+}
+
+func TestSigningUpAgainInTheLastHourOfOctoberGrantsNoSecondMonthlyCredit(t *testing.T) {
+	t.Parallel()
+	server := apptest.Start(t)
+	server.Clock.Set(time.Date(2027, time.October, 1, 0, 10, 0, 0, clock.Paris))
+	user := server.CreateUser(accountEmail)
+	user.Get("/me")
+	server.Clock.Set(time.Date(2027, time.October, 31, 23, 50, 0, 0, clock.Paris))
 
 	user.Send(http.MethodDelete, "/me", nil)
 

@@ -3,14 +3,15 @@ package account
 import (
 	"context"
 	"fmt"
-	"time"
+
+	"lopin/internal/clock"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
 )
 
-// usageRetention covers the longest period that a limit looks back on.
-const usageRetention = 31 * 24 * time.Hour
+// retentionDayCount covers a calendar month, the longest period that a limit looks back on.
+const retentionDayCount = 31
 
 // deletionStatements run in order. Every other row of the user cascades from users.
 var deletionStatements = []string{
@@ -27,7 +28,8 @@ var deletionStatements = []string{
 
 // Delete removes the user, their data and their queued jobs in one transaction.
 func (s *Service) Delete(ctx context.Context, userID uuid.UUID) error {
-	now := s.Clock.Now()
+	// Days are counted in Paris, where October lasts an hour more than 31 times 24 hours.
+	now := s.Clock.Now().In(clock.Paris)
 	return s.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
 		user, err := LockUser(tx, userID)
 		if err != nil {
@@ -36,8 +38,8 @@ func (s *Service) Delete(ctx context.Context, userID uuid.UUID) error {
 		arguments := map[string]any{
 			"userID":    user.ID,
 			"emailHash": user.EmailHash,
-			"since":     now.Add(-usageRetention),
-			"expiresAt": now.Add(usageRetention),
+			"since":     now.AddDate(0, 0, -retentionDayCount),
+			"expiresAt": now.AddDate(0, 0, retentionDayCount),
 		}
 		for _, statement := range deletionStatements {
 			if err := tx.Exec(statement, arguments).Error; err != nil {
