@@ -156,6 +156,16 @@ func TestUnconfirmedVideoGrantsNothing(t *testing.T) {
 	assert.Equal(t, 0, f.countCredits(f.buyerID))
 }
 
+func TestRewardExpiresAfterADay(t *testing.T) {
+	f := newFixture(t)
+	rewardID := f.createReward()
+	f.store.CompleteVideo(rewardID)
+
+	f.clock.Advance(day)
+
+	assert.ErrorIs(t, f.ClaimReward(t.Context(), f.buyerID, rewardID), apperror.ErrNotFound)
+}
+
 func TestRewardOfAnotherAccountIsNotFound(t *testing.T) {
 	f := newFixture(t)
 	rewardID := f.createReward()

@@ -9,6 +9,7 @@ import (
 	"github.com/google/uuid"
 	"gorm.io/gorm"
 
+	"lopin/internal/account"
 	"lopin/internal/apperror"
 	"lopin/internal/credit"
 )
@@ -46,6 +47,10 @@ func (s *Service) ClaimReward(ctx context.Context, userID, rewardID uuid.UUID) e
 		return err
 	}
 	return s.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
+		// Account deletion locks the user and then the reward, so the other order could deadlock.
+		if _, err := account.LockUser(tx, userID); err != nil {
+			return err
+		}
 		claim := tx.Model(&issued).Where("claimed_at IS NULL").Update("claimed_at", now)
 		if claim.Error != nil {
 			return fmt.Errorf("claim reward %s: %w", rewardID, claim.Error)
