@@ -7,7 +7,6 @@ import (
 	"strings"
 
 	"github.com/google/uuid"
-	"golang.org/x/text/unicode/norm"
 	"gorm.io/gorm"
 
 	"lopin/internal/apperror"
@@ -33,7 +32,7 @@ func (s *Service) UpdateProfile(ctx context.Context, userID uuid.UUID, input Pro
 	profile := Profile{
 		FullName: normalizeLine(input.FullName),
 		Address:  normalizeLine(input.Address),
-		Postcode: strings.Join(strings.Fields(input.Postcode), ""),
+		Postcode: strings.Join(strings.Fields(cerfa.NormalizeText(input.Postcode)), ""),
 		City:     normalizeLine(input.City),
 	}
 	if err := validateProfile(profile); err != nil {
@@ -71,7 +70,7 @@ func validateProfile(profile Profile) error {
 	return nil
 }
 
-// normalizeLine composes accents and turns each run of white space into one space.
+// normalizeLine returns text as the form prints it, with one space for each run of white space.
 func normalizeLine(text string) string {
-	return norm.NFC.String(strings.Join(strings.Fields(text), " "))
+	return strings.Join(strings.Fields(cerfa.NormalizeText(text)), " ")
 }

@@ -33,6 +33,7 @@ func TestInvalidProfileIsRefusedByField(t *testing.T) {
 	service, user := newServiceWithUser(t)
 	cases := map[string]account.Profile{
 		"fullName: value_required":    {FullName: "  ", Address: "3 rue Haute", Postcode: "01000", City: "Bourg"},
+		"address: value_required":     {FullName: "Zélie", Address: "\u200b", Postcode: "01000", City: "Bourg"},
 		"postcode: invalid_postcode":  {FullName: "Zélie", Address: "3 rue Haute", Postcode: "1000", City: "Bourg"},
 		"city: unsupported_character": {FullName: "Zélie", Address: "3 rue Haute", Postcode: "01000", City: "北京"},
 	}

@@ -67,7 +67,7 @@ func (d document) prepareText(style textStyle, text string) string {
 		return ""
 	}
 	d.SetTextColor(style.gray, style.gray, style.gray)
-	return style.face.selectFont(d.Fpdf, style.size, normalizeText(text))
+	return style.face.selectFont(d.Fpdf, style.size, NormalizeText(text))
 }
 
 // writeParagraph wraps text between x and the right margin, onto further pages if needed.

@@ -105,7 +105,7 @@ func (d document) writeFormValues(fields map[string]rectangle, form Form) {
 
 // writeOnDottedLine erases the dots behind text, which would read as punctuation.
 func (d document) writeOnDottedLine(field rectangle, alignment, text string) {
-	text = d.prepareText(bodyStyle, strings.Join(strings.Fields(normalizeText(text)), " "))
+	text = d.prepareText(bodyStyle, strings.Join(strings.Fields(NormalizeText(text)), " "))
 	if text == "" {
 		return
 	}

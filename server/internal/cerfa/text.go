@@ -19,7 +19,7 @@ const maxPrintableRune = 0xFFFF
 // CheckText refuses text that holds a character which the font lacks, and names field and that character.
 func CheckText(field, text string) error {
 	var buffer sfnt.Buffer
-	for _, character := range normalizeText(text) {
+	for _, character := range NormalizeText(text) {
 		if character == '\n' {
 			continue
 		}
@@ -34,8 +34,8 @@ func CheckText(field, text string) error {
 	return nil
 }
 
-// normalizeText composes accents, unifies line breaks and removes the invisible marks that come with pasted text.
-func normalizeText(text string) string {
+// NormalizeText composes accents, unifies line breaks and removes the invisible marks that come with pasted text.
+func NormalizeText(text string) string {
 	return norm.NFC.String(strings.Map(func(character rune) rune {
 		switch {
 		case strings.ContainsRune("\r\v\f\u0085\u2028\u2029", character):
