@@ -1,8 +1,10 @@
 package test
 
 import (
+	"context"
 	"fmt"
 	"net/http"
+	"net/http/httptest"
 	"net/url"
 	"testing"
 
@@ -13,6 +15,7 @@ import (
 
 	"lopin/internal/api"
 	"lopin/internal/parcel"
+	"lopin/internal/provider/providertest"
 	"lopin/test/apptest"
 )
 
@@ -87,4 +90,22 @@ func TestTileIsNotSentAgainForItsETag(t *testing.T) {
 
 func TestTileAtAnotherZoomIsRefused(t *testing.T) {
 	assert.Equal(t, http.StatusBadRequest, startMapUser(t).Get("/tiles/parcels/12/2041/1475").Status)
+}
+
+func TestCancelledSearchIsNotAServerError(t *testing.T) {
+	t.Parallel()
+	ctx, cancel := context.WithCancel(t.Context())
+	defer cancel()
+	geocoder := providertest.NewServer(t, http.HandlerFunc(func(http.ResponseWriter, *http.Request) {
+		cancel()
+		<-t.Context().Done()
+	}))
+	server := apptest.Start(t, apptest.WithSetting("GEOCODER_URL", geocoder.URL))
+	request := httptest.NewRequestWithContext(ctx, http.MethodGet, "/search?q=12+rue+des+Tilleuls", nil)
+	request.Header = server.CreateUser(accountEmail).Header
+	recorder := httptest.NewRecorder()
+
+	server.Handler.ServeHTTP(recorder, request)
+
+	assert.Equal(t, 499, recorder.Code)
 }

@@ -16,6 +16,9 @@ var (
 	errServiceUnavailable = apperror.New(apperror.Unavailable, "service_unavailable")
 )
 
+// statusClientClosedRequest is the status that nginx logs for a client that has disconnected.
+const statusClientClosedRequest = 499
+
 var statusByKind = map[apperror.Kind]int{
 	apperror.Invalid:      http.StatusBadRequest,
 	apperror.Unauthorized: http.StatusUnauthorized,
@@ -29,6 +32,11 @@ var statusByKind = map[apperror.Kind]int{
 
 // writeError answers with the user's text for err, and keeps its technical cause for the request log.
 func writeError(c *gin.Context, err error) {
+	// The app cancels searches and tiles all the time, which must not count as server errors.
+	if errors.Is(c.Request.Context().Err(), context.Canceled) && errors.Is(err, context.Canceled) {
+		c.AbortWithStatus(statusClientClosedRequest)
+		return
+	}
 	refusal := toRefusal(err)
 	status := statusByKind[refusal.Kind]
 	c.Set(errorCodeKey, refusal.Code)
