@@ -3,8 +3,9 @@ package fakedirectory
 
 import (
 	"encoding/json"
-	"log/slog"
 	"net/http"
+
+	"github.com/gin-gonic/gin"
 )
 
 const serviceType = "centre_impots_fonciers"
@@ -29,11 +30,9 @@ type Address struct {
 	Latitude    string `json:"latitude"`
 }
 
-type record = map[string]any
-
 // NewHandler serves the exports of both datasets at its root.
 func NewHandler(offices []Office) http.Handler {
-	officeRecords := []record{}
+	officeRecords := []gin.H{}
 	officeIDsByCommune := map[string][]string{}
 	for _, office := range offices {
 		officeRecords = append(officeRecords, newOfficeRecord(office))
@@ -41,47 +40,41 @@ func NewHandler(offices []Office) http.Handler {
 			officeIDsByCommune[inseeCode] = append(officeIDsByCommune[inseeCode], office.ID)
 		}
 	}
-	competenceRecords := []record{}
+	competenceRecords := []gin.H{}
 	for inseeCode, officeIDs := range officeIDsByCommune {
-		competenceRecords = append(competenceRecords, record{
+		competenceRecords = append(competenceRecords, gin.H{
 			"code_insee_commune":      inseeCode,
 			"code_type_service_local": serviceType,
 			"id_service_local":        mustEncodeJSON(officeIDs),
 		})
 	}
-	mux := http.NewServeMux()
-	mux.Handle("GET /api-lannuaire-administration/exports/json", newExportHandler(officeRecords))
-	mux.Handle("GET /api-lannuaire-administration-locale-competence-geographique/exports/json", newExportHandler(competenceRecords))
-	return mux
+	router := gin.New()
+	router.GET("/api-lannuaire-administration/exports/json", func(c *gin.Context) {
+		c.JSON(http.StatusOK, officeRecords)
+	})
+	router.GET("/api-lannuaire-administration-locale-competence-geographique/exports/json", func(c *gin.Context) {
+		c.JSON(http.StatusOK, competenceRecords)
+	})
+	return router
 }
 
-func newOfficeRecord(office Office) record {
-	result := record{
+func newOfficeRecord(office Office) gin.H {
+	result := gin.H{
 		"id":                 office.ID,
 		"nom":                office.Name,
 		"code_insee_commune": office.SeatInseeCode,
-		"pivot":              mustEncodeJSON([]record{{"type_service_local": serviceType, "code_insee_commune": []string{office.SeatInseeCode}}}),
+		"pivot":              mustEncodeJSON([]gin.H{{"type_service_local": serviceType, "code_insee_commune": []string{office.SeatInseeCode}}}),
 		"adresse":            mustEncodeJSON(office.Addresses),
 		"telephone":          nil,
 		"adresse_courriel":   nil,
 	}
 	if office.Phone != "" {
-		result["telephone"] = mustEncodeJSON([]record{{"valeur": office.Phone}})
+		result["telephone"] = mustEncodeJSON([]gin.H{{"valeur": office.Phone}})
 	}
 	if office.Email != "" {
 		result["adresse_courriel"] = office.Email
 	}
 	return result
-}
-
-func newExportHandler(records []record) http.HandlerFunc {
-	body := []byte(mustEncodeJSON(records))
-	return func(writer http.ResponseWriter, _ *http.Request) {
-		writer.Header().Set("Content-Type", "application/json")
-		if _, err := writer.Write(body); err != nil {
-			slog.Warn("write directory export", "error", err)
-		}
-	}
 }
 
 func mustEncodeJSON(value any) string {

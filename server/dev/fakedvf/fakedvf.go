@@ -4,7 +4,6 @@ package fakedvf
 import (
 	"compress/gzip"
 	"context"
-	"encoding/json"
 	"errors"
 	"fmt"
 	"io"
@@ -15,6 +14,8 @@ import (
 	"strings"
 	"sync"
 	"time"
+
+	"github.com/gin-gonic/gin"
 
 	"lopin/dev/town"
 	"lopin/internal/parcel"
@@ -36,14 +37,14 @@ type Server struct {
 
 // New publishes the sales of the five years before the month of now. A given month always has the same sales.
 func New(cadastre *town.Town, now time.Time) *Server {
-	mux := http.NewServeMux()
-	server := &Server{Handler: mux, town: cadastre, createdAt: now, salesByFile: map[string][]dvftest.Sale{}}
+	router := gin.New()
+	server := &Server{Handler: router, town: cadastre, createdAt: now, salesByFile: map[string][]dvftest.Sale{}}
 	for _, generated := range generateSales(cadastre, now) {
 		server.addSale(generated)
 	}
-	mux.HandleFunc("GET "+dvf.DatasetPath, server.handleDataset)
-	mux.HandleFunc("GET /resources/{timestamp}/{name}", handleRedirect)
-	mux.HandleFunc("GET /objects/{timestamp}/{name}", server.handleFile)
+	router.GET(dvf.DatasetPath, server.handleDataset)
+	router.GET("/resources/:timestamp/:name", handleRedirect)
+	router.GET("/objects/:timestamp/:name", server.handleFile)
 	return server
 }
 
@@ -72,47 +73,39 @@ func (s *Server) formatTimestamp() string {
 	return s.createdAt.Add(time.Duration(s.releaseIndex) * time.Second).Format("20060102-150405")
 }
 
-func (s *Server) handleDataset(writer http.ResponseWriter, request *http.Request) {
+func (s *Server) handleDataset(c *gin.Context) {
 	s.mutex.Lock()
 	defer s.mutex.Unlock()
 	// RequestURI keeps the prefix that http.StripPrefix removes from the path.
-	baseURL := "http://" + request.Host + strings.TrimSuffix(request.RequestURI, dvf.DatasetPath) + "/resources/" + s.formatTimestamp() + "/"
+	baseURL := "http://" + c.Request.Host + strings.TrimSuffix(c.Request.RequestURI, dvf.DatasetPath) + "/resources/" + s.formatTimestamp() + "/"
 	resources := []map[string]string{{"type": "documentation", "format": "pdf", "url": baseURL + "notice.pdf"}}
 	for _, name := range slices.Sorted(maps.Keys(s.salesByFile)) {
 		resources = append(resources, map[string]string{"type": "main", "format": "csv.gz", "url": baseURL + name})
 	}
-	writer.Header().Set("Content-Type", "application/json")
-	logWriteError(json.NewEncoder(writer).Encode(map[string]any{"resources": resources}))
+	c.JSON(http.StatusOK, gin.H{"resources": resources})
 }
 
 // handleRedirect uses a relative location, which keeps any path prefix.
-func handleRedirect(writer http.ResponseWriter, request *http.Request) {
-	writer.Header().Set("Location", "../../objects/"+request.PathValue("timestamp")+"/"+request.PathValue("name"))
-	writer.WriteHeader(http.StatusFound)
+func handleRedirect(c *gin.Context) {
+	c.Header("Location", "../../objects/"+c.Param("timestamp")+"/"+c.Param("name"))
+	c.Status(http.StatusFound)
 }
 
-func (s *Server) handleFile(writer http.ResponseWriter, request *http.Request) {
+func (s *Server) handleFile(c *gin.Context) {
 	s.mutex.Lock()
-	sales, exists := s.salesByFile[request.PathValue("name")]
-	isCurrent := request.PathValue("timestamp") == s.formatTimestamp()
+	sales, exists := s.salesByFile[c.Param("name")]
+	isCurrent := c.Param("timestamp") == s.formatTimestamp()
 	firstCounter := 1 + 7*s.releaseIndex
 	s.mutex.Unlock()
 
 	if !exists || !isCurrent {
-		writer.Header().Set("Content-Type", "application/xml")
-		writer.WriteHeader(http.StatusNotFound)
-		_, err := io.WriteString(writer, "<Error><Code>NoSuchKey</Code></Error>")
-		logWriteError(err)
+		c.Data(http.StatusNotFound, "application/xml", []byte("<Error><Code>NoSuchKey</Code></Error>"))
 		return
 	}
-	writer.Header().Set("Content-Type", "application/gzip")
-	compressor := gzip.NewWriter(writer)
+	c.Header("Content-Type", "application/gzip")
+	compressor := gzip.NewWriter(c.Writer)
 	_, err := io.WriteString(compressor, dvftest.FormatSales(firstCounter, sales...))
-	logWriteError(errors.Join(err, compressor.Close()))
-}
-
-func logWriteError(err error) {
-	if err != nil {
-		slog.Warn("fake sales dataset: write response", "error", err)
+	if err := errors.Join(err, compressor.Close()); err != nil {
+		slog.Warn("write fake sales file", "error", err)
 	}
 }

@@ -2,14 +2,13 @@
 package fakegeorisques
 
 import (
-	"encoding/json"
 	"fmt"
-	"log/slog"
 	"net/http"
 	"slices"
 	"strconv"
 	"strings"
 
+	"github.com/gin-gonic/gin"
 	"github.com/paulmach/orb"
 	"github.com/paulmach/orb/geo"
 	"github.com/paulmach/orb/geojson"
@@ -18,109 +17,97 @@ import (
 	"lopin/internal/geometry"
 )
 
-type object = map[string]any
-
 // Server is an http.Handler, with routes relative to the client's base URL.
 type Server struct {
-	town   *town.Town
-	routes *http.ServeMux
+	http.Handler
+	town *town.Town
 }
 
 func New(cadastre *town.Town) *Server {
-	server := &Server{town: cadastre, routes: http.NewServeMux()}
-	for pattern, respond := range map[string]func(*http.Request) object{
-		"GET /rga":            server.getClay,
-		"GET /tri_zonage":     server.listFloodAreas,
-		"GET /gaspar/pprn":    server.listPlans,
-		"GET /gaspar/tri":     listTerritories,
-		"GET /gaspar/risques": listHazards,
-		"GET /ssp/{register}": server.listSites,
-	} {
-		server.routes.HandleFunc(pattern, func(writer http.ResponseWriter, request *http.Request) {
-			if body := respond(request); body != nil {
-				writer.Header().Set("Content-Type", "application/json")
-				if err := json.NewEncoder(writer).Encode(body); err != nil {
-					slog.Warn("write fake risk response", "error", err)
-				}
-			}
-		})
-	}
+	router := gin.New()
+	server := &Server{Handler: router, town: cadastre}
+	router.Use(resetCompressedRequests)
+	router.GET("/rga", server.getClay)
+	router.GET("/tri_zonage", server.listFloodAreas)
+	router.GET("/gaspar/pprn", server.listPlans)
+	router.GET("/gaspar/tri", listTerritories)
+	router.GET("/gaspar/risques", listHazards)
+	router.GET("/ssp/:register", server.listSites)
 	return server
 }
 
-func (s *Server) ServeHTTP(writer http.ResponseWriter, request *http.Request) {
-	// The real service drops the connections that ask for compression.
-	if request.Header.Get("Accept-Encoding") != "identity" {
+// resetCompressedRequests drops the connections that ask for compression, as the real service does.
+func resetCompressedRequests(c *gin.Context) {
+	if c.GetHeader("Accept-Encoding") != "identity" {
 		panic(http.ErrAbortHandler)
 	}
-	s.routes.ServeHTTP(writer, request)
 }
 
-func (s *Server) getClay(request *http.Request) object {
-	code := profiles[s.findCommune(parsePoint(request.FormValue("latlon")))].clayCode
-	if code == "" {
-		return nil
+// getClay answers 200 with no body outside every exposure zone.
+func (s *Server) getClay(c *gin.Context) {
+	if code := profiles[s.findCommune(parsePoint(c.Query("latlon")))].clayCode; code != "" {
+		label := map[string]string{"1": "faible", "2": "moyenne", "3": "forte"}[code]
+		c.JSON(http.StatusOK, gin.H{"codeExposition": code, "exposition": "Exposition " + label})
 	}
-	return object{"codeExposition": code, "exposition": "Exposition " + map[string]string{"1": "faible", "2": "moyenne", "3": "forte"}[code]}
 }
 
-func (s *Server) listFloodAreas(request *http.Request) object {
-	point := parsePoint(request.FormValue("latlon"))
-	areas := []object{}
+func (s *Server) listFloodAreas(c *gin.Context) {
+	point := parsePoint(c.Query("latlon"))
+	areas := []gin.H{}
 	for _, code := range listScenarioCodes(s.findCommune(point), point) {
-		areas = append(areas, object{"cours_deau": "GARONNE", "scenario": object{"code": code}, "typeInondation": object{"code": "01"}})
+		areas = append(areas, gin.H{"cours_deau": "GARONNE", "scenario": gin.H{"code": code}, "typeInondation": gin.H{"code": "01"}})
 	}
-	return object{"results": len(areas), "data": areas, "response_code": 200, "message": nil}
+	c.JSON(http.StatusOK, gin.H{"results": len(areas), "data": areas, "response_code": 200, "message": nil})
 }
 
-func (s *Server) listPlans(request *http.Request) object {
-	inseeCode := request.FormValue("codeInsee")
+func (s *Server) listPlans(c *gin.Context) {
+	inseeCode := c.Query("codeInsee")
 	if inseeCode == "" {
-		inseeCode = s.findCommune(parsePoint(request.FormValue("longitude") + "," + request.FormValue("latitude")))
+		inseeCode = s.findCommune(parsePoint(c.Query("longitude") + "," + c.Query("latitude")))
 	}
-	plans := []object{}
+	plans := []gin.H{}
 	if commune := profiles[inseeCode]; commune.planModel != "" {
-		zones := []object{}
+		zones := []gin.H{}
 		if commune.planZoneCode != "" {
-			zones = append(zones, object{"code": commune.planZoneCode, "codeZone": "Z" + commune.planZoneCode})
+			zones = append(zones, gin.H{"code": commune.planZoneCode, "codeZone": "Z" + commune.planZoneCode})
 		}
-		plans = append(plans, object{
+		plans = append(plans, gin.H{
 			"libPpr": commune.planModel + " " + inseeCode, "modeleProcedure": commune.planModel,
-			"zonageReglementaire": object{"zoneRegExists": len(zones) > 0, "listTypeReg": zones},
+			"zonageReglementaire": gin.H{"zoneRegExists": len(zones) > 0, "listTypeReg": zones},
 		})
 	}
-	return object{"totalElements": len(plans), "totalPages": len(plans), "pageNumber": 0, "pageSize": 10, "content": plans}
+	c.JSON(http.StatusOK, gin.H{"totalElements": len(plans), "totalPages": len(plans), "pageNumber": 0, "pageSize": 10, "content": plans})
 }
 
-func listTerritories(request *http.Request) object {
-	territories := []object{}
-	for _, inseeCode := range listInseeCodes(request) {
+func listTerritories(c *gin.Context) {
+	territories := []gin.H{}
+	for _, inseeCode := range listInseeCodes(c) {
 		if profiles[inseeCode].hasTerritory {
-			territories = append(territories, object{"code_insee": inseeCode, "libelle_tri": "TRI " + inseeCode})
+			territories = append(territories, gin.H{"code_insee": inseeCode, "libelle_tri": "TRI " + inseeCode})
 		}
 	}
-	return buildPage(territories)
+	writePage(c, territories)
 }
 
-func listHazards(request *http.Request) object {
-	communes := []object{}
-	for _, inseeCode := range listInseeCodes(request) {
-		hazards := []object{{"num_risque": "13", "libelle_risque_long": "Séisme"}}
+func listHazards(c *gin.Context) {
+	communes := []gin.H{}
+	for _, inseeCode := range listInseeCodes(c) {
+		hazards := []gin.H{{"num_risque": "13", "libelle_risque_long": "Séisme"}}
 		if profiles[inseeCode].listsFlood {
-			hazards = append(hazards, object{"num_risque": "11", "libelle_risque_long": "Inondation"})
+			hazards = append(hazards, gin.H{"num_risque": "11", "libelle_risque_long": "Inondation"})
 		}
-		communes = append(communes, object{"code_insee": inseeCode, "risques_detail": hazards})
+		communes = append(communes, gin.H{"code_insee": inseeCode, "risques_detail": hazards})
 	}
-	return buildPage(communes)
+	writePage(c, communes)
 }
 
-func (s *Server) listSites(request *http.Request) object {
-	center := parsePoint(request.FormValue("latlon"))
-	radius, _ := strconv.ParseFloat(request.FormValue("rayon"), 64)
-	records := []object{}
+func (s *Server) listSites(c *gin.Context) {
+	center := parsePoint(c.Query("latlon"))
+	radius, _ := strconv.ParseFloat(c.Query("rayon"), 64)
+	records := []gin.H{}
 	for _, site := range sites {
-		host, err := s.town.Get(request.Context(), site.parcelID)
-		if err != nil || site.register != request.PathValue("register") {
+		host, err := s.town.Get(c.Request.Context(), site.parcelID)
+		if err != nil || site.register != c.Param("register") {
 			continue
 		}
 		var shape orb.Geometry = host.Geometry
@@ -130,13 +117,13 @@ func (s *Server) listSites(request *http.Request) object {
 		distance, err := geometry.MeasureDistance(center, shape)
 		// The real service finds an investigation that has only a point by commune, and not by position.
 		isInRange := err == nil && distance <= radius && (!site.isPoint || site.register != "instructions")
-		if isInRange || slices.Contains(listInseeCodes(request), host.ID.InseeCode()) {
-			records = append(records, object{
+		if isInRange || slices.Contains(listInseeCodes(c), host.ID.InseeCode()) {
+			records = append(records, gin.H{
 				"nom_etablissement": "Ancien atelier", "code_insee": host.ID.InseeCode(), "statut": site.status, "geom": geojson.NewGeometry(shape),
 			})
 		}
 	}
-	return buildPage(records)
+	writePage(c, records)
 }
 
 // findCommune returns the INSEE code of the commune that has the nearest parcel.
@@ -160,13 +147,13 @@ func parsePoint(text string) (point orb.Point) {
 	return point
 }
 
-func listInseeCodes(request *http.Request) []string {
-	return strings.Split(request.FormValue("code_insee"), ",")
+func listInseeCodes(c *gin.Context) []string {
+	return strings.Split(c.Query("code_insee"), ",")
 }
 
-func buildPage(records []object) object {
-	return object{
+func writePage(c *gin.Context, records []gin.H) {
+	c.JSON(http.StatusOK, gin.H{
 		"results": len(records), "page": 1, "total_pages": min(1, len(records)), "data": records,
 		"response_code": 200, "message": nil, "next": nil, "previous": nil,
-	}
+	})
 }

@@ -2,12 +2,11 @@
 package fakegpu
 
 import (
-	"encoding/json"
-	"log/slog"
 	"net/http"
 	"strings"
 	"sync"
 
+	"github.com/gin-gonic/gin"
 	"github.com/paulmach/orb"
 	"github.com/paulmach/orb/geojson"
 
@@ -18,7 +17,7 @@ import (
 
 // Server is an http.Handler, with routes relative to the client's base URL.
 type Server struct {
-	*http.ServeMux
+	http.Handler
 	town                *town.Town
 	centralBlockIndexes map[string]int
 	// changedZones maps a parcel.ID to a zone.
@@ -26,18 +25,19 @@ type Server struct {
 }
 
 func New(cadastre *town.Town) *Server {
-	server := &Server{ServeMux: http.NewServeMux(), town: cadastre, centralBlockIndexes: map[string]int{}}
+	router := gin.New()
+	server := &Server{Handler: router, town: cadastre, centralBlockIndexes: map[string]int{}}
 	for _, commune := range cadastre.Communes() {
 		central := server.listParcels(commune.Center)[0]
 		server.centralBlockIndexes[commune.InseeCode] = cadastre.GetBlockIndex(central.ID)
 	}
-	server.HandleFunc("POST /zone-urba", handleQuery(func(shape orb.Geometry) ([]*geojson.Feature, bool) {
+	router.POST("/zone-urba", handleQuery(func(shape orb.Geometry) ([]*geojson.Feature, bool) {
 		return server.listZones(shape, "typezone")
 	}))
-	server.HandleFunc("POST /secteur-cc", handleQuery(func(shape orb.Geometry) ([]*geojson.Feature, bool) {
+	router.POST("/secteur-cc", handleQuery(func(shape orb.Geometry) ([]*geojson.Feature, bool) {
 		return server.listZones(shape, "typesect")
 	}))
-	server.HandleFunc("POST /municipality", handleQuery(server.listMunicipalities))
+	router.POST("/municipality", handleQuery(server.listMunicipalities))
 	return server
 }
 
@@ -106,28 +106,20 @@ func intersects(first, second orb.Geometry) bool {
 	return err == nil && distance < toleranceMetres
 }
 
-func handleQuery(listFeatures func(orb.Geometry) ([]*geojson.Feature, bool)) http.HandlerFunc {
-	return func(writer http.ResponseWriter, request *http.Request) {
+func handleQuery(listFeatures func(orb.Geometry) ([]*geojson.Feature, bool)) gin.HandlerFunc {
+	return func(c *gin.Context) {
 		var query struct{ Geom *geojson.Geometry }
-		if err := json.NewDecoder(request.Body).Decode(&query); err != nil || query.Geom == nil {
-			writeJSON(writer, http.StatusBadRequest, map[string]any{"code": 400, "message": "geom is not a GeoJSON geometry"})
+		if err := c.ShouldBindJSON(&query); err != nil || query.Geom == nil {
+			c.JSON(http.StatusBadRequest, gin.H{"code": 400, "message": "geom is not a GeoJSON geometry"})
 			return
 		}
 		features, ok := listFeatures(query.Geom.Geometry())
 		if !ok {
-			writeJSON(writer, http.StatusInternalServerError, map[string]any{"type": "error", "message": "<ows:ExceptionReport/>"})
+			c.JSON(http.StatusInternalServerError, gin.H{"type": "error", "message": "<ows:ExceptionReport/>"})
 			return
 		}
-		writeJSON(writer, http.StatusOK, &geojson.FeatureCollection{Features: features, ExtraMembers: geojson.Properties{
+		c.JSON(http.StatusOK, &geojson.FeatureCollection{Features: features, ExtraMembers: geojson.Properties{
 			"totalFeatures": len(features), "numberMatched": len(features), "numberReturned": len(features),
 		}})
-	}
-}
-
-func writeJSON(writer http.ResponseWriter, statusCode int, body any) {
-	writer.Header().Set("Content-Type", "application/json")
-	writer.WriteHeader(statusCode)
-	if err := json.NewEncoder(writer).Encode(body); err != nil {
-		slog.Warn("write fake planning response", "error", err)
 	}
 }

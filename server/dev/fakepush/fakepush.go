@@ -2,12 +2,12 @@
 package fakepush
 
 import (
-	"encoding/json"
-	"log/slog"
 	"net/http"
 	"slices"
 	"strconv"
 	"sync"
+
+	"github.com/gin-gonic/gin"
 
 	"lopin/internal/provider/expopush"
 )
@@ -31,15 +31,15 @@ type Server struct {
 }
 
 func New() *Server {
-	mux := http.NewServeMux()
+	router := gin.New()
 	server := &Server{
-		Handler:         mux,
+		Handler:         router,
 		messagesByToken: map[string][]Message{},
 		tokenByTicketID: map[string]string{},
 		isUnregistered:  map[string]bool{},
 	}
-	mux.HandleFunc("POST /push/send", server.handleSend)
-	mux.HandleFunc("POST /push/getReceipts", server.handleReceipts)
+	router.POST("/push/send", server.handleSend)
+	router.POST("/push/getReceipts", server.handleReceipts)
 	return server
 }
 
@@ -57,20 +57,20 @@ func (s *Server) Unregister(token string) {
 	s.isUnregistered[token] = true
 }
 
-func (s *Server) handleSend(writer http.ResponseWriter, request *http.Request) {
+func (s *Server) handleSend(c *gin.Context) {
 	var messages []expopush.Message
-	err := json.NewDecoder(request.Body).Decode(&messages)
+	err := c.ShouldBindJSON(&messages)
 	if err != nil || slices.ContainsFunc(messages, func(message expopush.Message) bool { return message.To == "" }) {
-		writeError(writer, "VALIDATION_ERROR")
+		writeError(c, "VALIDATION_ERROR")
 		return
 	}
 	if len(messages) > expopush.MaxMessageCount {
-		writeError(writer, "PUSH_TOO_MANY_NOTIFICATIONS")
+		writeError(c, "PUSH_TOO_MANY_NOTIFICATIONS")
 		return
 	}
 	s.mutex.Lock()
 	defer s.mutex.Unlock()
-	tickets := make([]map[string]any, len(messages))
+	tickets := make([]gin.H, len(messages))
 	for index, message := range messages {
 		tickets[index] = s.buildResult(message.To)
 		if s.isUnregistered[message.To] {
@@ -81,51 +81,43 @@ func (s *Server) handleSend(writer http.ResponseWriter, request *http.Request) {
 		s.tokenByTicketID[id] = message.To
 		s.messagesByToken[message.To] = append(s.messagesByToken[message.To], Message{ID: id, Title: message.Title, Body: message.Body, Data: message.Data})
 	}
-	writeJSON(writer, http.StatusOK, map[string]any{"data": tickets})
+	c.JSON(http.StatusOK, gin.H{"data": tickets})
 }
 
-func (s *Server) handleReceipts(writer http.ResponseWriter, request *http.Request) {
+func (s *Server) handleReceipts(c *gin.Context) {
 	var body struct {
 		IDs []string `json:"ids"`
 	}
-	if err := json.NewDecoder(request.Body).Decode(&body); err != nil {
-		writeError(writer, "VALIDATION_ERROR")
+	if err := c.ShouldBindJSON(&body); err != nil {
+		writeError(c, "VALIDATION_ERROR")
 		return
 	}
 	if len(body.IDs) > expopush.MaxReceiptCount {
-		writeError(writer, "PUSH_TOO_MANY_RECEIPTS")
+		writeError(c, "PUSH_TOO_MANY_RECEIPTS")
 		return
 	}
 	s.mutex.Lock()
 	defer s.mutex.Unlock()
-	receipts := map[string]any{}
+	receipts := gin.H{}
 	for _, id := range body.IDs {
 		if token, isKnown := s.tokenByTicketID[id]; isKnown {
 			receipts[id] = s.buildResult(token)
 		}
 	}
-	writeJSON(writer, http.StatusOK, map[string]any{"data": receipts})
+	c.JSON(http.StatusOK, gin.H{"data": receipts})
 }
 
-func (s *Server) buildResult(token string) map[string]any {
+func (s *Server) buildResult(token string) gin.H {
 	if !s.isUnregistered[token] {
-		return map[string]any{"status": "ok"}
+		return gin.H{"status": "ok"}
 	}
-	return map[string]any{
+	return gin.H{
 		"status":  "error",
 		"message": strconv.Quote(token) + " is not a registered push notification recipient",
 		"details": map[string]string{"error": "DeviceNotRegistered"},
 	}
 }
 
-func writeError(writer http.ResponseWriter, code string) {
-	writeJSON(writer, http.StatusBadRequest, map[string]any{"errors": []map[string]string{{"code": code, "message": code}}})
-}
-
-func writeJSON(writer http.ResponseWriter, statusCode int, body any) {
-	writer.Header().Set("Content-Type", "application/json")
-	writer.WriteHeader(statusCode)
-	if err := json.NewEncoder(writer).Encode(body); err != nil {
-		slog.Warn("write push response", "error", err)
-	}
+func writeError(c *gin.Context, code string) {
+	c.JSON(http.StatusBadRequest, gin.H{"errors": []map[string]string{{"code": code, "message": code}}})
 }
