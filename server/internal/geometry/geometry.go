@@ -1,4 +1,4 @@
-// Package geometry measures overlaps and distances between a parcel and published shapes.
+// Package geometry measures overlaps and distances between a parcel and published shapes, and finds interior points.
 // Those shapes are often invalid polygons, with rings that cross.
 package geometry
 

@@ -3,19 +3,18 @@ package parcel
 import (
 	"cmp"
 	"context"
+	"fmt"
 	"maps"
-	"math"
 	"slices"
 
 	"github.com/paulmach/orb"
 	"github.com/paulmach/orb/geo"
 	"github.com/paulmach/orb/maptile"
 	"github.com/paulmach/orb/maptile/tilecover"
-	"github.com/paulmach/orb/planar"
-	"github.com/paulmach/orb/project"
 	"golang.org/x/sync/errgroup"
 
 	"lopin/internal/cache"
+	"lopin/internal/geometry"
 )
 
 const (
@@ -43,11 +42,14 @@ func (s *Service) FindNearby(ctx context.Context, point orb.Point) (Nearby, erro
 	var nearest []cache.Entry[Parcel]
 	distances := map[ID]float64{}
 	for _, entry := range entries {
-		id, geometry := entry.Value.ID, entry.Value.Geometry
-		if _, isMeasured := distances[id]; isMeasured || !geometry.Bound().Intersects(searchBound) {
+		id, outline := entry.Value.ID, entry.Value.Geometry
+		if _, isMeasured := distances[id]; isMeasured || !outline.Bound().Intersects(searchBound) {
 			continue
 		}
-		if distances[id] = measureDistanceM(geometry, point); distances[id] <= nearbyRadiusM {
+		if distances[id], err = geometry.MeasureDistance(point, outline); err != nil {
+			return Nearby{}, fmt.Errorf("measure distance to parcel %s: %w", id, err)
+		}
+		if distances[id] <= nearbyRadiusM {
 			nearest = append(nearest, entry)
 		}
 	}
@@ -78,14 +80,4 @@ func (s *Service) listTileParcels(ctx context.Context, positions []maptile.Tile)
 		return nil, err
 	}
 	return slices.Concat(entries...), nil
-}
-
-// measureDistanceM returns 0 for a point inside geometry, or else its distance to the outline.
-func measureDistanceM(geometry orb.MultiPolygon, point orb.Point) float64 {
-	if planar.MultiPolygonContains(geometry, point) {
-		return 0
-	}
-	toMercator := project.WGS84.ToMercator
-	distance := planar.DistanceFrom(project.MultiPolygon(geometry.Clone(), toMercator), toMercator(point))
-	return distance * math.Cos(point.Lat()*math.Pi/180)
 }

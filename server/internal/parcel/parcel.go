@@ -4,8 +4,13 @@ package parcel
 import (
 	"context"
 
+	"lopin/internal/geometry"
+
 	"github.com/paulmach/orb"
 )
+
+// coordinateFactor keeps 7 decimals, about 1 cm.
+const coordinateFactor = 10_000_000
 
 // Parcel is stored as JSON with requests and watches, so its field tags are a stored format.
 type Parcel struct {
@@ -24,15 +29,15 @@ type Getter interface {
 	Get(ctx context.Context, id ID) (Parcel, error)
 }
 
-// New derives the department name and the center. It rounds geometry, which must not be empty, in place.
-func New(id ID, communeName string, areaM2 *int, geometry orb.MultiPolygon) Parcel {
-	orb.Round(geometry, coordinateFactor)
+// New derives the department name and the center. It rounds outline, which must not be empty, in place.
+func New(id ID, communeName string, areaM2 *int, outline orb.MultiPolygon) Parcel {
+	orb.Round(outline, coordinateFactor)
 	return Parcel{
 		ID:             id,
 		CommuneName:    communeName,
 		DepartmentName: GetDepartmentName(id.InseeCode()),
 		AreaM2:         areaM2,
-		Center:         findInteriorPoint(geometry),
-		Geometry:       geometry,
+		Center:         orb.Round(geometry.FindInteriorPoint(outline), coordinateFactor).(orb.Point),
+		Geometry:       outline,
 	}
 }

@@ -116,7 +116,7 @@ func (e *encoder) recordExtent(file *file, inseeCode string, date time.Time) err
 func (e *encoder) computeCoverage() map[string]Period {
 	periods := map[string]Period{}
 	for inseeCode, extents := range e.extents {
-		code := parcel.ID(inseeCode).DepartmentCode()
+		code := parcel.GetDepartmentCode(inseeCode)
 		for _, extent := range extents {
 			periods[code] = periods[code].extend(extent.period.Start).extend(extent.period.End)
 		}

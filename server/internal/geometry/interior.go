@@ -1,4 +1,4 @@
-package parcel
+package geometry
 
 import (
 	"cmp"
@@ -9,12 +9,9 @@ import (
 	"github.com/peterstace/simplefeatures/geom"
 )
 
-// coordinateFactor keeps 7 decimals, about 1 cm.
-const coordinateFactor = 10_000_000
-
-// findInteriorPoint returns a point inside the largest polygon: its centroid when possible, which suits a label best.
-func findInteriorPoint(geometry orb.MultiPolygon) orb.Point {
-	largest := slices.MaxFunc(geometry, func(a, b orb.Polygon) int { return cmp.Compare(planar.Area(a), planar.Area(b)) })
+// FindInteriorPoint returns a point inside the largest polygon: its centroid when possible, which suits a label best.
+func FindInteriorPoint(shape orb.MultiPolygon) orb.Point {
+	largest := slices.MaxFunc(shape, func(a, b orb.Polygon) int { return cmp.Compare(planar.Area(a), planar.Area(b)) })
 	point, _ := planar.CentroidArea(largest)
 	if !planar.PolygonContains(largest, point) {
 		rings := make([]geom.LineString, len(largest))
@@ -29,5 +26,5 @@ func findInteriorPoint(geometry orb.MultiPolygon) orb.Point {
 			point = orb.Point{interior.X, interior.Y}
 		}
 	}
-	return orb.Round(point, coordinateFactor).(orb.Point)
+	return point
 }
