@@ -66,7 +66,7 @@ func (o owner) getResourceID(target operation) (string, bool) {
 	return id, ok && strings.Contains(target.path, "{id}")
 }
 
-// callAs sends a valid request that aims at the owner's resources.
+// callAs sends a valid request for the owner's resources.
 func (o owner) callAs(t *testing.T, caller *apptest.Client, target operation) apptest.Response {
 	id, isOwned := o.getResourceID(target)
 	if !isOwned {

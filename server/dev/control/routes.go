@@ -35,19 +35,19 @@ func (c Controls) NewHandler() http.Handler {
 	engine.GET("/messages", func(g *gin.Context) { g.JSON(http.StatusOK, standIns.Relay.Messages(g.Query("to"))) })
 	engine.GET("/pushes", func(g *gin.Context) { g.JSON(http.StatusOK, standIns.Push.Messages(g.Query("token"))) })
 
-	engine.POST("/accounts", handle(c.createAccount))
-	engine.POST("/credits", handle(c.grantCredits))
-	engine.POST("/subscriptions", handle(c.subscribe))
-	engine.POST("/requests", handle(c.createRequest))
-	engine.POST("/clock", handle(c.setClock))
-	engine.POST("/zones", handle(c.setZone))
-	engine.POST("/sales", handle(c.publishSale))
-	engine.POST("/failures", handle(c.setFailure))
-	engine.POST("/smtp", handle(c.setSMTPRefusal))
-	engine.POST("/reset", handle(c.reset))
-	engine.POST("/daily-job", handle(c.runDailyJob))
-	engine.POST("/store/purchases", handle(c.buyProduct))
-	engine.POST("/ads/completions", handle(c.completeVideo))
+	engine.POST("/accounts", newControlHandler(c.createAccount))
+	engine.POST("/credits", newControlHandler(c.grantCredits))
+	engine.POST("/subscriptions", newControlHandler(c.subscribe))
+	engine.POST("/requests", newControlHandler(c.createRequest))
+	engine.POST("/clock", newControlHandler(c.setClock))
+	engine.POST("/zones", newControlHandler(c.setZone))
+	engine.POST("/sales", newControlHandler(c.publishSale))
+	engine.POST("/failures", newControlHandler(c.setFailure))
+	engine.POST("/smtp", newControlHandler(c.setSMTPRefusal))
+	engine.POST("/reset", newControlHandler(c.reset))
+	engine.POST("/daily-job", newControlHandler(c.runDailyJob))
+	engine.POST("/store/purchases", newControlHandler(c.buyProduct))
+	engine.POST("/ads/completions", newControlHandler(c.completeVideo))
 	return engine
 }
 
@@ -63,8 +63,8 @@ func (c Controls) showPage(g *gin.Context) {
 	})
 }
 
-// handle binds the input of a control, and answers with its result or its error.
-func handle[Input any](control func(context.Context, Input) (gin.H, error)) gin.HandlerFunc {
+// newControlHandler binds the input of a control, and answers with its result or its error.
+func newControlHandler[Input any](control func(context.Context, Input) (gin.H, error)) gin.HandlerFunc {
 	return func(g *gin.Context) {
 		var input Input
 		if err := g.ShouldBind(&input); err != nil {

@@ -11,8 +11,8 @@ import (
 const (
 	// SplitParcelID is urban in the west and natural in the east.
 	SplitParcelID parcel.ID = "33063000AB0130"
-	// GardenParcelID is a natural zone that only touches its neighbour 33063000AB0123.
-	GardenParcelID parcel.ID = "33063000AB0124"
+	// gardenParcelID is a natural zone that only touches its neighbour 33063000AB0123.
+	gardenParcelID parcel.ID = "33063000AB0124"
 	// RefusedOutlineParcelID gets a 500 for its outline and an answer for a point.
 	RefusedOutlineParcelID parcel.ID = "33063000AB0140"
 )
@@ -64,7 +64,7 @@ func (s *Server) listAreas(target parcel.Parcel) []area {
 		return []area{{changed.(zone), target.Geometry}}
 	}
 	switch target.ID {
-	case GardenParcelID:
+	case gardenParcelID:
 		return []area{{garden, target.Geometry}}
 	case SplitParcelID:
 		west, east := target.Geometry.Bound(), target.Geometry.Bound()

@@ -36,7 +36,7 @@ func (t *Town) addCommune(spec communeSpec) {
 	project := spec.newProjection(central)
 
 	centralIndex := (spec.getCentralNumber() - 1) % sectionSize
-	plots = rotate(plots, generatedIndex, centralIndex)
+	plots = rotateItems(plots, generatedIndex, centralIndex)
 	houseNumbers := numberHouses(plots, centralIndex)
 
 	t.communes = append(t.communes, spec.Commune)

@@ -33,19 +33,19 @@ func generatePlots(seed uint64, radius float64) []plot {
 	const cornerCount = 11
 	outline := make(shape, cornerCount)
 	for index := range outline {
-		outline[index].XY = newDirection(2 * math.Pi * (float64(index) + l.pick(-0.3, 0.3)) / cornerCount).Scale(radius)
+		outline[index].XY = newDirection(2 * math.Pi * (float64(index) + l.drawNumber(-0.3, 0.3)) / cornerCount).Scale(radius)
 	}
-	l.divideDistrict(outline, l.pick(0.4, 1.1))
+	l.divideDistrict(outline, l.drawNumber(0.4, 1.1))
 	return l.plots
 }
 
-func (l *layout) pick(low, high float64) float64 { return low + l.random.Float64()*(high-low) }
+func (l *layout) drawNumber(low, high float64) float64 { return low + l.random.Float64()*(high-low) }
 
 // divideDistrict runs a street across the longer side of district, roughly aligned with the enclosing street's angle.
 func (l *layout) divideDistrict(district shape, angle float64) {
 	centroid, area := district.measureCentroidAndArea()
 	isRural := centroid.Length() > 0.74*l.radius
-	maxBlockArea := l.pick(10_000, 19_000)
+	maxBlockArea := l.drawNumber(10_000, 19_000)
 	if isRural {
 		maxBlockArea *= 2
 	}
@@ -61,16 +61,16 @@ func (l *layout) divideDistrict(district shape, angle float64) {
 
 	alongLow, alongHigh := district.measureExtent(newDirection(angle))
 	acrossLow, acrossHigh := district.measureExtent(newDirection(angle + math.Pi/2))
-	if (alongHigh-alongLow)*l.pick(0.7, 1.1) > acrossHigh-acrossLow {
+	if (alongHigh-alongLow)*l.drawNumber(0.7, 1.1) > acrossHigh-acrossLow {
 		angle += math.Pi / 2
 	}
-	angle += l.pick(-0.24, 0.24)
+	angle += l.drawNumber(-0.24, 0.24)
 	width := min(6+math.Sqrt(area)/110, 14)
 	divider := &street{name: getStreetName(l.streetCount, width), widthM: width, angle: angle}
 	l.streetCount++
 	normal := newDirection(angle + math.Pi/2)
 	low, high := district.measureExtent(normal)
-	before, after := district.split(normal, low+(high-low)*l.pick(0.38, 0.62), divider)
+	before, after := district.split(normal, low+(high-low)*l.drawNumber(0.38, 0.62), divider)
 	l.divideDistrict(before, angle)
 	l.divideDistrict(after, angle)
 }
@@ -81,7 +81,7 @@ func (l *layout) divideBlock(block shape) {
 		angle := block.getEdgeAngle(front)
 		inward := newDirection(angle + math.Pi/2)
 		low, high := block.measureExtent(inward)
-		depth := l.pick(28, 46)
+		depth := l.drawNumber(28, 46)
 		if high-low < depth+14 {
 			l.divideRow(block, angle)
 			return
@@ -95,12 +95,12 @@ func (l *layout) divideBlock(block shape) {
 
 // divideRow cuts strips of uneven width across a street that runs at angle.
 func (l *layout) divideRow(row shape, angle float64) {
-	typicalWidth := l.pick(8, 18)
-	skew := l.pick(-0.08, 0.08)
+	typicalWidth := l.drawNumber(8, 18)
+	skew := l.drawNumber(-0.08, 0.08)
 	for {
-		direction := newDirection(angle + skew + l.pick(-0.02, 0.02))
+		direction := newDirection(angle + skew + l.drawNumber(-0.02, 0.02))
 		low, high := row.measureExtent(direction)
-		width := typicalWidth * l.pick(0.6, 1.5)
+		width := typicalWidth * l.drawNumber(0.6, 1.5)
 		strip, rest := row.split(direction, low+width, nil)
 		// A strip in a sharp corner widens until it has a usable area.
 		for ; len(rest) > 0 && measureArea(strip) < 150; width += 3 {
@@ -123,12 +123,12 @@ func (l *layout) addStrip(strip shape) {
 		return
 	}
 	s := slices.Concat(strip[front:], strip[:front])
-	depth := l.pick(0.4, 0.62)
-	left, right := s.locate(0, depth), s.locate(1, depth)
+	depth := l.drawNumber(0.4, 0.62)
+	left, right := s.locatePoint(0, depth), s.locatePoint(1, depth)
 	switch choice := l.random.Float64(); {
 	case choice < 0.3 && s.getEdge(0).Length() > 17:
-		across := l.pick(0.55, 0.75)
-		gate, corner := s.locate(across, 0), s.locate(across, depth)
+		across := l.drawNumber(0.55, 0.75)
+		gate, corner := s.locatePoint(across, 0), s.locatePoint(across, depth)
 		l.addPlot(shape{s[0], {XY: gate}, {XY: corner}, {XY: left}})
 		l.addPlot(shape{{gate, s[0].street}, s[1], s[2], s[3], {XY: left}, {XY: corner}})
 	case choice > 0.82:
@@ -141,13 +141,13 @@ func (l *layout) addStrip(strip shape) {
 
 // divideYard halves yard until its plots are near typicalArea.
 func (l *layout) divideYard(yard shape, typicalArea float64) {
-	if measureArea(yard) < typicalArea*l.pick(0.6, 1.8) {
+	if measureArea(yard) < typicalArea*l.drawNumber(0.6, 1.8) {
 		l.addPlot(yard)
 		return
 	}
-	direction := newDirection(yard.getEdgeAngle(yard.findLongestEdge(func(vertex) bool { return true })) + l.pick(-0.06, 0.06))
+	direction := newDirection(yard.getEdgeAngle(yard.findLongestEdge(func(vertex) bool { return true })) + l.drawNumber(-0.06, 0.06))
 	low, high := yard.measureExtent(direction)
-	before, after := yard.split(direction, low+(high-low)*l.pick(0.35, 0.65), nil)
+	before, after := yard.split(direction, low+(high-low)*l.drawNumber(0.35, 0.65), nil)
 	l.divideYard(before, typicalArea)
 	l.divideYard(after, typicalArea)
 }

@@ -21,7 +21,7 @@ func newDirection(angle float64) geom.XY {
 	return geom.XY{X: math.Cos(angle), Y: math.Sin(angle)}
 }
 
-func interpolate(from, to geom.XY, ratio float64) geom.XY {
+func interpolatePoint(from, to geom.XY, ratio float64) geom.XY {
 	return from.Add(to.Sub(from).Scale(ratio))
 }
 
@@ -90,7 +90,7 @@ func (s shape) clip(direction geom.XY, limit float64, along *street) shape {
 			kept = append(kept, start)
 		}
 		if (startExcess <= 0) != (endExcess <= 0) {
-			crossing := vertex{interpolate(start.XY, end.XY, startExcess/(startExcess-endExcess)), start.street}
+			crossing := vertex{interpolatePoint(start.XY, end.XY, startExcess/(startExcess-endExcess)), start.street}
 			if startExcess <= 0 {
 				crossing.street = along
 			}
@@ -100,7 +100,7 @@ func (s shape) clip(direction geom.XY, limit float64, along *street) shape {
 	return kept
 }
 
-// locate maps the unit square onto a quadrilateral: across follows its first edge, and depth leaves it.
-func (s shape) locate(across, depth float64) geom.XY {
-	return interpolate(interpolate(s[0].XY, s[1].XY, across), interpolate(s[3].XY, s[2].XY, across), depth)
+// locatePoint maps the unit square onto a quadrilateral: across follows its first edge, and depth leaves it.
+func (s shape) locatePoint(across, depth float64) geom.XY {
+	return interpolatePoint(interpolatePoint(s[0].XY, s[1].XY, across), interpolatePoint(s[3].XY, s[2].XY, across), depth)
 }

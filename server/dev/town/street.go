@@ -56,7 +56,7 @@ func numberHouses(plots []plot, centralIndex int) []int {
 		})
 		firstNumber := 1
 		if current == centralSide {
-			indexes, firstNumber = rotate(indexes, slices.Index(indexes, centralIndex), 0), centralHouseNumber
+			indexes, firstNumber = rotateItems(indexes, slices.Index(indexes, centralIndex), 0), centralHouseNumber
 		} else if current.isForward == centralSide.isForward {
 			firstNumber = 2
 		}
@@ -67,8 +67,8 @@ func numberHouses(plots []plot, centralIndex int) []int {
 	return houseNumbers
 }
 
-// rotate returns items in the same cyclic order, with the item at index from moved to index to.
-func rotate[T any](items []T, from, to int) []T {
+// rotateItems returns items in the same cyclic order, with the item at index from moved to index to.
+func rotateItems[T any](items []T, from, to int) []T {
 	start := ((from-to)%len(items) + len(items)) % len(items)
 	return slices.Concat(items[start:], items[:start])
 }

@@ -15,8 +15,8 @@ import (
 )
 
 var (
-	ErrValueRequired    = apperror.New(apperror.Invalid, "value_required")
-	ErrInvalidPostcode  = apperror.New(apperror.Invalid, "invalid_postcode").WithField("postcode")
+	errValueRequired    = apperror.New(apperror.Invalid, "value_required")
+	errInvalidPostcode  = apperror.New(apperror.Invalid, "invalid_postcode").WithField("postcode")
 	ErrTermsNotAccepted = apperror.New(apperror.Invalid, "terms_not_accepted").WithField("acceptedTerms")
 
 	postcodePattern = regexp.MustCompile(`^[0-9]{5}$`)
@@ -58,14 +58,14 @@ func validateProfile(profile Profile) error {
 	lines := []struct{ field, text string }{{"fullName", profile.FullName}, {"address", profile.Address}, {"city", profile.City}}
 	for _, line := range lines {
 		if line.text == "" {
-			return ErrValueRequired.WithField(line.field)
+			return errValueRequired.WithField(line.field)
 		}
 		if err := cerfa.CheckText(line.field, line.text); err != nil {
 			return err
 		}
 	}
 	if !postcodePattern.MatchString(profile.Postcode) {
-		return ErrInvalidPostcode
+		return errInvalidPostcode
 	}
 	return nil
 }

@@ -7,8 +7,8 @@ import (
 	"lopin/internal/watch"
 )
 
-func (h WatchHandlers) ListAlerts(ctx context.Context, request ListAlertsRequestObject) (ListAlertsResponseObject, error) {
-	page, err := h.Watches.ListAlerts(ctx, getUserID(ctx), valueOrZero(request.Params.Offset), getPageSize(request.Params.Limit))
+func (h WatchHandlers) ListAlerts(ctx context.Context, input ListAlertsRequestObject) (ListAlertsResponseObject, error) {
+	page, err := h.Watches.ListAlerts(ctx, getUserID(ctx), getValueOrZero(input.Params.Offset), getPageSize(input.Params.Limit))
 	if err != nil {
 		return nil, err
 	}
@@ -20,8 +20,8 @@ func (h WatchHandlers) ListAlerts(ctx context.Context, request ListAlertsRequest
 	}, nil
 }
 
-func (h WatchHandlers) MarkAlertRead(ctx context.Context, request MarkAlertReadRequestObject) (MarkAlertReadResponseObject, error) {
-	return MarkAlertRead204Response{}, h.Watches.MarkAlertRead(ctx, getUserID(ctx), request.ID)
+func (h WatchHandlers) MarkAlertRead(ctx context.Context, input MarkAlertReadRequestObject) (MarkAlertReadResponseObject, error) {
+	return MarkAlertRead204Response{}, h.Watches.MarkAlertRead(ctx, getUserID(ctx), input.ID)
 }
 
 func (h WatchHandlers) MarkAllAlertsRead(ctx context.Context, _ MarkAllAlertsReadRequestObject) (MarkAllAlertsReadResponseObject, error) {

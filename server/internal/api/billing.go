@@ -19,7 +19,7 @@ func (h BillingHandlers) RedeemReceipt(ctx context.Context, input RedeemReceiptR
 }
 
 func (h BillingHandlers) ListPurchases(ctx context.Context, input ListPurchasesRequestObject) (ListPurchasesResponseObject, error) {
-	purchases, totalCount, err := h.Billing.ListPurchases(ctx, getUserID(ctx), valueOrZero(input.Params.Offset), getPageSize(input.Params.Limit))
+	purchases, totalCount, err := h.Billing.ListPurchases(ctx, getUserID(ctx), getValueOrZero(input.Params.Offset), getPageSize(input.Params.Limit))
 	if err != nil {
 		return nil, err
 	}

@@ -8,8 +8,8 @@ import (
 
 const defaultPageSize = 50
 
-// valueOrZero reads an optional input.
-func valueOrZero[T any](pointer *T) (value T) {
+// getValueOrZero reads an optional input.
+func getValueOrZero[T any](pointer *T) (value T) {
 	if pointer != nil {
 		value = *pointer
 	}

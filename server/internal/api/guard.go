@@ -20,7 +20,7 @@ const (
 	reportScheme = "reportSecret"
 )
 
-// guard admits a request as its operation in openapi.yaml demands, so that no handler can forget a check.
+// guard checks a request as its operation in openapi.yaml demands, so that no handler can forget a check.
 type guard struct {
 	// routes are keyed by method and Gin path, such as "GET /parcels/:id".
 	routes       map[string]*routers.Route
@@ -30,12 +30,12 @@ type guard struct {
 }
 
 func (g guard) handle(c *gin.Context) {
-	if err := g.admit(c); err != nil {
+	if err := g.checkRequest(c); err != nil {
 		writeError(c, err)
 	}
 }
 
-func (g guard) admit(c *gin.Context) error {
+func (g guard) checkRequest(c *gin.Context) error {
 	route, ok := g.routes[c.Request.Method+" "+c.FullPath()]
 	if !ok {
 		return apperror.ErrNotFound
@@ -50,7 +50,7 @@ func (g guard) authorize(c *gin.Context, scheme string) error {
 	token := strings.TrimPrefix(c.GetHeader("Authorization"), "Bearer ")
 	switch scheme {
 	case publicScheme:
-		return g.limiter.take(auth.GetNetwork(c.ClientIP()))
+		return g.limiter.takeToken(auth.GetNetwork(c.ClientIP()))
 	case reportScheme:
 		if subtle.ConstantTimeCompare([]byte(token), []byte(g.reportSecret)) != 1 {
 			return account.ErrUnauthorized
@@ -63,7 +63,7 @@ func (g guard) authorize(c *gin.Context, scheme string) error {
 		}
 		c.Set(userIDKey, session.UserID)
 		c.Set(sessionIDKey, session.ID)
-		return g.limiter.take(session.UserID.String())
+		return g.limiter.takeToken(session.UserID.String())
 	}
 }
 

@@ -10,8 +10,8 @@ type OfficeHandlers struct {
 	Offices *office.Service
 }
 
-func (h OfficeHandlers) ListOffices(ctx context.Context, request ListOfficesRequestObject) (ListOfficesResponseObject, error) {
-	offices, err := h.Offices.List(ctx, request.Params.Insee, toOptionalPoint(request.Params.Lon, request.Params.Lat))
+func (h OfficeHandlers) ListOffices(ctx context.Context, input ListOfficesRequestObject) (ListOfficesResponseObject, error) {
+	offices, err := h.Offices.List(ctx, input.Params.Insee, toOptionalPoint(input.Params.Lon, input.Params.Lat))
 	if err != nil {
 		return nil, err
 	}

@@ -13,8 +13,8 @@ type ParcelHandlers struct {
 	Parcels *parcel.Service
 }
 
-func (h ParcelHandlers) FindParcels(ctx context.Context, request FindParcelsRequestObject) (FindParcelsResponseObject, error) {
-	reference, err := parcel.NewReference(request.Params.Insee, request.Params.Section, request.Params.Number)
+func (h ParcelHandlers) FindParcels(ctx context.Context, input FindParcelsRequestObject) (FindParcelsResponseObject, error) {
+	reference, err := parcel.NewReference(input.Params.Insee, input.Params.Section, input.Params.Number)
 	if err != nil {
 		return nil, err
 	}
@@ -25,24 +25,24 @@ func (h ParcelHandlers) FindParcels(ctx context.Context, request FindParcelsRequ
 	return FindParcels200JSONResponse{Parcels: convertAll(entries, toDatedParcel)}, nil
 }
 
-func (h ParcelHandlers) FindNearbyParcels(ctx context.Context, request FindNearbyParcelsRequestObject) (FindNearbyParcelsResponseObject, error) {
-	nearby, err := h.Parcels.FindNearby(ctx, orb.Point{request.Params.Lon, request.Params.Lat})
+func (h ParcelHandlers) FindNearbyParcels(ctx context.Context, input FindNearbyParcelsRequestObject) (FindNearbyParcelsResponseObject, error) {
+	nearby, err := h.Parcels.FindNearby(ctx, orb.Point{input.Params.Lon, input.Params.Lat})
 	if err != nil {
 		return nil, err
 	}
 	return FindNearbyParcels200JSONResponse{Parcels: convertAll(nearby.Parcels, toDatedParcel), ContainsPoint: nearby.ContainsPoint}, nil
 }
 
-func (h ParcelHandlers) GetParcel(ctx context.Context, request GetParcelRequestObject) (GetParcelResponseObject, error) {
-	entry, err := h.Parcels.GetEntry(ctx, parcel.ID(request.ParcelIDParameter))
+func (h ParcelHandlers) GetParcel(ctx context.Context, input GetParcelRequestObject) (GetParcelResponseObject, error) {
+	entry, err := h.Parcels.GetEntry(ctx, parcel.ID(input.ParcelIDParameter))
 	if err != nil {
 		return nil, err
 	}
 	return GetParcel200JSONResponse(toDatedParcel(entry)), nil
 }
 
-func (h ParcelHandlers) GetParcelAddress(ctx context.Context, request GetParcelAddressRequestObject) (GetParcelAddressResponseObject, error) {
-	address, err := h.Parcels.GetNearestAddress(ctx, parcel.ID(request.ParcelIDParameter))
+func (h ParcelHandlers) GetParcelAddress(ctx context.Context, input GetParcelAddressRequestObject) (GetParcelAddressResponseObject, error) {
+	address, err := h.Parcels.GetNearestAddress(ctx, parcel.ID(input.ParcelIDParameter))
 	if err != nil {
 		return nil, err
 	}

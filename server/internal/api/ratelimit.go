@@ -25,7 +25,7 @@ func newRateLimiter(requestsPerSecond int) (*rateLimiter, error) {
 	return &rateLimiter{requestsPerSecond: requestsPerSecond, buckets: buckets}, err
 }
 
-func (l *rateLimiter) take(client string) error {
+func (l *rateLimiter) takeToken(client string) error {
 	bucket, ok := l.buckets.Get(client)
 	if !ok {
 		bucket = rate.NewLimiter(rate.Limit(l.requestsPerSecond), l.requestsPerSecond*burstSeconds)

@@ -17,9 +17,9 @@ func fromRequestInput(body RequestInput) request.Input {
 		Signature: convertAll(body.Signature, func(stroke []SignaturePoint) []cerfa.Point {
 			return convertAll(stroke, func(point SignaturePoint) cerfa.Point { return cerfa.Point(point) })
 		}),
-		OfficeID:         valueOrZero(body.OfficeID),
-		LotNumbers:       valueOrZero(body.LotNumbers),
-		ConfirmDuplicate: valueOrZero(body.ConfirmDuplicate),
+		OfficeID:         getValueOrZero(body.OfficeID),
+		LotNumbers:       getValueOrZero(body.LotNumbers),
+		ConfirmDuplicate: getValueOrZero(body.ConfirmDuplicate),
 	}
 }
 

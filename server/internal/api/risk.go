@@ -11,8 +11,8 @@ type RiskHandlers struct {
 	Risks *risk.Service
 }
 
-func (h RiskHandlers) GetRisks(ctx context.Context, request GetRisksRequestObject) (GetRisksResponseObject, error) {
-	entry, err := h.Risks.Get(ctx, parcel.ID(request.ParcelIDParameter))
+func (h RiskHandlers) GetRisks(ctx context.Context, input GetRisksRequestObject) (GetRisksResponseObject, error) {
+	entry, err := h.Risks.Get(ctx, parcel.ID(input.ParcelIDParameter))
 	if err != nil {
 		return nil, err
 	}

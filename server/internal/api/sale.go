@@ -14,15 +14,15 @@ type SaleHandlers struct {
 	Sales   *sale.Service
 }
 
-func (h SaleHandlers) GetSales(ctx context.Context, request GetSalesRequestObject) (GetSalesResponseObject, error) {
-	target, err := h.Parcels.Get(ctx, parcel.ID(request.ParcelIDParameter))
+func (h SaleHandlers) GetSales(ctx context.Context, input GetSalesRequestObject) (GetSalesResponseObject, error) {
+	target, err := h.Parcels.Get(ctx, parcel.ID(input.ParcelIDParameter))
 	if err != nil {
 		return nil, err
 	}
 	page, err := h.Sales.GetPage(ctx, target, sale.PageQuery{
-		Type:   sale.Type(valueOrZero(request.Params.Type)),
-		Offset: valueOrZero(request.Params.Offset),
-		Limit:  getPageSize(request.Params.Limit),
+		Type:   sale.Type(getValueOrZero(input.Params.Type)),
+		Offset: getValueOrZero(input.Params.Offset),
+		Limit:  getPageSize(input.Params.Limit),
 	})
 	if err != nil {
 		return nil, err

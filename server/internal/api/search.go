@@ -12,16 +12,16 @@ type SearchHandlers struct {
 	Search *search.Service
 }
 
-func (h SearchHandlers) SearchLocations(ctx context.Context, request SearchLocationsRequestObject) (SearchLocationsResponseObject, error) {
-	results, err := h.Search.Search(ctx, request.Params.Q, toOptionalPoint(request.Params.Lon, request.Params.Lat))
+func (h SearchHandlers) SearchLocations(ctx context.Context, input SearchLocationsRequestObject) (SearchLocationsResponseObject, error) {
+	results, err := h.Search.Search(ctx, input.Params.Q, toOptionalPoint(input.Params.Lon, input.Params.Lat))
 	if err != nil {
 		return nil, err
 	}
 	return SearchLocations200JSONResponse{Results: convertAll(results, toSearchResult)}, nil
 }
 
-func (h SearchHandlers) SearchCommunes(ctx context.Context, request SearchCommunesRequestObject) (SearchCommunesResponseObject, error) {
-	communes, err := h.Search.FindCommunes(ctx, request.Params.Q)
+func (h SearchHandlers) SearchCommunes(ctx context.Context, input SearchCommunesRequestObject) (SearchCommunesResponseObject, error) {
+	communes, err := h.Search.FindCommunes(ctx, input.Params.Q)
 	if err != nil {
 		return nil, err
 	}

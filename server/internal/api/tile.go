@@ -11,14 +11,14 @@ import (
 	"lopin/internal/parcel"
 )
 
-func (h ParcelHandlers) GetParcelTile(ctx context.Context, request GetParcelTileRequestObject) (GetParcelTileResponseObject, error) {
-	tile, err := h.Parcels.GetTile(ctx, maptile.New(uint32(request.X), uint32(request.Y), parcel.TileZoom))
+func (h ParcelHandlers) GetParcelTile(ctx context.Context, input GetParcelTileRequestObject) (GetParcelTileResponseObject, error) {
+	tile, err := h.Parcels.GetTile(ctx, maptile.New(uint32(input.X), uint32(input.Y), parcel.TileZoom))
 	if err != nil {
 		return nil, err
 	}
 	response := tileResponse{etag: tile.ETag}
 	switch {
-	case strings.Contains(valueOrZero(request.Params.IfNoneMatch), strings.TrimPrefix(tile.ETag, "W/")):
+	case strings.Contains(getValueOrZero(input.Params.IfNoneMatch), strings.TrimPrefix(tile.ETag, "W/")):
 		response.isNotModified = true
 	case strings.Contains(getGinContext(ctx).GetHeader("Accept-Encoding"), "gzip"):
 		response.body, response.isCompressed = tile.Gzip, true

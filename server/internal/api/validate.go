@@ -83,7 +83,7 @@ func describeSchemaError(err *openapi3.SchemaError) *apperror.Error {
 	case "maxItems":
 		return errTooManyItems.WithData(map[string]any{"Limit": *err.Schema.MaxItems})
 	case "minimum", "maximum":
-		return errValueOutOfRange.WithData(map[string]any{"Minimum": valueOrZero(err.Schema.Min), "Maximum": valueOrZero(err.Schema.Max)})
+		return errValueOutOfRange.WithData(map[string]any{"Minimum": getValueOrZero(err.Schema.Min), "Maximum": getValueOrZero(err.Schema.Max)})
 	default:
 		return errInvalidInput
 	}

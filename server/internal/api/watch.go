@@ -20,16 +20,16 @@ func (h WatchHandlers) ListWatches(ctx context.Context, _ ListWatchesRequestObje
 	return ListWatches200JSONResponse{Watches: convertAll(watches, toWatch)}, nil
 }
 
-func (h WatchHandlers) CreateWatch(ctx context.Context, request CreateWatchRequestObject) (CreateWatchResponseObject, error) {
-	created, err := h.Watches.Create(ctx, getUserID(ctx), parcel.ID(request.Body.ParcelID))
+func (h WatchHandlers) CreateWatch(ctx context.Context, input CreateWatchRequestObject) (CreateWatchResponseObject, error) {
+	created, err := h.Watches.Create(ctx, getUserID(ctx), parcel.ID(input.Body.ParcelID))
 	if err != nil {
 		return nil, err
 	}
 	return CreateWatch201JSONResponse(toWatch(created)), nil
 }
 
-func (h WatchHandlers) DeleteWatch(ctx context.Context, request DeleteWatchRequestObject) (DeleteWatchResponseObject, error) {
-	return DeleteWatch204Response{}, h.Watches.Delete(ctx, getUserID(ctx), request.ID)
+func (h WatchHandlers) DeleteWatch(ctx context.Context, input DeleteWatchRequestObject) (DeleteWatchResponseObject, error) {
+	return DeleteWatch204Response{}, h.Watches.Delete(ctx, getUserID(ctx), input.ID)
 }
 
 func toWatch(source watch.Watch) Watch {

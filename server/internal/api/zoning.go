@@ -11,8 +11,8 @@ type ZoningHandlers struct {
 	Zoning *zoning.Service
 }
 
-func (h ZoningHandlers) GetZoning(ctx context.Context, request GetZoningRequestObject) (GetZoningResponseObject, error) {
-	entry, err := h.Zoning.Get(ctx, parcel.ID(request.ParcelIDParameter))
+func (h ZoningHandlers) GetZoning(ctx context.Context, input GetZoningRequestObject) (GetZoningResponseObject, error) {
+	entry, err := h.Zoning.Get(ctx, parcel.ID(input.ParcelIDParameter))
 	if err != nil {
 		return nil, err
 	}

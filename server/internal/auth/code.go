@@ -25,7 +25,7 @@ const (
 var (
 	ErrInvalidCode       = apperror.New(apperror.Invalid, "invalid_code").WithField("code")
 	ErrAttemptsExhausted = apperror.New(apperror.LimitReached, "code_attempts_exhausted").WithField("code")
-	ErrCodeNotSent       = apperror.New(apperror.Unavailable, "code_not_sent")
+	errCodeNotSent       = apperror.New(apperror.Unavailable, "code_not_sent")
 )
 
 type signInCode struct {
@@ -74,7 +74,7 @@ func (s *Service) SendCode(ctx context.Context, emailInput, clientIP string, lan
 		Text:     language.Translate("sign_in_text", data),
 	})
 	if err != nil {
-		return fmt.Errorf("%w: %w", ErrCodeNotSent, err)
+		return fmt.Errorf("%w: %w", errCodeNotSent, err)
 	}
 	return nil
 }

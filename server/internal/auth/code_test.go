@@ -43,7 +43,7 @@ func (f fixture) receiveCode(address string) string {
 	return messages[len(messages)-1].Subject[:6]
 }
 
-func (f fixture) verify(code string) error {
+func (f fixture) verifyCode(code string) error {
 	_, err := f.VerifyCode(f.t.Context(), email, code, clientIP)
 	return err
 }
@@ -73,7 +73,7 @@ func TestMalformedEmailIsRefused(t *testing.T) {
 func TestCodeTypedWithSpacesIsAccepted(t *testing.T) {
 	f := newFixture(t)
 	code := f.receiveCode(email)
-	assert.NoError(t, f.verify(code[:3]+" "+code[3:]))
+	assert.NoError(t, f.verifyCode(code[:3]+" "+code[3:]))
 }
 
 func TestCodeIsStoredHashed(t *testing.T) {
@@ -91,7 +91,7 @@ func TestCodeOpensOneSessionUnderConcurrentUse(t *testing.T) {
 	var calls sync.WaitGroup
 	for range 5 {
 		calls.Go(func() {
-			if f.verify(code) == nil {
+			if f.verifyCode(code) == nil {
 				successCount.Add(1)
 			}
 		})
@@ -104,25 +104,25 @@ func TestCodeExpiresAfterTenMinutes(t *testing.T) {
 	f := newFixture(t)
 	code := f.receiveCode(email)
 	f.clock.Advance(10 * time.Minute)
-	assert.ErrorIs(t, f.verify(code), auth.ErrInvalidCode)
+	assert.ErrorIs(t, f.verifyCode(code), auth.ErrInvalidCode)
 }
 
 func TestCodeIsRefusedAfterFiveWrongAttempts(t *testing.T) {
 	f := newFixture(t)
 	code := f.receiveCode(email)
 	for range 5 {
-		require.ErrorIs(t, f.verify("wrong"), auth.ErrInvalidCode)
+		require.ErrorIs(t, f.verifyCode("wrong"), auth.ErrInvalidCode)
 	}
-	assert.ErrorIs(t, f.verify(code), auth.ErrAttemptsExhausted)
+	assert.ErrorIs(t, f.verifyCode(code), auth.ErrAttemptsExhausted)
 }
 
 func TestNewCodeRestoresTheAttempts(t *testing.T) {
 	f := newFixture(t)
 	f.receiveCode(email)
 	for range 5 {
-		require.Error(t, f.verify("wrong"))
+		require.Error(t, f.verifyCode("wrong"))
 	}
-	assert.NoError(t, f.verify(f.receiveCode(email)))
+	assert.NoError(t, f.verifyCode(f.receiveCode(email)))
 }
 
 func TestEmailLimitHoldsAcrossInstances(t *testing.T) {

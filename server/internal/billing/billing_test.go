@@ -44,7 +44,7 @@ func newFixture(t *testing.T) fixture {
 	}
 }
 
-func (f fixture) redeem(userID uuid.UUID, receipt string) error {
+func (f fixture) redeemReceipt(userID uuid.UUID, receipt string) error {
 	_, err := f.RedeemReceipt(f.t.Context(), userID, receipt)
 	return err
 }
@@ -72,7 +72,7 @@ func TestReceiptGrantsOneCreditHoweverOftenItIsSent(t *testing.T) {
 	receipt := f.store.Buy(billing.ProductSingleRequest)
 	var calls sync.WaitGroup
 	for range 5 {
-		calls.Go(func() { assert.NoError(t, f.redeem(f.buyerID, receipt)) })
+		calls.Go(func() { assert.NoError(t, f.redeemReceipt(f.buyerID, receipt)) })
 	}
 	calls.Wait()
 	assert.Equal(t, 1, f.countCredits(f.buyerID))
@@ -80,37 +80,37 @@ func TestReceiptGrantsOneCreditHoweverOftenItIsSent(t *testing.T) {
 
 func TestUnverifiedReceiptGrantsNothing(t *testing.T) {
 	f := newFixture(t)
-	assert.ErrorIs(t, f.redeem(f.buyerID, "made-up"), billing.ErrReceiptRejected)
+	assert.ErrorIs(t, f.redeemReceipt(f.buyerID, "made-up"), billing.ErrReceiptRejected)
 	assert.Equal(t, 0, f.countCredits(f.buyerID))
 }
 
 func TestReceiptOfAnotherAccountGrantsNothing(t *testing.T) {
 	f := newFixture(t)
 	receipt := f.store.Buy(billing.ProductSingleRequest)
-	require.NoError(t, f.redeem(f.buyerID, receipt))
-	assert.ErrorIs(t, f.redeem(f.otherUserID, receipt), billing.ErrReceiptAlreadyUsed)
+	require.NoError(t, f.redeemReceipt(f.buyerID, receipt))
+	assert.ErrorIs(t, f.redeemReceipt(f.otherUserID, receipt), billing.ErrReceiptAlreadyUsed)
 	assert.Equal(t, 0, f.countCredits(f.otherUserID))
 }
 
 func TestReceiptStaysUsedAfterItsBuyerIsDeleted(t *testing.T) {
 	f := newFixture(t)
 	receipt := f.store.Buy(billing.ProductSingleRequest)
-	require.NoError(t, f.redeem(f.buyerID, receipt))
+	require.NoError(t, f.redeemReceipt(f.buyerID, receipt))
 	require.NoError(t, f.DB.Delete(&account.User{ID: f.buyerID}).Error)
-	assert.ErrorIs(t, f.redeem(f.otherUserID, receipt), billing.ErrReceiptAlreadyUsed)
+	assert.ErrorIs(t, f.redeemReceipt(f.otherUserID, receipt), billing.ErrReceiptAlreadyUsed)
 }
 
 func TestRenewalOfAnotherAccountGrantsNothing(t *testing.T) {
 	f := newFixture(t)
 	receipt := f.store.Buy(billing.ProductWatchMonthly)
-	require.NoError(t, f.redeem(f.buyerID, receipt))
-	assert.ErrorIs(t, f.redeem(f.otherUserID, f.store.Renew(receipt)), billing.ErrReceiptAlreadyUsed)
+	require.NoError(t, f.redeemReceipt(f.buyerID, receipt))
+	assert.ErrorIs(t, f.redeemReceipt(f.otherUserID, f.store.Renew(receipt)), billing.ErrReceiptAlreadyUsed)
 	assert.False(t, f.isSubscribed(f.otherUserID))
 }
 
 func TestSubscriptionLapsesAfterAMonth(t *testing.T) {
 	f := newFixture(t)
-	require.NoError(t, f.redeem(f.buyerID, f.store.Buy(billing.ProductWatchMonthly)))
+	require.NoError(t, f.redeemReceipt(f.buyerID, f.store.Buy(billing.ProductWatchMonthly)))
 	f.clock.Advance(30 * day)
 	assert.True(t, f.isSubscribed(f.buyerID))
 	f.clock.Advance(day)
@@ -121,16 +121,16 @@ func TestOlderReceiptDoesNotShortenASubscription(t *testing.T) {
 	f := newFixture(t)
 	olderReceipt := f.store.Buy(billing.ProductWatchMonthly)
 	f.clock.Advance(40 * day)
-	require.NoError(t, f.redeem(f.buyerID, f.store.Renew(olderReceipt)))
-	require.NoError(t, f.redeem(f.buyerID, olderReceipt))
+	require.NoError(t, f.redeemReceipt(f.buyerID, f.store.Renew(olderReceipt)))
+	require.NoError(t, f.redeemReceipt(f.buyerID, olderReceipt))
 	assert.True(t, f.isSubscribed(f.buyerID))
 }
 
 func TestPurchasesAreListedNewestFirst(t *testing.T) {
 	f := newFixture(t)
-	require.NoError(t, f.redeem(f.buyerID, f.store.Buy(billing.ProductSingleRequest)))
+	require.NoError(t, f.redeemReceipt(f.buyerID, f.store.Buy(billing.ProductSingleRequest)))
 	f.clock.Advance(day)
-	require.NoError(t, f.redeem(f.buyerID, f.store.Buy(billing.ProductWatchMonthly)))
+	require.NoError(t, f.redeemReceipt(f.buyerID, f.store.Buy(billing.ProductWatchMonthly)))
 
 	purchases, totalCount, err := f.ListPurchases(t.Context(), f.buyerID, 0, 1)
 

@@ -34,8 +34,8 @@ func (s *Service) RegisterJobs(registry *job.Registry) {
 	registry.Schedule(time.Hour, importArgs{})
 }
 
-// GetImportTime returns the time of the last successful import, or the zero time.
-func (s *Service) GetImportTime(ctx context.Context) (time.Time, error) {
+// getImportTime returns the time of the last successful import, or the zero time.
+func (s *Service) getImportTime(ctx context.Context) (time.Time, error) {
 	var importedAt sql.NullTime
 	if err := s.DB.WithContext(ctx).Raw("SELECT max(imported_at) FROM offices").Scan(&importedAt).Error; err != nil {
 		return time.Time{}, fmt.Errorf("load time of office import: %w", err)
@@ -45,7 +45,7 @@ func (s *Service) GetImportTime(ctx context.Context) (time.Time, error) {
 
 // ImportIfDue imports unless the last import is less than a week old.
 func (s *Service) ImportIfDue(ctx context.Context) error {
-	importedAt, err := s.GetImportTime(ctx)
+	importedAt, err := s.getImportTime(ctx)
 	if err != nil || s.Clock.Now().Before(importedAt.Add(importInterval)) {
 		return err
 	}

@@ -88,7 +88,7 @@ func (s *Service) List(ctx context.Context, inseeCode string, near *orb.Point) (
 }
 
 func (s *Service) checkImported(ctx context.Context) error {
-	importedAt, err := s.GetImportTime(ctx)
+	importedAt, err := s.getImportTime(ctx)
 	if err == nil && importedAt.IsZero() {
 		return ErrNotImported
 	}

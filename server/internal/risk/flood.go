@@ -51,10 +51,10 @@ func (s *Service) rateFlood(ctx context.Context, target parcel.Parcel) (Risk, er
 		return err
 	})
 	err := calls.Wait()
-	return discardUnproven(records.rate(), err), err
+	return discardUnproven(records.computeRisk(), err), err
 }
 
-func (r floodRecords) rate() Risk {
+func (r floodRecords) computeRisk() Risk {
 	switch {
 	case r.hasScenario("01"):
 		return Risk{High, ParcelScope, "flood_frequent_scenario"}

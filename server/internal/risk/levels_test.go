@@ -19,7 +19,7 @@ type levelCases map[string]struct {
 	expected risk.Risk
 }
 
-func (cases levelCases) run(t *testing.T, selectRisk func(risk.Set) risk.Risk) {
+func (cases levelCases) runCases(t *testing.T, selectRisk func(risk.Set) risk.Risk) {
 	db := databasetest.New(t)
 	for name, testCase := range cases {
 		t.Run(name, func(t *testing.T) {
@@ -41,7 +41,7 @@ func TestClayLevel(t *testing.T) {
 		"a 200 without a body is none":       {nil, nothingRecorded},
 		"a body without a code is a failure": {routes{"/rga": providertest.Respond(object{"message": "error"})}, providerFailure},
 		"a connection reset is a failure":    {routes{"/rga": func(http.ResponseWriter, *http.Request) { panic(http.ErrAbortHandler) }}, providerFailure},
-	}.run(t, func(set risk.Set) risk.Risk { return set.Clay })
+	}.runCases(t, func(set risk.Set) risk.Risk { return set.Clay })
 }
 
 func TestEmptyClayAnswerIsUnknownInParisAndOverseas(t *testing.T) {
@@ -98,7 +98,7 @@ func TestFloodLevel(t *testing.T) {
 			routes{"/tri_zonage": respondData(newScenario("02Moy")), "/gaspar/pprn": http.NotFound},
 			newParcelRisk(risk.Medium, "flood_medium_scenario"),
 		},
-	}.run(t, func(set risk.Set) risk.Risk { return set.Flood })
+	}.runCases(t, func(set risk.Set) risk.Risk { return set.Flood })
 }
 
 func TestPollutionLevel(t *testing.T) {
@@ -125,5 +125,5 @@ func TestPollutionLevel(t *testing.T) {
 		"a site 105 m from the outline is none": {newRoutes("casias", newSite("", geometrytest.NewPoint(205, 50))), nothingRecorded},
 		"no hit needs every call":               {routes{"/ssp/casias": http.NotFound}, providerFailure},
 		"a high hit survives a failed call":     {routes{"/ssp/casias": http.NotFound, "/ssp/conclusions_sis": respondData(newSite("", overlapping))}, regulated},
-	}.run(t, func(set risk.Set) risk.Risk { return set.Pollution })
+	}.runCases(t, func(set risk.Set) risk.Risk { return set.Pollution })
 }

@@ -38,7 +38,7 @@ func (s *Service) ratePollution(ctx context.Context, target parcel.Parcel) (Risk
 	sites, err := s.fetchSites(ctx, target)
 	var ratings []Risk
 	for _, site := range sites {
-		rating, measureErr := site.rate(target.Geometry)
+		rating, measureErr := site.computeRisk(target.Geometry)
 		ratings, err = append(ratings, rating), errors.Join(err, measureErr)
 	}
 	for _, rating := range []Risk{regulatedSite, recordedSite, nearbySite} {
@@ -49,7 +49,7 @@ func (s *Service) ratePollution(ctx context.Context, target parcel.Parcel) (Risk
 	return discardUnproven(nothingRecorded, err), err
 }
 
-func (s site) rate(outline orb.MultiPolygon) (Risk, error) {
+func (s site) computeRisk(outline orb.MultiPolygon) (Risk, error) {
 	if s.shape == nil {
 		return nearbySite, nil
 	}

@@ -17,18 +17,18 @@ func newRow(premisesType dvf.PremisesType, builtAreaM2 int, lot string) dvf.Row 
 
 func TestSummarizeRows(t *testing.T) {
 	t.Parallel()
-	edit := func(row dvf.Row, change func(*dvf.Row)) dvf.Row {
+	editRow := func(row dvf.Row, change func(*dvf.Row)) dvf.Row {
 		change(&row)
 		return row
 	}
 	withLand := func(row dvf.Row, use string, areaM2 int) dvf.Row {
-		return edit(row, func(row *dvf.Row) { row.LandUse, row.LandAreaM2 = use, areaM2 })
+		return editRow(row, func(row *dvf.Row) { row.LandUse, row.LandAreaM2 = use, areaM2 })
 	}
 	withNature := func(row dvf.Row, nature string) dvf.Row {
-		return edit(row, func(row *dvf.Row) { row.Nature = nature })
+		return editRow(row, func(row *dvf.Row) { row.Nature = nature })
 	}
 	withPrice := func(row dvf.Row, cents int64) dvf.Row {
-		return edit(row, func(row *dvf.Row) { row.PriceCents = cents })
+		return editRow(row, func(row *dvf.Row) { row.PriceCents = cents })
 	}
 	house, outbuilding, noPremises := newRow(dvf.House, 70, ""), newRow(dvf.Outbuilding, 0, ""), newRow(dvf.NoPremises, 0, "")
 

@@ -41,6 +41,6 @@ func removeDuplicates[T any](items []T, getKey func(T) string) []T {
 	})
 }
 
-func truncate[T any](items []T, maxCount int) []T {
+func takeFirst[T any](items []T, maxCount int) []T {
 	return items[:min(len(items), maxCount)]
 }

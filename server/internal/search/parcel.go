@@ -40,7 +40,7 @@ func (s *Service) findParcels(ctx context.Context, reference typedReference, que
 		func() ([]Result, error) {
 			candidates, communeErr := s.findCandidateCommunes(ctx, query, near)
 			codes := slices.DeleteFunc(convertAll(candidates, getInseeCode), func(code string) bool { return code == directCode })
-			results, err := collectInParallel(truncate(codes, maxCandidateCount), findIn)
+			results, err := collectInParallel(takeFirst(codes, maxCandidateCount), findIn)
 			return results, errors.Join(communeErr, err)
 		},
 	)

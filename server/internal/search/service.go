@@ -59,7 +59,7 @@ func (s *Service) suggestCommunes(ctx context.Context, query communeQuery) ([]Re
 	case query.code == "":
 		// The service also matches single words, and would offer the commune of Rue for "rue Pasteur".
 		communes = slices.DeleteFunc(communes, func(found commune.Commune) bool { return !query.matchesName(found) })
-		communes = truncate(communes, maxNameMatchCount)
+		communes = takeFirst(communes, maxNameMatchCount)
 	case err == nil:
 		communes, err = s.replaceCities(ctx, communes)
 	}

@@ -43,8 +43,8 @@ type observation struct {
 	sales         []sale.Sale
 }
 
-// observe returns what it could read, with the error of a failed source.
-func (s *Service) observe(ctx context.Context, target parcel.Parcel, includeSales bool) (observation, error) {
+// observeParcel returns what it could read, with the error of a failed source.
+func (s *Service) observeParcel(ctx context.Context, target parcel.Parcel, includeSales bool) (observation, error) {
 	var observed observation
 	var sources errgroup.Group
 	sources.Go(func() error {
@@ -84,9 +84,9 @@ func toZoningBaseline(current zoning.Zoning) *zoningBaseline {
 	return &zoningBaseline{Zones: keys, IsPointOnly: current.IsPointOnly}
 }
 
-// advance returns the baseline that follows observed, and the changes to alert on.
+// applyObservation returns the baseline that follows observed, and the changes to alert on.
 // The first answer of a source sets its part of the baseline, and is no change.
-func (b baseline) advance(observed observation) (baseline, []Change) {
+func (b baseline) applyObservation(observed observation) (baseline, []Change) {
 	var changes []Change
 	if b.isZoningOutdated(observed.zoning) {
 		if b.Zoning != nil && !b.Zoning.agreesWith(observed.zoning) {

@@ -47,27 +47,27 @@ func TestWatchCreatedAfterAChangeDoesNotAlertOnIt(t *testing.T) {
 func TestZoningAlerts(t *testing.T) {
 	t.Parallel()
 	type step = func(*sources)
-	zones := func(zones ...string) step { return func(s *sources) { s.zoningErr = nil; s.setZones(zones...) } }
-	pointZone := func(zone string) step { return func(s *sources) { s.setPointZone(zone) } }
-	failure := func(s *sources) { s.setZones(); s.zoningErr = provider.ErrUnavailable }
+	setZones := func(zones ...string) step { return func(s *sources) { s.zoningErr = nil; s.setZones(zones...) } }
+	setPointZone := func(zone string) step { return func(s *sources) { s.setPointZone(zone) } }
+	failZoning := func(s *sources) { s.setZones(); s.zoningErr = provider.ErrUnavailable }
 
 	// The watch is created at the first step, and checked after each of the others.
 	for name, testCase := range map[string]struct {
 		steps    []step
 		expected []string
 	}{
-		"another order of shares is no change":   {[]step{zones("A/A", "N/N"), zones("N/N", "A/A")}, nil},
-		"an added zone is a change":              {[]step{zones("A/A"), zones("UB/U", "A/A")}, []string{"A devient A + UB"}},
-		"a new class under one code is a change": {[]step{zones("AU/AUS"), zones("AU/AUC")}, []string{"AU change de catégorie"}},
-		"a first plan is a change":               {[]step{zones(), zones("UB/U")}, []string{"Zonage publié\u00a0: UB"}},
-		"an empty answer is no change":           {[]step{zones("A/A"), zones(), zones("A/A")}, nil},
-		"a failure is no change":                 {[]step{zones("A/A"), failure, zones("A/A")}, nil},
-		"a change during a failure is not lost":  {[]step{zones("A/A"), failure, zones("N/N")}, []string{"A devient N"}},
-		"a failure at creation sets no baseline": {[]step{failure, zones("A/A"), zones("N/N")}, []string{"A devient N"}},
-		"a point in a known zone is no change":   {[]step{zones("A/A", "N/N"), pointZone("N/N"), zones("A/A", "N/N")}, nil},
-		"a point in a new zone is one change":    {[]step{zones("A/A"), pointZone("UB/U"), zones("UB/U", "A/A")}, []string{"A devient UB"}},
-		"a full answer replaces a point's":       {[]step{pointZone("A/A"), zones("A/A", "N/N"), zones("A/A")}, []string{"A + N devient A"}},
-		"a return to the first zone is a change": {[]step{zones("A/A"), zones("N/N"), zones("A/A")}, []string{"N devient A", "A devient N"}},
+		"another order of shares is no change":   {[]step{setZones("A/A", "N/N"), setZones("N/N", "A/A")}, nil},
+		"an added zone is a change":              {[]step{setZones("A/A"), setZones("UB/U", "A/A")}, []string{"A devient A + UB"}},
+		"a new class under one code is a change": {[]step{setZones("AU/AUS"), setZones("AU/AUC")}, []string{"AU change de catégorie"}},
+		"a first plan is a change":               {[]step{setZones(), setZones("UB/U")}, []string{"Zonage publié\u00a0: UB"}},
+		"an empty answer is no change":           {[]step{setZones("A/A"), setZones(), setZones("A/A")}, nil},
+		"a failure is no change":                 {[]step{setZones("A/A"), failZoning, setZones("A/A")}, nil},
+		"a change during a failure is not lost":  {[]step{setZones("A/A"), failZoning, setZones("N/N")}, []string{"A devient N"}},
+		"a failure at creation sets no baseline": {[]step{failZoning, setZones("A/A"), setZones("N/N")}, []string{"A devient N"}},
+		"a point in a known zone is no change":   {[]step{setZones("A/A", "N/N"), setPointZone("N/N"), setZones("A/A", "N/N")}, nil},
+		"a point in a new zone is one change":    {[]step{setZones("A/A"), setPointZone("UB/U"), setZones("UB/U", "A/A")}, []string{"A devient UB"}},
+		"a full answer replaces a point's":       {[]step{setPointZone("A/A"), setZones("A/A", "N/N"), setZones("A/A")}, []string{"A + N devient A"}},
+		"a return to the first zone is a change": {[]step{setZones("A/A"), setZones("N/N"), setZones("A/A")}, []string{"N devient A", "A devient N"}},
 	} {
 		t.Run(name, func(t *testing.T) {
 			t.Parallel()

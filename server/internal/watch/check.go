@@ -25,7 +25,7 @@ func (s *Service) checkParcel(ctx context.Context, parcelID parcel.ID) (int, err
 	release, releaseErr := s.Sales.GetRelease(ctx)
 	hasNewRelease := releaseErr == nil &&
 		slices.ContainsFunc(watches, func(watch Watch) bool { return watch.Baseline.areSalesOutdated(&release.ID) })
-	observed, err := s.observe(ctx, watches[0].Parcel, hasNewRelease)
+	observed, err := s.observeParcel(ctx, watches[0].Parcel, hasNewRelease)
 	err = errors.Join(err, ignoreMissingSales(releaseErr))
 
 	totalAlertCount := 0
@@ -49,7 +49,7 @@ func (s *Service) recordChanges(ctx context.Context, snapshot Watch, observed ob
 		if err := tx.Take(&watch, "id = ? AND baseline_version = ?", snapshot.ID, snapshot.BaselineVersion).Error; err != nil {
 			return err
 		}
-		watch.Baseline, changes = watch.Baseline.advance(observed)
+		watch.Baseline, changes = watch.Baseline.applyObservation(observed)
 		watch.BaselineVersion++
 		result := tx.Select("zoning_baseline", "sale_release_id", knownSaleIDsColumn, "baseline_version").Updates(&watch)
 		if result.Error != nil {

@@ -121,17 +121,17 @@ func newFixture(t testing.TB) *fixture {
 func (f *fixture) createSubscriber() uuid.UUID {
 	userID, sessionID := accounttest.CreateUser(f.t, f.DB).ID, uuid.New()
 	f.setSubscriptionEnd(userID, f.clock.Now().AddDate(0, 1, 0))
-	f.execute("INSERT INTO sessions (id, user_id, token_hash, created_at, expires_at) VALUES (?, ?, uuid_send(gen_random_uuid()), ?, 'infinity')",
+	f.executeSQL("INSERT INTO sessions (id, user_id, token_hash, created_at, expires_at) VALUES (?, ?, uuid_send(gen_random_uuid()), ?, 'infinity')",
 		sessionID, userID, f.clock.Now())
 	require.NoError(f.t, f.Push.SetToken(f.t.Context(), sessionID, "ExponentPushToken["+sessionID.String()+"]", locale.French))
 	return userID
 }
 
 func (f *fixture) setSubscriptionEnd(userID uuid.UUID, end time.Time) {
-	f.execute("INSERT INTO entitlements VALUES (?, ?) ON CONFLICT (user_id) DO UPDATE SET expires_at = excluded.expires_at", userID, end)
+	f.executeSQL("INSERT INTO entitlements VALUES (?, ?) ON CONFLICT (user_id) DO UPDATE SET expires_at = excluded.expires_at", userID, end)
 }
 
-func (f *fixture) execute(statement string, values ...any) {
+func (f *fixture) executeSQL(statement string, values ...any) {
 	f.t.Helper()
 	require.NoError(f.t, f.DB.Exec(statement, values...).Error)
 }

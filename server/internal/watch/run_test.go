@@ -186,10 +186,10 @@ func TestChangeIsKeptForTheNextRunWhenItsPushCannotBeQueued(t *testing.T) {
 	t.Parallel()
 	f := newWatchingFixture(t)
 	f.setZones("N/N")
-	f.execute("ALTER TABLE push_messages ADD CONSTRAINT refuse_all CHECK (false)")
+	f.executeSQL("ALTER TABLE push_messages ADD CONSTRAINT refuse_all CHECK (false)")
 	require.Empty(t, f.checkAndSummarize())
 
-	f.execute("ALTER TABLE push_messages DROP CONSTRAINT refuse_all")
+	f.executeSQL("ALTER TABLE push_messages DROP CONSTRAINT refuse_all")
 
 	assert.Equal(t, []string{"A devient N"}, f.checkAndSummarize())
 }

@@ -129,11 +129,11 @@ func (s *Service) buildWatch(ctx context.Context, userID uuid.UUID, parcelID par
 	}
 	observeCtx, cancel := context.WithTimeout(ctx, baselineTimeout)
 	defer cancel()
-	observed, observeErr := s.observe(observeCtx, target, true)
+	observed, observeErr := s.observeParcel(observeCtx, target, true)
 	if observeErr != nil {
 		slog.WarnContext(ctx, "creating watch with a partial baseline", "error", observeErr)
 	}
-	initial, _ := baseline{}.advance(observed)
+	initial, _ := baseline{}.applyObservation(observed)
 	now := s.Clock.Now()
 	return Watch{
 		ID:            newID(),

@@ -43,14 +43,14 @@ func (s *Service) Get(ctx context.Context, id parcel.ID) (cache.Entry[Zoning], e
 		// Most parcels need only the plan zones. The other calls start at once, so that the rest wait no longer.
 		go func() { _, _ = lookup.findMapSectors() }()
 		go func() { _, _ = lookup.hasNationalRules() }()
-		return lookup.resolve()
+		return lookup.resolveZoning()
 	})
 }
 
 // Refresh asks the provider, with as few calls as possible, and never returns a cached answer.
 // It updates the cache, so that the sheet agrees with an alert.
 func (s *Service) Refresh(ctx context.Context, target parcel.Parcel) (Zoning, error) {
-	zoning, err := s.newLookup(ctx, target).resolve()
+	zoning, err := s.newLookup(ctx, target).resolveZoning()
 	if err != nil || zoning.IsPointOnly || len(zoning.Zones) == 0 {
 		return zoning, err
 	}
@@ -80,8 +80,8 @@ func (s *Service) newLookup(ctx context.Context, target parcel.Parcel) lookup {
 	}
 }
 
-// resolve returns the first document that applies. It concludes that there is none only when every call succeeds.
-func (l lookup) resolve() (Zoning, error) {
+// resolveZoning returns the first document that applies. It concludes that there is none only when every call succeeds.
+func (l lookup) resolveZoning() (Zoning, error) {
 	for _, find := range []func() (Zoning, error){l.findPlanZones, l.findMapSectors} {
 		if zoning, err := find(); err != nil || len(zoning.Zones) > 0 {
 			return zoning, err

@@ -19,7 +19,7 @@ func ReadSales(source io.Reader, handle func(rows []Row) error) error {
 	var firstLine int
 	seenIDs := saleIDSet{}
 	flush := func() error {
-		return addLine(firstLine, handle(rows))
+		return prefixLineNumber(firstLine, handle(rows))
 	}
 	err := readRows(source, func(line int, row Row) error {
 		if len(rows) > 0 && row.SaleID != rows[0].SaleID {
@@ -31,7 +31,7 @@ func ReadSales(source io.Reader, handle func(rows []Row) error) error {
 		if len(rows) == 0 {
 			firstLine = line
 			if !seenIDs.add(row.SaleID) {
-				return addLine(line, fmt.Errorf("the rows of sale %s are not contiguous: keep the published row order", row.SaleID))
+				return prefixLineNumber(line, fmt.Errorf("the rows of sale %s are not contiguous: keep the published row order", row.SaleID))
 			}
 		}
 		rows = append(rows, row)
@@ -68,13 +68,13 @@ func readRows(source io.Reader, handle func(line int, row Row) error) error {
 		}
 		if parser == nil {
 			if parser, err = newRowParser(record); err != nil {
-				return addLine(line, err)
+				return prefixLineNumber(line, err)
 			}
 			continue
 		}
 		row, err := parser.parseRow(record)
 		if err != nil {
-			return addLine(line, err)
+			return prefixLineNumber(line, err)
 		}
 		if err := handle(line, row); err != nil {
 			return err
@@ -82,22 +82,22 @@ func readRows(source io.Reader, handle func(line int, row Row) error) error {
 	}
 	// A row that is cut inside its last field still parses, with a wrong latitude.
 	if parser != nil && text.lastByte != '\n' {
-		return addLine(line, errors.New("the last row has no line break: the file may be truncated"))
+		return prefixLineNumber(line, errors.New("the last row has no line break: the file may be truncated"))
 	}
 	return nil
 }
 
 func describeReadError(line int, err error) error {
 	if parseError, ok := errors.AsType[*csv.ParseError](err); ok {
-		return addLine(parseError.Line, fmt.Errorf("malformed CSV: %w", parseError.Err))
+		return prefixLineNumber(parseError.Line, fmt.Errorf("malformed CSV: %w", parseError.Err))
 	}
 	if errors.Is(err, io.ErrUnexpectedEOF) {
-		return addLine(line, fmt.Errorf("the file is truncated: %w", err))
+		return prefixLineNumber(line, fmt.Errorf("the file is truncated: %w", err))
 	}
-	return addLine(line, err)
+	return prefixLineNumber(line, err)
 }
 
-func addLine(line int, err error) error {
+func prefixLineNumber(line int, err error) error {
 	if err == nil {
 		return nil
 	}
