@@ -93,7 +93,8 @@ export function RequestSubmittedScreen({ navigation, route }: ScreenProps<'Reque
       <OutcomeHeading request={request} />
       <Card isPadded={false}>
         <ParcelRow parcel={request.parcel} subtitle={request.office?.name} />
-        <Divider isInset />
+      </Card>
+      <Card isPadded={false}>
         {!hasBounced && (
           <>
             <ListRow

@@ -23,42 +23,44 @@ export function DraftRecap({ draft, account, offices, onOpenStep }: Props) {
   const { parcel, reason, isOutcomeUnknown: isLocked } = draft;
   const office = selectOffice(offices ?? [], draft.officeId);
   const lotNumbers = draft.lotNumbers.trim();
-  const postalAddress = `${account.address}, ${account.postcode} ${account.city}`;
+  const postalAddress = `${account.address}, ${account.postcode}\u00a0${account.city}`;
+  const replyAddress = office?.acceptsEmail ? account.email : postalAddress;
 
   return (
-    <Card isPadded={false}>
-      <ParcelRow
-        parcel={parcel}
-        subtitle={lotNumbers ? t('submit.lots', { lotNumbers }) : parcel.id}
-        onPress={isLocked ? undefined : () => onOpenStep('parcel')}
-      />
-      <Divider isInset />
-      {reason && (
-        <ListRow
-          icon={REASON_ICONS[reason]}
-          title={t(`reasons.${reason}`)}
-          subtitle={draft.reasonText.trim()}
-          onPress={isLocked ? undefined : () => onOpenStep('reason')}
+    <>
+      <Card isPadded={false}>
+        <ParcelRow
+          parcel={parcel}
+          subtitle={lotNumbers ? t('submit.lots', { lotNumbers }) : parcel.id}
+          onPress={isLocked ? undefined : () => onOpenStep('parcel')}
         />
-      )}
-      <Divider isInset />
-      {offices && (
-        <>
-          <OfficeRow
-            office={office}
-            onPress={isLocked || offices.length < 2 ? undefined : () => onOpenStep('parcel')}
+      </Card>
+      <Card isPadded={false}>
+        {reason && (
+          <ListRow
+            icon={REASON_ICONS[reason]}
+            title={t(`reasons.${reason}`)}
+            subtitle={draft.reasonText.trim()}
+            onPress={isLocked ? undefined : () => onOpenStep('reason')}
           />
-          <Divider isInset />
-        </>
-      )}
-      <ListRow
-        icon="account-outline"
-        title={account.fullName}
-        subtitle={t('submit.replyTo', {
-          address: office?.acceptsEmail ? account.email : postalAddress,
-        })}
-        onPress={isLocked ? undefined : () => navigation.navigate('EditProfile')}
-      />
-    </Card>
+        )}
+        <Divider isInset />
+        {offices && (
+          <>
+            <OfficeRow
+              office={office}
+              onPress={isLocked || offices.length < 2 ? undefined : () => onOpenStep('parcel')}
+            />
+            <Divider isInset />
+          </>
+        )}
+        <ListRow
+          icon="account-outline"
+          title={account.fullName}
+          subtitle={offices ? t('submit.replyTo', { address: replyAddress }) : postalAddress}
+          onPress={isLocked ? undefined : () => navigation.navigate('EditProfile')}
+        />
+      </Card>
+    </>
   );
 }

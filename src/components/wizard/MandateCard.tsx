@@ -14,6 +14,7 @@ export function MandateCard({ parcel }: { parcel: Parcel }) {
   const { t } = useTranslation('wizard');
   const palette = usePalette();
   const [areRulesVisible, setAreRulesVisible] = useState(false);
+  const reference = formatParcelReference(parcel.id).replaceAll(' ', '\u00a0');
 
   return (
     <Card style={styles.card}>
@@ -24,7 +25,7 @@ export function MandateCard({ parcel }: { parcel: Parcel }) {
         <Trans
           t={t}
           i18nKey="mandate.text"
-          values={{ reference: formatParcelReference(parcel.id), commune: parcel.communeName }}
+          values={{ reference, commune: parcel.communeName }}
           components={{ bold: <Bold /> }}
         />
       </Text>

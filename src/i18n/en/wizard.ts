@@ -71,7 +71,7 @@ export const wizard: typeof french = {
   },
   credit: {
     titles: {
-      available: 'You can make this request',
+      available: 'You are all set',
       empty: 'You need a credit',
       limited: 'Legal limit reached',
     },
@@ -153,7 +153,7 @@ export const wizard: typeof french = {
     bouncedHeader: 'Request not delivered',
     queued: {
       title: 'Sending',
-      message: 'Your request is saved. The email leaves in a moment, even if you close Lopin.',
+      message: 'The email leaves in a moment, even if you close Lopin.',
     },
     sent: {
       title: 'Sent by email',

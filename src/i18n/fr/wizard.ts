@@ -25,7 +25,7 @@ export const wizard = {
   parcel: {
     title: 'C’est bien cette parcelle ?',
     explanation:
-      'Vous demandez son extrait de matrice cadastrale : le document qui donne le nom et l’adresse du propriétaire au 1er janvier.',
+      'Vous demandez son extrait de matrice cadastrale : le document qui donne le nom et l’adresse du propriétaire au 1er janvier.',
     repeat:
       'Vous avez déjà demandé l’extrait de cette parcelle le {{date}}. Le service a un mois pour répondre.',
     confirmRepeat: 'Je veux refaire une demande',
@@ -42,7 +42,7 @@ export const wizard = {
     noneHint:
       'L’annuaire ne donne pas de service pour cette commune. Lopin remplit le formulaire ; demandez à votre centre des finances publiques où l’envoyer.',
     severalHint:
-      'Plusieurs services couvrent cette commune. Le plus proche vient en premier ; en cas d’erreur, le service doit transmettre la demande au bon.',
+      'Plusieurs services couvrent cette commune. Le plus proche vient en premier. En cas d’erreur, il doit transmettre la demande au service compétent.',
     offline:
       'Le service s’affichera au retour de la connexion, avant tout envoi. Vous pouvez préparer la demande en attendant.',
   },
@@ -69,7 +69,7 @@ export const wizard = {
   },
   credit: {
     titles: {
-      available: 'Vous pouvez faire cette demande',
+      available: 'Vous pouvez continuer',
       empty: 'Il vous faut un crédit',
       limited: 'Limite légale atteinte',
     },
@@ -154,8 +154,7 @@ export const wizard = {
     bouncedHeader: 'Demande non remise',
     queued: {
       title: 'Envoi en cours',
-      message:
-        'Votre demande est enregistrée. L’e-mail part dans un instant, même si vous fermez Lopin.',
+      message: 'L’e-mail part dans un instant, même si vous fermez Lopin.',
     },
     sent: {
       title: 'Envoyée par e-mail',

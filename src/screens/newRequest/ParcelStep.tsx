@@ -24,6 +24,7 @@ export function ParcelStep({ draft, refusal, onChange, onContinue }: StepProps) 
   const office = selectOffice(offices ?? [], draft.officeId);
   const needsConfirmation = submittedAt !== undefined && !draft.confirmDuplicate;
 
+  const lotNumbersError = refusal?.field === 'lotNumbers' ? refusal.message : undefined;
   const isOfficeRefused = refusal?.field === 'officeId';
   useEffect(() => {
     if (isOfficeRefused) void refetchOffices();
@@ -76,7 +77,8 @@ export function ParcelStep({ draft, refusal, onChange, onContinue }: StepProps) 
         label={t('parcel.lots')}
         hint={t('parcel.lotsHint')}
         placeholder={t('parcel.lotsPlaceholder')}
-        error={refusal?.field === 'lotNumbers' ? refusal.message : undefined}
+        error={lotNumbersError}
+        autoFocus={!!lotNumbersError}
         value={draft.lotNumbers}
         onChangeText={(lotNumbers) => onChange({ lotNumbers })}
         maxLength={MAX_LOT_NUMBERS_LENGTH}

@@ -22,8 +22,8 @@ export function ReasonStep({ draft, refusal, onChange, onContinue }: StepProps) 
   const { reason, reasonText } = draft;
   const violation = validateReasonText(reasonText);
   // A text is too short while it is being typed, so that error waits for a tap on Continue.
-  const isBlocked = violation !== undefined && violation !== 'tooShort';
-  const isViolationVisible = violation !== undefined && (isBlocked || hasTriedToContinue);
+  const isViolationVisible = violation && (violation !== 'tooShort' || hasTriedToContinue);
+  const isBlocked = !!refusal || violation === 'canvassing' || violation === 'tooLong';
 
   function confirmReason() {
     if (reason && !violation) return onContinue();
@@ -52,6 +52,7 @@ export function ReasonStep({ draft, refusal, onChange, onContinue }: StepProps) 
         // Above the limit, so that a pasted text gets an error rather than a silent cut.
         maxLength={MAX_REASON_LENGTH * 4}
         multiline
+        autoFocus={!!refusal}
         autoComplete="off"
         returnKeyType="done"
         submitBehavior="blurAndSubmit"

@@ -91,9 +91,11 @@ export function SubmitStep({ draft, onChange, onOpenStep }: StepProps) {
       )}
       {state === 'ready' && error && !refusal && <Notice message={t('submit.notReceived')} />}
       <DraftRecap draft={draft} account={account} offices={offices} onOpenStep={onOpenStep} />
-      <Text variant="caption" color="secondary">
-        {t(isEmail ? 'submit.emailTerms' : 'submit.postalTerms')}
-      </Text>
+      {offices && (
+        <Text variant="caption" color="secondary">
+          {t(isEmail ? 'submit.emailTerms' : 'submit.postalTerms')}
+        </Text>
+      )}
     </StepLayout>
   );
 }
