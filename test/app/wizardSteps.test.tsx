@@ -1,0 +1,137 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { BackHandler, Platform } from 'react-native';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+
+import { createRefusal } from '../support/fakeServer';
+import { buildOffice } from '../support/fixtures';
+import { pressButton } from '../support/signIn';
+import { createWizardServer, getDraft, openWizard, waitForRoute } from '../support/wizardDriver';
+
+afterEach(() => jest.restoreAllMocks());
+
+test('continuing without a choice keeps the nearest of several offices', async () => {
+  const server = createWizardServer();
+  server.on('GET /offices', {
+    offices: [buildOffice({ id: 'near' }), buildOffice({ id: 'far' })],
+  });
+  await openWizard({ step: 'parcel' }, { server });
+  await screen.findByRole('radio', { checked: true });
+
+  await pressButton('Continuer');
+
+  expect(getDraft()).toMatchObject({ step: 'reason', officeId: 'near' });
+});
+
+test('a repeat within 30 days does not continue until it is confirmed', async () => {
+  const server = createWizardServer();
+  server.on('GET /parcels/{id}/recent-request', { submittedAt: '2027-01-04T08:12:00Z' });
+  await openWizard({ step: 'parcel' }, { server });
+  const checkbox = await screen.findByRole('checkbox');
+
+  await pressButton('Continuer');
+  expect(getDraft()?.step).toBe('parcel');
+
+  fireEvent.press(checkbox);
+  await pressButton('Continuer');
+  expect(getDraft()).toMatchObject({ step: 'reason', confirmDuplicate: true });
+});
+
+test('a text that is too short is reported on Continue', async () => {
+  await openWizard({ step: 'reason', reasonText: 'Un arbre' });
+
+  await pressButton('Continuer');
+
+  expect(screen.getByRole('alert')).toHaveTextContent('Écrivez au moins 20 caractères.');
+});
+
+test('a stroke is saved in pad coordinates', async () => {
+  await openWizard({ step: 'mandate', signature: [] });
+  const nativeEvent = { layout: { width: 400, height: 200 } };
+  await act(async () => fireEvent(screen.getByTestId('signature-pad'), 'layout', { nativeEvent }));
+
+  await act(async () =>
+    fireGestureHandler(getByGestureTestId('signature'), [
+      { x: 40, y: 100 },
+      { x: 40, y: 100 },
+      { x: 200, y: 50 },
+      { x: 200, y: 50 },
+    ]),
+  );
+
+  expect(getDraft()?.signature).toEqual([
+    [
+      { x: 0.1, y: 0.5 },
+      { x: 0.5, y: 0.25 },
+    ],
+  ]);
+});
+
+test('a signature of fewer than ten points does not continue', async () => {
+  await openWizard({ step: 'mandate', signature: [[{ x: 0.5, y: 0.5 }]] });
+
+  await pressButton('Voir le formulaire rempli');
+
+  expect(screen.getByRole('alert')).toHaveTextContent(/trop courte/);
+});
+
+test('a refused reason text leads from the preview to its field', async () => {
+  const server = createWizardServer();
+  const refusal = { code: 'unsupported_character', message: 'Retirez 🌳.', field: 'reasonText' };
+  server.on('POST /requests/preview', createRefusal(400, refusal));
+  await openWizard({ step: 'preview' }, { server });
+
+  await pressButton('Corriger le motif');
+
+  expect(screen.getByLabelText('Expliquez en quelques mots')).toHaveProp(
+    'accessibilityHint',
+    refusal.message,
+  );
+});
+
+test('a refused name leads from the preview to the profile', async () => {
+  const server = createWizardServer();
+  const refusal = { code: 'unsupported_character', message: 'Retirez 李.', field: 'fullName' };
+  server.on('POST /requests/preview', createRefusal(400, refusal));
+  await openWizard({ step: 'preview' }, { server });
+
+  await pressButton('Corriger mon profil');
+
+  await waitForRoute('EditProfile');
+});
+
+test('a double tap on Continue moves one step only', async () => {
+  await openWizard({ step: 'reason' });
+
+  fireEvent.press(screen.getByText('Continuer'));
+  fireEvent.press(screen.getByText('Continuer'));
+
+  await screen.findByText('Vous pouvez continuer');
+  expect(getDraft()?.step).toBe('credit');
+});
+
+test('Android back goes one step back', async () => {
+  jest.replaceProperty(Platform, 'OS', 'android');
+  const addListener = jest.spyOn(BackHandler, 'addEventListener');
+  await openWizard({ step: 'mandate' });
+
+  await act(async () => addListener.mock.lastCall?.[1]({} as never));
+
+  expect(getDraft()?.step).toBe('credit');
+});
+
+test('closing keeps the draft and says so', async () => {
+  await openWizard({ step: 'reason' });
+
+  await pressButton('Fermer');
+
+  expect(await screen.findByText('Brouillon enregistré dans Demandes.')).toBeOnTheScreen();
+  expect(getDraft()?.step).toBe('reason');
+});
+
+test('closing an untouched draft deletes it', async () => {
+  await openWizard({ step: 'parcel', reason: undefined, reasonText: '', signature: [] });
+
+  await pressButton('Fermer');
+
+  await waitFor(() => expect(getDraft()).toBeUndefined());
+});

@@ -1,0 +1,157 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { useDraftStore } from '../../src/stores/drafts';
+import { buildDraft } from '../support/draftFixtures';
+import { createRefusal, dropConnection } from '../support/fakeServer';
+import { buildAccount, buildRequest } from '../support/fixtures';
+import { renderApp } from '../support/renderApp';
+import { pressButton } from '../support/signIn';
+import {
+  createWizardServer,
+  getButton,
+  getDraft,
+  openWizard,
+  waitForRoute,
+} from '../support/wizardDriver';
+
+const SUBMIT_LABEL = 'Valider la demande';
+
+async function submitDraft(server: ReturnType<typeof createWizardServer>) {
+  const app = await openWizard({}, { server });
+  await waitFor(() => expect(getButton(SUBMIT_LABEL)).toBeEnabled());
+  await pressButton(SUBMIT_LABEL);
+  return app;
+}
+
+test('a double tap submits once', async () => {
+  const server = createWizardServer();
+  server.on('POST /requests', buildRequest());
+  await openWizard({}, { server });
+  await waitFor(() => expect(getButton(SUBMIT_LABEL)).toBeEnabled());
+  const button = getButton(SUBMIT_LABEL);
+
+  await act(async () => {
+    fireEvent.press(button);
+    fireEvent.press(button);
+  });
+
+  await waitForRoute('RequestSubmitted');
+  expect(server.getCalls('POST /requests')).toHaveLength(1);
+});
+
+test('an unreachable server disables the submit until a retry reaches it', async () => {
+  const server = createWizardServer();
+  const answers = [() => buildAccount()];
+  server.on('GET /me', () => (answers.shift() ?? dropConnection)());
+  await openWizard({}, { server });
+  await screen.findByText('Connexion nécessaire pour envoyer');
+  expect(getButton(SUBMIT_LABEL)).toBeDisabled();
+
+  server.on('GET /me', buildAccount());
+  await pressButton('Réessayer');
+
+  await waitFor(() => expect(getButton(SUBMIT_LABEL)).toBeEnabled());
+});
+
+test.each([
+  ['a lost response', dropConnection],
+  ['a server error', createRefusal(500, { code: 'internal_error', message: 'Erreur.' })],
+])('%s locks the draft while the submit may still commit', async (_, reply) => {
+  const server = createWizardServer();
+  server.on('POST /requests', reply);
+  server.on('GET /requests/{id}', createRefusal(404, { code: 'not_found', message: 'Absente.' }));
+  await submitDraft(server);
+
+  await waitFor(() => expect(server.getCalls('GET /requests/{id}')).not.toHaveLength(0));
+  await screen.findByText(/L’envoi n’a pas été confirmé/);
+
+  expect(getDraft()?.isOutcomeUnknown).toBe(true);
+  expect(screen.queryByRole('button', { name: 'Étape précédente' })).toBeNull();
+});
+
+test('a lost response is resolved without a tap when the server has the request', async () => {
+  const server = createWizardServer();
+  server.on('POST /requests', dropConnection);
+  server.on('GET /requests/{id}', buildRequest());
+
+  await submitDraft(server);
+
+  await waitForRoute('RequestSubmitted');
+  expect(getDraft()).toBeUndefined();
+});
+
+test('a submit interrupted by a kill is completed at the next launch', async () => {
+  const server = createWizardServer();
+  server.on('POST /requests', () => new Promise(() => {}));
+  const { restartApp } = await submitDraft(server);
+  server.on('GET /requests/{id}', buildRequest());
+
+  await restartApp();
+
+  await waitFor(() => expect(server.getCalls('GET /requests/{id}')).not.toHaveLength(0));
+  await waitFor(() => expect(getDraft()).toBeUndefined());
+});
+
+test('a draft is unlocked when the server lacks its request after the timeout', async () => {
+  await renderApp();
+  const updatedAt = new Date(Date.now() - 20_000).toISOString();
+
+  await act(async () =>
+    useDraftStore.setState({ drafts: [buildDraft({ isOutcomeUnknown: true, updatedAt })] }),
+  );
+
+  await waitFor(() => expect(getDraft()?.isOutcomeUnknown).toBe(false));
+});
+
+test('an unavailable form leaves the draft ready for another try', async () => {
+  const server = createWizardServer();
+  const refusal = { code: 'form_unavailable', message: 'Formulaire indisponible.' };
+  server.on('POST /requests', createRefusal(503, refusal));
+
+  await submitDraft(server);
+
+  await screen.findByText(refusal.message);
+  expect(getButton(SUBMIT_LABEL)).toBeEnabled();
+});
+
+test('a refusal for lack of credit leads to the credit step', async () => {
+  const server = createWizardServer();
+  server.on('POST /requests', () => {
+    server.on('GET /me', buildAccount({ creditCount: 0 }));
+    return createRefusal(409, { code: 'no_credit', message: 'Plus de crédit.' });
+  });
+  await submitDraft(server);
+
+  await pressButton('Obtenir un crédit');
+
+  expect(await screen.findByText('Il vous faut un crédit')).toBeOnTheScreen();
+});
+
+test('a refused duplicate is submitted again with a confirmation', async () => {
+  const server = createWizardServer();
+  server.on('POST /requests', ({ body }) =>
+    body.confirmDuplicate
+      ? buildRequest()
+      : createRefusal(409, { code: 'duplicate_request', message: 'Déjà demandée.' }),
+  );
+  await submitDraft(server);
+
+  await pressButton('Confirmer la nouvelle demande');
+
+  await waitForRoute('RequestSubmitted');
+});
+
+test('a limit that is reached at submit blocks it and gives the next date', async () => {
+  const server = createWizardServer();
+  const refusal = { code: 'weekly_limit', message: 'Limite atteinte.' } as const;
+  const reachedLimit = { ...refusal, nextRequestAt: '2099-01-14T12:00:00Z' };
+  server.on('POST /requests', () => {
+    server.on('GET /me', buildAccount({ quota: { ...buildAccount().quota, reachedLimit } }));
+    return createRefusal(429, refusal);
+  });
+
+  await submitDraft(server);
+
+  await screen.findByText(/Prochaine demande possible.*2099/);
+  expect(getButton(SUBMIT_LABEL)).toBeDisabled();
+});
