@@ -102,7 +102,8 @@ test('watched, then offline', async ({ page, dev, user }) => {
 const TOWN_CASES = [
   ['split', '33063000AB0130', 'zoning', 'à cheval sur 2 zones'],
   ['point-only', '33063000AB0140', 'zoning', 'un seul point'],
-  ['agricultural', '012900000B0712', 'zoning', 'Non constructible en principe'],
+  ['natural', '33063000AB0124', 'zoning', 'Non constructible en principe'],
+  ['conditional', '012900000B0712', 'zoning', 'Constructible sous conditions'],
   ['communal-map', '480920000A0315', 'zoning', 'carte communale'],
   ['national-rules', '05061000AB0012', 'zoning', 'Règles nationales'],
   ['no-plan', '49228000AL0104', 'zoning', 'Aucun plan en ligne'],

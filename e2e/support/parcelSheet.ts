@@ -1,13 +1,16 @@
 import { expect, type Page } from '@playwright/test';
 
-import { getButton, tapButton } from './actions';
+import { getButton } from './actions';
 import { API_URL } from './urls';
 
 export const getBlock = (page: Page, name: 'sales' | 'zoning' | 'risks') =>
   page.getByTestId(`${name}-block`);
 
 export async function expandSheet(page: Page) {
-  await tapButton(page, /^(Agrandir la fiche|Expand the parcel sheet)$/);
+  const button = getButton(page, /^(Agrandir la fiche|Expand the parcel sheet)$/);
+  await expect(button).toBeInViewport({ ratio: 1, timeout: 30_000 });
+  // While the sheet slides in, `click` would scroll its clipped container, as no finger can.
+  await button.dispatchEvent('click');
   await expect(getButton(page, /^(Réduire la fiche|Collapse the parcel sheet)$/)).toBeVisible();
 }
 

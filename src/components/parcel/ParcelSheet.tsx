@@ -8,8 +8,8 @@ import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { Parcel } from '../../domain/api.gen';
-import { PaletteProvider, spacing } from '../../theme';
-import { darkSheetStyles } from '../../theme/sheetStyles';
+import { spacing } from '../../theme';
+import { DarkSheet } from './DarkSheet';
 import { Glossary } from './Glossary';
 import { ParcelActions } from './ParcelActions';
 import { ParcelIdentity } from './ParcelIdentity';
@@ -53,42 +53,36 @@ export function ParcelSheet({ parcel, onClose }: Props) {
   );
 
   return (
-    <PaletteProvider name="dark">
-      <BottomSheet
-        ref={sheet}
-        accessible={false}
-        snapPoints={[PARCEL_SHEET_LOW_HEIGHT + insets.bottom, '100%']}
-        topInset={insets.top + spacing.sm}
-        enableDynamicSizing={false}
-        enablePanDownToClose
-        activeOffsetY={[-DRAG_OFFSET, DRAG_OFFSET]}
-        onChange={handleSnap}
+    <DarkSheet
+      ref={sheet}
+      snapPoints={[PARCEL_SHEET_LOW_HEIGHT + insets.bottom, '100%']}
+      topInset={insets.top + spacing.sm}
+      activeOffsetY={[-DRAG_OFFSET, DRAG_OFFSET]}
+      onChange={handleSnap}
+      onClose={onClose}
+      footerComponent={renderFooter}
+    >
+      <ParcelIdentity
+        parcel={parcel}
+        isExpanded={isExpanded}
+        onToggle={() => sheet.current?.snapToIndex(isExpanded ? LOW_INDEX : FULL_INDEX)}
         onClose={onClose}
-        footerComponent={renderFooter}
-        {...darkSheetStyles}
+      />
+      {/* The key resets the scroll offset and the state of each block for another parcel. */}
+      <BottomSheetScrollView
+        key={parcel.id}
+        ref={scrollView}
+        enableFooterMarginAdjustment
+        contentContainerStyle={styles.content}
       >
-        <ParcelIdentity
-          parcel={parcel}
-          isExpanded={isExpanded}
-          onToggle={() => sheet.current?.snapToIndex(isExpanded ? LOW_INDEX : FULL_INDEX)}
-          onClose={onClose}
-        />
-        {/* The key resets the scroll offset and the state of each block for another parcel. */}
-        <BottomSheetScrollView
-          key={parcel.id}
-          ref={scrollView}
-          enableFooterMarginAdjustment
-          contentContainerStyle={styles.content}
-        >
-          <ParcelTiles parcel={parcel} />
-          <ParcelActions parcel={parcel} />
-          <SalesBlock parcelId={parcel.id} />
-          <ZoningBlock parcelId={parcel.id} />
-          <RisksBlock parcelId={parcel.id} />
-          <Glossary />
-        </BottomSheetScrollView>
-      </BottomSheet>
-    </PaletteProvider>
+        <ParcelTiles parcel={parcel} />
+        <ParcelActions parcel={parcel} />
+        <SalesBlock parcelId={parcel.id} />
+        <ZoningBlock parcelId={parcel.id} />
+        <RisksBlock parcelId={parcel.id} />
+        <Glossary />
+      </BottomSheetScrollView>
+    </DarkSheet>
   );
 }
 

@@ -17,9 +17,9 @@ export const zoning = {
     agricultural: 'Terres réservées à l’agriculture.',
     natural: 'Espace naturel ou forestier protégé.',
     limited: 'Secteur où les droits à bâtir sont limités.',
-    open_sector: 'Secteur ouvert à la construction.',
+    open_sector: 'La commune y autorise les constructions.',
     business_sector: 'Secteur réservé aux activités économiques.',
-    closed_sector: 'Secteur fermé à la construction, sauf exceptions.',
+    closed_sector: 'La commune y interdit les constructions, sauf exceptions.',
     other: 'Le type de cette zone n’est pas précisé.',
   },
   split: {

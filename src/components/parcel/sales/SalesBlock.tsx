@@ -79,7 +79,7 @@ export function SalesBlock({ parcelId }: { parcelId: string }) {
           <Skeleton width="55%" height={51} />
           <Skeleton height={CHART_HEIGHT + 46} />
           {Array.from({ length: PREVIEW_SALE_COUNT }, (_, index) => (
-            <Skeleton key={index} height={62} />
+            <Skeleton key={index} height={74} />
           ))}
           <Skeleton height={MIN_TARGET_SIZE} />
           <Skeleton width="80%" height={48} />
