@@ -15,7 +15,7 @@ test('check 1: New user earns the monthly credit', async ({ page, user }) => {
   await expect(page.getByText(EMPTY_LIST_TEXT)).toBeVisible();
 
   await openTab(page, 'Compte');
-  await expect(page.getByTestId('credit-balance')).toContainText(/^1\s*demande disponible/);
+  await expect(page.getByTestId('balance')).toContainText(/^1\s*demande disponible/);
   expect(await user.getJson('/me')).toMatchObject({ creditCount: 1 });
 });
 
