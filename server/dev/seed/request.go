@@ -8,6 +8,7 @@ import (
 	"time"
 
 	"github.com/google/uuid"
+	"gorm.io/gorm"
 
 	"lopin/internal/cerfa"
 	"lopin/internal/clock/clocktest"
@@ -36,29 +37,34 @@ func (s Seeder) CreateRequest(ctx context.Context, userID uuid.UUID, past PastRe
 	age := time.Duration(past.DaysAgo) * day
 	pastClock := clocktest.New()
 	pastClock.Set(s.Clock.Now().Add(-age))
-	service := *s.App.Requests
-	service.Clock, service.Mail = pastClock, &mailtest.Sender{}
+	input := newInput(past)
 
-	created, err := s.submit(ctx, &service, userID, past)
-	if err != nil {
-		return uuid.Nil, err
-	}
-	if created.ReportToken != nil {
-		if err := sendAndReport(ctx, &service, created, past.IsUnreported); err != nil {
-			return uuid.Nil, err
+	// One transaction hides the mail job from the workers until the request is sent, so they do not email it too.
+	return input.ID, s.App.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
+		service := *s.App.Requests
+		service.DB, service.Clock, service.Mail = tx, pastClock, &mailtest.Sender{}
+
+		created, err := submitWithCredit(ctx, &service, userID, input)
+		if err != nil {
+			return err
 		}
-	}
-	for _, status := range past.Steps {
-		pastClock.Advance(age / time.Duration(len(past.Steps)+1))
-		if _, err := service.SetStatus(ctx, userID, created.ID, status); err != nil {
-			return uuid.Nil, err
+		if created.ReportToken != nil {
+			if err := sendAndReport(ctx, &service, created, past.IsUnreported); err != nil {
+				return err
+			}
 		}
-	}
-	return created.ID, nil
+		for _, status := range past.Steps {
+			pastClock.Advance(age / time.Duration(len(past.Steps)+1))
+			if _, err := service.SetStatus(ctx, userID, created.ID, status); err != nil {
+				return err
+			}
+		}
+		return nil
+	})
 }
 
-func (s Seeder) submit(ctx context.Context, service *request.Service, userID uuid.UUID, past PastRequest) (request.Request, error) {
-	input := request.Input{
+func newInput(past PastRequest) request.Input {
+	return request.Input{
 		ID:               uuid.New(),
 		ParcelID:         past.ParcelID,
 		Reason:           past.Reason,
@@ -66,11 +72,14 @@ func (s Seeder) submit(ctx context.Context, service *request.Service, userID uui
 		Signature:        DrawSignature(),
 		ConfirmDuplicate: true,
 	}
+}
+
+func submitWithCredit(ctx context.Context, service *request.Service, userID uuid.UUID, input request.Input) (request.Request, error) {
 	created, err := service.Submit(ctx, userID, input)
 	if !errors.Is(err, credit.ErrNoCredit) {
 		return created, err
 	}
-	if err := s.GrantCredits(ctx, userID, 1); err != nil {
+	if err := credit.Grant(service.DB, userID, credit.SourcePurchase, service.Clock.Now()); err != nil {
 		return created, err
 	}
 	return service.Submit(ctx, userID, input)
