@@ -30,7 +30,7 @@ func (cases levelCases) runCases(t *testing.T, selectRisk func(risk.Set) risk.Ri
 	}
 }
 
-func TestClayLevel(t *testing.T) {
+func TestClayLevelFollowsTheRecords(t *testing.T) {
 	t.Parallel()
 	newRoutes := func(code string) routes { return routes{"/rga": providertest.Respond(object{"codeExposition": code})} }
 	levelCases{
@@ -52,7 +52,7 @@ func TestEmptyClayAnswerIsUnknownInParisAndOverseas(t *testing.T) {
 	}
 }
 
-func TestFloodLevel(t *testing.T) {
+func TestFloodLevelFollowsTheRecords(t *testing.T) {
 	t.Parallel()
 	newPlanRoutes := func(plan object) routes { return routes{"/gaspar/pprn": respondPlans(plan, plan)} }
 	landslidePlan := newPlan("PPRN-Multi", "03")
@@ -101,7 +101,7 @@ func TestFloodLevel(t *testing.T) {
 	}.runCases(t, func(set risk.Set) risk.Risk { return set.Flood })
 }
 
-func TestPollutionLevel(t *testing.T) {
+func TestPollutionLevelFollowsTheRecords(t *testing.T) {
 	t.Parallel()
 	regulated := newParcelRisk(risk.High, "pollution_regulated_site")
 	recorded := newParcelRisk(risk.Medium, "pollution_recorded_site")

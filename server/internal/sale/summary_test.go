@@ -15,7 +15,7 @@ func newRow(premisesType dvf.PremisesType, builtAreaM2 int, lot string) dvf.Row 
 	}
 }
 
-func TestSummarizeRows(t *testing.T) {
+func TestRowsOfASaleGiveItsTypeAndFigures(t *testing.T) {
 	t.Parallel()
 	editRow := func(row dvf.Row, change func(*dvf.Row)) dvf.Row {
 		change(&row)

@@ -44,7 +44,7 @@ func TestWatchCreatedAfterAChangeDoesNotAlertOnIt(t *testing.T) {
 	assert.Empty(t, f.listAlerts(f.userID).Alerts)
 }
 
-func TestZoningAlerts(t *testing.T) {
+func TestOnlyARealZoningChangeAlerts(t *testing.T) {
 	t.Parallel()
 	type step = func(*sources)
 	setZones := func(zones ...string) step { return func(s *sources) { s.zoningErr = nil; s.setZones(zones...) } }

@@ -79,6 +79,7 @@ func (s *Service) checkParcels(ctx context.Context, isDueOnly bool) (Report, err
 	limiter := rate.NewLimiter(rate.Limit(cmp.Or(s.ChecksPerSecond, defaultChecksPerSecond)), concurrentCheckCount)
 
 	err := s.visitParcels(ctx, isDueOnly, func(parcelID parcel.ID) error {
+		// limiter.Wait would fail ahead of the deadline of ctx, which would read as a failed run.
 		select {
 		case <-time.After(limiter.Reserve().Delay()):
 		case <-ctx.Done():

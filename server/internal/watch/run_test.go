@@ -159,6 +159,20 @@ func TestTwoServersCreateEachAlertOnce(t *testing.T) {
 	assert.Len(t, f.listPushMessages(), 2)
 }
 
+func TestSlowCheckDoesNotRevertTheChangeThatAnotherServerRecorded(t *testing.T) {
+	t.Parallel()
+	f := newWatchingFixture(t)
+	f.setZones("N/N")
+	f.onRefresh = func(parcel.ID) error {
+		f.onRefresh = nil
+		f.setZones("UB/U")
+		_, err := f.CheckAll(t.Context())
+		return err
+	}
+
+	assert.Equal(t, []string{"A devient UB"}, f.checkAndSummarize())
+}
+
 func TestWatchCreatedDuringACheckIsNotComparedWithTheOlderAnswer(t *testing.T) {
 	t.Parallel()
 	f := newWatchingFixture(t)
