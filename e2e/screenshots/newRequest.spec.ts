@@ -77,14 +77,14 @@ test('email route', async ({ page, user: _user }) => {
 test('queued, sent and bounced email', async ({ page, user: _user }) => {
   await goToSubmitStep(page, PARCELS.bouncing);
   // The relay reports within seconds, so the earlier states are held in the responses.
-  let overrides: object = { status: 'submitted', sentAt: undefined };
+  let overrides: object = { status: 'submitted', allowedStatuses: [], sentAt: undefined };
   await page.route(`${API_URL}/requests/*`, async (route) => {
     const response = await route.fetch();
     await route.fulfill({ response, json: { ...(await response.json()), ...overrides } });
   });
   await tapButton(page, 'Envoyer la demande');
   await saveState(page, 'submitted-queued', 'Envoi en cours');
-  overrides = { status: 'submitted', sentAt: new Date().toISOString() };
+  overrides = { ...overrides, sentAt: new Date().toISOString() };
   await saveState(page, 'submitted-sent', 'Nous attendons la confirmation');
   overrides = {};
   await saveState(page, 'submitted-bounced', 'L’e-mail n’est pas arrivé');

@@ -6,6 +6,7 @@ import {
   useQueryClient,
 } from '@tanstack/react-query';
 import { useEffect } from 'react';
+import { useShallow } from 'zustand/react/shallow';
 
 import { useAdapters } from '../adapters';
 import { REQUEST_TIMEOUT_MS } from '../config/network';
@@ -142,8 +143,10 @@ async function fetchOutcome(api: Api, id: string, signal: AbortSignal): Promise<
 export function useSubmitRecovery() {
   const api = useApi();
   const { recordAcceptance, recordRefusal } = useDraftOutcome();
-  const lockedDrafts = useDraftStore((state) => state.drafts).filter(
-    (draft) => draft.isOutcomeUnknown,
+  const lockedDraftIds = useDraftStore(
+    useShallow(({ drafts }) =>
+      drafts.filter((draft) => draft.isOutcomeUnknown).map(({ id }) => id),
+    ),
   );
   const isSubmitting = useIsMutating({ mutationKey: SUBMIT_MUTATION_KEY }) > 0;
 
@@ -155,7 +158,7 @@ export function useSubmitRecovery() {
   }
 
   useQueries({
-    queries: lockedDrafts.map(({ id }) => ({
+    queries: lockedDraftIds.map((id) => ({
       queryKey: ['submitOutcome', id],
       queryFn: ({ signal }: { signal: AbortSignal }) => resolveOutcome(id, signal),
       enabled: !isSubmitting,
