@@ -7,6 +7,7 @@ import (
 	"errors"
 	"fmt"
 	"log/slog"
+	"runtime/debug"
 	"time"
 
 	lru "github.com/hashicorp/golang-lru/v2"
@@ -80,11 +81,23 @@ func (c *Cache[T]) Get(ctx context.Context, key string, fetch func(context.Conte
 	if cached, ok := c.memory.Get(key); ok && c.clock.Now().Before(cached.expiresAt) && c.isFresh(cached.entry) {
 		return cached.entry, nil
 	}
-	entry, err, _ := c.loads.Do(key, func() (any, error) {
+	results := c.loads.DoChan(key, func() (entry any, err error) {
+		// DoChan runs this in its own goroutine, where a panic would end the process.
+		defer func() {
+			if recovered := recover(); recovered != nil {
+				entry, err = Entry[T]{}, fmt.Errorf("load %s cache entry: panic: %v\n%s", c.config.Name, recovered, debug.Stack())
+			}
+		}()
 		// Other callers may share this load, so the first caller cannot cancel it.
 		return c.load(context.WithoutCancel(ctx), key, fetch)
 	})
-	return entry.(Entry[T]), err
+	select {
+	case result := <-results:
+		return result.Val.(Entry[T]), result.Err
+	case <-ctx.Done():
+		// The caller can be the fetch of another cache, which then serves its own stale entry in time.
+		return Entry[T]{}, fmt.Errorf("load %s cache entry: %w: %w", c.config.Name, provider.ErrUnavailable, ctx.Err())
+	}
 }
 
 // Put stores a value that was just fetched.

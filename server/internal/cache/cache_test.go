@@ -78,3 +78,22 @@ func TestPartialAnswerIsReturnedButNotStored(t *testing.T) {
 	assert.Equal(t, "partial", getEntry(t, entries, "other", stubFetch("partial", nil)).Value)
 	assert.Equal(t, "complete", getEntry(t, entries, "other", stubFetch("complete", nil)).Value)
 }
+
+func TestCancelledCallerDoesNotWaitForItsFetch(t *testing.T) {
+	entries, _ := newCacheWithEntry(t)
+	ctx, cancel := context.WithCancel(t.Context())
+
+	_, err := entries.Get(ctx, "other", func(context.Context) (string, error) {
+		cancel()
+		<-t.Context().Done()
+		return "", t.Context().Err()
+	})
+
+	assert.ErrorIs(t, err, provider.ErrUnavailable)
+}
+
+func TestPanicInFetchBecomesAnError(t *testing.T) {
+	entries, _ := newCacheWithEntry(t)
+	_, err := entries.Get(t.Context(), "other", func(context.Context) (string, error) { panic("invalid geometry") })
+	assert.ErrorContains(t, err, "invalid geometry")
+}
