@@ -5,6 +5,7 @@ import (
 	"cmp"
 	"context"
 	"crypto/rand"
+	"crypto/sha256"
 	"errors"
 	"fmt"
 	netmail "net/mail"
@@ -108,8 +109,9 @@ func (s *SMTPSender) Send(ctx context.Context, message Message) error {
 func (s *SMTPSender) composeMessage(message Message) (*gomail.Msg, error) {
 	composed := gomail.NewMsg(gomail.WithNoDefaultUserAgent())
 	composed.FromMailAddress(&netmail.Address{Name: joinLines(cmp.Or(message.FromName, "Lopin")), Address: s.config.From})
-	// Replies quote the message ID, so it is unrelated to the report token.
-	composed.SetMessageIDWithValue(rand.Text() + "@" + s.fromDomain)
+	// A repeated send keeps its ID, so the receiver can drop it. Replies quote the ID, so it is a hash of the token.
+	digest := sha256.Sum256([]byte(cmp.Or(message.ReportToken, rand.Text())))
+	composed.SetMessageIDWithValue(fmt.Sprintf("%x@%s", digest[:16], s.fromDomain))
 	composed.Subject(joinLines(message.Subject))
 	composed.SetBodyString(gomail.TypeTextPlain, message.Text)
 

@@ -20,6 +20,10 @@ const (
 	maxSendAttempts = 100
 	minRetryDelay   = 2 * time.Second
 	maxRetryDelay   = 15 * time.Minute
+
+	// The attempts to record a sent email fit in mailTimeout.
+	maxRecordAttempts = 45
+	recordRetryDelay  = time.Second
 )
 
 var (
@@ -44,8 +48,18 @@ func (s *Service) SendMail(ctx context.Context, userID, id uuid.UUID) (retryDela
 	if sendErr != nil {
 		slog.WarnContext(ctx, "send request email", "requestId", id, "error", sendErr)
 	}
-	// An unrecorded success would be sent twice, so a shutdown must not cancel this update.
-	ctx = context.WithoutCancel(ctx)
+	for attempt := 1; ; attempt++ {
+		// An unrecorded success would be sent twice, so this update outlasts a shutdown and a database restart.
+		retryDelay, err = s.recordAttempt(context.WithoutCancel(ctx), userID, id, sendErr)
+		if err == nil || sendErr != nil || ctx.Err() != nil || attempt == maxRecordAttempts {
+			return retryDelay, err
+		}
+		time.Sleep(recordRetryDelay)
+	}
+}
+
+// recordAttempt stores the result of Send, and returns the delay before the next attempt if there is one.
+func (s *Service) recordAttempt(ctx context.Context, userID, id uuid.UUID, sendErr error) (retryDelay time.Duration, err error) {
 	_, err = s.updateRequest(ctx, userID, id, func(u update) error {
 		switch request := u.request; {
 		case !request.isQueued():
