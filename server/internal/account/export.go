@@ -20,8 +20,8 @@ var exportQueries = map[string]string{
 		WHERE user_id = ? ORDER BY created_at`,
 	"status_events": `SELECT request_id, from_status, to_status, source, occurred_at
 		FROM status_events JOIN requests ON requests.id = request_id WHERE user_id = ? ORDER BY status_events.id`,
-	"watches":   `SELECT id, parcel_id, created_at FROM watches WHERE user_id = ? ORDER BY created_at`,
-	"alerts":    `SELECT watch_id, kind, change, is_read, alerts.created_at
+	"watches": `SELECT id, parcel_id, created_at FROM watches WHERE user_id = ? ORDER BY created_at`,
+	"alerts": `SELECT watch_id, kind, change, is_read, alerts.created_at
 		FROM alerts JOIN watches ON watches.id = watch_id WHERE user_id = ? ORDER BY alerts.created_at`,
 	"purchases": `SELECT product_id, transaction_id, purchased_at, expires_at FROM purchases WHERE user_id = ? ORDER BY purchased_at`,
 }

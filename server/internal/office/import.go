@@ -5,6 +5,7 @@ import (
 	"context"
 	"database/sql"
 	"fmt"
+	"slices"
 	"time"
 
 	"github.com/riverqueue/river"
@@ -57,6 +58,10 @@ func (s *Service) Import(ctx context.Context) error {
 	offices, err := s.Directory.ListOffices(ctx)
 	if err != nil {
 		return fmt.Errorf("download offices: %w", err)
+	}
+	// A renamed field would otherwise replace every envelope address with a blank one.
+	if !slices.ContainsFunc(offices, func(office directory.Office) bool { return office.PostalAddress != "" }) {
+		return fmt.Errorf("none of the directory's %d offices has a postal address", len(offices))
 	}
 	officeIDsByCommune, err := s.Directory.ListOfficeIDsByCommune(ctx)
 	if err != nil {

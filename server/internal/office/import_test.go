@@ -45,6 +45,11 @@ func TestFailedImportKeepsTheOffices(t *testing.T) {
 		"database error": func(t *testing.T, service *office.Service) {
 			setDirectory(t, service, replacementOffice, replacementOffice)
 		},
+		"no postal address": func(t *testing.T, service *office.Service) {
+			withoutAddress := replacementOffice
+			withoutAddress.Addresses = nil
+			setDirectory(t, service, withoutAddress)
+		},
 		"too few offices":  func(_ *testing.T, service *office.Service) { service.MinOfficeCount = 2 },
 		"too few communes": func(_ *testing.T, service *office.Service) { service.MinCommuneCount = 2 },
 		"below the default thresholds": func(_ *testing.T, service *office.Service) {

@@ -94,6 +94,9 @@ func (c *Client) list(ctx context.Context, path string, query url.Values) ([]Add
 	}
 	addresses := make([]Address, len(collection.Features))
 	for index, feature := range collection.Features {
+		if feature.Properties == (Address{}) {
+			return nil, c.http.Fail(errors.New("feature without properties"))
+		}
 		addresses[index] = feature.Properties
 		addresses[index].Point = feature.Geometry.Coordinates
 	}

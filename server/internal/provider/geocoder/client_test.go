@@ -73,7 +73,7 @@ func TestRecordedAddressKeepsEveryField(t *testing.T) {
 }
 
 func TestUnusableResponseIsAFailureRatherThanAnEmptyList(t *testing.T) {
-	for _, body := range []string{"null", "{}", "[]", `{"code":500,"message":"error"}`} {
+	for _, body := range []string{"null", "{}", "[]", `{"features":[{}]}`, `{"code":500,"message":"error"}`} {
 		_, err := geocoder.NewClient(providertest.ServeBody(t, body).URL, nil).Search(t.Context(), "rue Pasteur", nil)
 
 		assert.ErrorIs(t, err, provider.ErrUnavailable, body)
