@@ -1,6 +1,7 @@
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { parseISO } from 'date-fns/parseISO';
 
-import type { Request } from './api.gen';
+import type { Deadline, Request } from './api.gen';
 
 const MIN_POLL_INTERVAL_MS = 1500;
 const MAX_POLL_INTERVAL_MS = 30_000;
@@ -26,4 +27,8 @@ export function getPollInterval(requests: Request[], lastPollTime: number): numb
 export function hasBeenSent({ status, sentAt }: Request): boolean {
   if (status === 'submitted') return sentAt !== undefined;
   return status !== 'failed' && status !== 'ready_to_post';
+}
+
+export function canAppeal({ appealDueOn }: Pick<Deadline, 'appealDueOn'>, now: Date): boolean {
+  return differenceInCalendarDays(parseISO(appealDueOn), now) >= 0;
 }

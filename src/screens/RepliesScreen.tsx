@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ParcelRow } from '../components/parcel/ParcelRow';
 import { AddPhotoCard } from '../components/photo/AddPhotoCard';
 import { PhotoGrid } from '../components/photo/PhotoGrid';
+import { RefreshNotice } from '../components/request/RefreshNotice';
 import { RequestCard } from '../components/request/RequestCard';
 import {
   BackButton,
@@ -24,7 +25,7 @@ import { useReplyPhotoStore } from '../stores/replyPhotos';
 
 /** Loads pages until one has a request for the parcel, and prefers a request that was sent. */
 function useParcelRequest(parcelId: string) {
-  const { data, error, hasNextPage, isFetching, fetchNextPage } = useRequestList();
+  const { data, error, refetch, hasNextPage, isFetching, fetchNextPage } = useRequestList();
   const requests = data?.requests.filter((request) => request.parcelId === parcelId) ?? [];
   const request = requests.find(hasBeenSent) ?? requests[0];
   const isSearching = !request && !error && (!data || hasNextPage);
@@ -33,17 +34,18 @@ function useParcelRequest(parcelId: string) {
     if (isSearching && hasNextPage && !isFetching) void fetchNextPage();
   }, [isSearching, hasNextPage, isFetching, fetchNextPage, data]);
 
-  return { request, isSearching };
+  return { request, isSearching, error, refetch };
 }
 
 export function RepliesScreen({ route }: ScreenProps<'Replies'>) {
   const { parcelId } = route.params;
   const { t } = useTranslation('photos');
   const { data: parcel } = useParcel(parcelId);
-  const { request, isSearching } = useParcelRequest(parcelId);
+  const { request, isSearching, error, refetch } = useParcelRequest(parcelId);
   const startRequest = useStartRequest();
   const allPhotos = useReplyPhotoStore((state) => state.photos);
   const photos = allPhotos.filter((photo) => photo.parcelId === parcelId);
+  const progress = request && hasBeenSent(request) ? 'sent' : 'unsent';
   const header = <Header title={t('replies.title')} left={<BackButton />} />;
 
   if (photos.length === 0 && isSearching) {
@@ -55,7 +57,11 @@ export function RepliesScreen({ route }: ScreenProps<'Replies'>) {
   }
   return (
     <Screen header={header}>
-      {request && <RequestCard request={request} />}
+      {request ? (
+        <RequestCard request={request} />
+      ) : (
+        <RefreshNotice hasFailed={!!error} onRetry={refetch} />
+      )}
       {!request && parcel && (
         <Card isPadded={false}>
           <ParcelRow parcel={parcel} subtitle={parcel.departmentName} />
@@ -67,14 +73,14 @@ export function RepliesScreen({ route }: ScreenProps<'Replies'>) {
         <EmptyState
           icon="camera-outline"
           title={t('replies.empty')}
-          message={t(request ? 'replies.emptyWithRequest' : 'replies.emptyWithoutRequest')}
+          message={t(`replies.emptyHints.${request ? progress : 'none'}`)}
         >
           {!request && parcel && (
             <Button label={t('replies.request')} onPress={() => startRequest(parcel)} />
           )}
         </EmptyState>
       )}
-      {request && hasBeenSent(request) && (
+      {request && progress === 'sent' && (
         <AddPhotoCard requestId={request.id} parcelId={parcelId} />
       )}
       {photos.length > 0 && (

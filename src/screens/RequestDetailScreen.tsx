@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { RefreshControl } from 'react-native';
+import { RefreshControl, StyleSheet } from 'react-native';
 
 import { RefreshNotice } from '../components/request/RefreshNotice';
 import { RequestOverview } from '../components/request/RequestOverview';
@@ -14,9 +14,12 @@ import {
   Screen,
 } from '../components/ui';
 import type { RequestStatus } from '../domain/api.gen';
-import { usePullToRefresh } from '../hooks/usePullToRefresh';
+import { useRefresh } from '../hooks/useRefresh';
 import type { ScreenProps } from '../navigation/types';
-import { useRequest } from '../services/requests';
+import { REQUESTS_QUERY_KEY, useRequest } from '../services/requests';
+import { spacing } from '../theme';
+
+const QUERY_KEYS = [REQUESTS_QUERY_KEY];
 
 /** The statuses that have a button. The server's `allowedStatuses` decides which one is shown. */
 const USER_STATUSES = [
@@ -31,7 +34,7 @@ export function RequestDetailScreen({ navigation, route }: ScreenProps<'RequestD
   const { t } = useTranslation('requests');
   const { data: request, error, refetch } = useRequest(requestId);
   const { changeStatus, isPending } = useStatusActions(requestId);
-  const pullToRefresh = usePullToRefresh(refetch);
+  const refreshProps = useRefresh(QUERY_KEYS);
   const openPdf = () => navigation.navigate('RequestPdf', { requestId, document: 'form' });
   const nextStatus = USER_STATUSES.find((status) => status === request?.allowedStatuses[0]);
 
@@ -66,6 +69,7 @@ export function RequestDetailScreen({ navigation, route }: ScreenProps<'RequestD
       icon="undo"
       variant="text"
       isCompact
+      style={styles.undo}
       isDisabled={isPending}
       onPress={() => changeStatus('undo')}
     />
@@ -74,10 +78,12 @@ export function RequestDetailScreen({ navigation, route }: ScreenProps<'RequestD
     <Screen
       header={header}
       footer={nextButton}
-      refreshControl={<RefreshControl {...pullToRefresh} />}
+      refreshControl={<RefreshControl {...refreshProps} />}
     >
       <RefreshNotice hasFailed={!!error} onRetry={refetch} />
       <RequestOverview request={request} undoButton={undoButton} onOpenPdf={openPdf} />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ undo: { marginBottom: -spacing.sm } });

@@ -17,11 +17,13 @@ import {
   SectionTitle,
 } from '../components/ui';
 import { buildRequestList, type RequestListItem } from '../domain/requestGroups';
-import { usePullToRefresh } from '../hooks/usePullToRefresh';
+import { useRefresh } from '../hooks/useRefresh';
 import type { TabScreenProps } from '../navigation/types';
-import { useRequestList } from '../services/requests';
+import { REQUESTS_QUERY_KEY, useRequestList } from '../services/requests';
 import { useDraftStore } from '../stores/drafts';
 import { spacing } from '../theme';
+
+const QUERY_KEYS = [REQUESTS_QUERY_KEY];
 
 function ListItem({ item }: { item: RequestListItem }) {
   const { t } = useTranslation('requests');
@@ -35,7 +37,7 @@ export function RequestsScreen({ navigation }: TabScreenProps<'Requests'>) {
   const { AdBanner } = useAdapters();
   const { data, error, refetch, hasNextPage, fetchNextPage, isFetchingNextPage } = useRequestList();
   const drafts = useDraftStore((state) => state.drafts);
-  const pullToRefresh = usePullToRefresh(refetch);
+  const refreshProps = useRefresh(QUERY_KEYS);
   const items = useMemo(
     () =>
       buildRequestList({
@@ -47,7 +49,12 @@ export function RequestsScreen({ navigation }: TabScreenProps<'Requests'>) {
   );
   const isLoading = !data && !error;
   const openMap = () => navigation.navigate('Map');
+  const loadNextPage = () => fetchNextPage({ cancelRefetch: false });
 
+  // After a failure the next page loads on a tap: loading it on scroll would retry in a loop.
+  const moreButton = hasNextPage ? (
+    <Button label={t('list.showMore')} variant="text" onPress={loadNextPage} />
+  ) : null;
   const emptyState = data ? (
     <EmptyState icon="file-document-outline" title={t('list.empty')} message={t('list.emptyHint')}>
       <Button label={t('list.openMap')} icon="map-outline" onPress={openMap} />
@@ -67,7 +74,7 @@ export function RequestsScreen({ navigation }: TabScreenProps<'Requests'>) {
       }
     >
       <FlatList
-        {...pullToRefresh}
+        {...refreshProps}
         testID="request-list"
         data={items}
         renderItem={({ item }) => (
@@ -75,14 +82,14 @@ export function RequestsScreen({ navigation }: TabScreenProps<'Requests'>) {
             <ListItem item={item} />
           </View>
         )}
-        onEndReached={() => hasNextPage && void fetchNextPage({ cancelRefetch: false })}
+        onEndReached={() => hasNextPage && !error && void loadNextPage()}
         ListHeaderComponent={
           items.length > 0 ? (
             <RefreshNotice hasFailed={!!error} onRetry={refetch} style={styles.item} />
           ) : null
         }
         ListEmptyComponent={emptyState}
-        ListFooterComponent={isLoading || isFetchingNextPage ? <ListSkeleton /> : null}
+        ListFooterComponent={isLoading || isFetchingNextPage ? <ListSkeleton /> : moreButton}
         contentContainerStyle={styles.content}
       />
       <AdBanner />

@@ -2,6 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import type { Request } from '../../src/domain/api.gen';
 import { useDraftStore } from '../../src/stores/drafts';
+import { dropConnection } from '../support/fakeServer';
 import { buildParcel, buildRequest } from '../support/fixtures';
 import { getCurrentRoute, navigateTo, renderApp } from '../support/renderApp';
 import { buildEmailRequest, createRequestServer } from '../support/requestFixtures';
@@ -29,6 +30,20 @@ test('500 requests mount only the visible rows', async () => {
   });
 
   expect(screen.getAllByTestId('request-card').length).toBeLessThan(20);
+});
+
+test('a page that failed to load is not requested again by scrolling', async () => {
+  const requests = Array.from({ length: 60 }, (_, index) => buildRequest({ id: `id-${index}` }));
+  const { server } = await openList(requests);
+  await screen.findByText('À poster · 60');
+  server.on('GET /requests', dropConnection);
+  await pressButton('Afficher la suite');
+  await screen.findByText('Le suivi n’a pas pu être actualisé.');
+  const callCount = server.getCalls('GET /requests').length;
+
+  await act(async () => fireEvent(screen.getByTestId('request-list'), 'endReached'));
+
+  expect(server.getCalls('GET /requests')).toHaveLength(callCount);
 });
 
 test('pulling the list reloads it', async () => {

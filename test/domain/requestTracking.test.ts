@@ -1,4 +1,4 @@
-import { getPollInterval, hasBeenSent } from '../../src/domain/requestTracking';
+import { canAppeal, getPollInterval, hasBeenSent } from '../../src/domain/requestTracking';
 import { buildRequest } from '../support/fixtures';
 import { buildEmailRequest } from '../support/requestFixtures';
 
@@ -30,4 +30,11 @@ test.each([
   ['posted', true, buildRequest({ status: 'posted' })],
 ])('hasBeenSent of a request that is %s is %s', (_, expected, request) => {
   expect(hasBeenSent(request)).toBe(expected);
+});
+
+test.each([
+  ['2027-03-01T23:59', true],
+  ['2027-03-02T00:00', false],
+])('at %s, canAppeal of an appeal due on 1 March is %s', (now, expected) => {
+  expect(canAppeal({ appealDueOn: '2027-03-01' }, new Date(now))).toBe(expected);
 });

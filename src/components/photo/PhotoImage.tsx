@@ -1,4 +1,6 @@
+import { useNavigation } from '@react-navigation/native';
 import { Image } from 'expo-image';
+import { useEffect } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useAdapters } from '../../adapters';
@@ -9,7 +11,12 @@ type Props = { photo: ReplyPhoto; variant: 'thumbnail' | 'full' };
 /** Fills its parent, which carries the accessible name. */
 export function PhotoImage({ photo, variant }: Props) {
   const { photos } = useAdapters();
+  const navigation = useNavigation();
   const isThumbnail = variant === 'thumbnail';
+
+  // A screen that slid away would show the photo beside the prices of the screen below it.
+  useEffect(() => navigation.setOptions({ animation: 'none' }), [navigation]);
+
   return (
     <Image
       source={{ uri: photos.getUri(photo.fileName) }}

@@ -23,14 +23,7 @@ export function PhotoPager({ photos, index, onIndexChange }: Props) {
   const [isZoomed, setIsZoomed] = useState(false);
   const currentPhoto = photos[index];
 
-  const renderArrow = (direction: 'previous' | 'next', targetIndex: number) => (
-    <IconButton
-      icon={direction === 'next' ? 'chevron-right' : 'chevron-left'}
-      label={t(`viewer.${direction}`)}
-      isDisabled={isZoomed || !photos[targetIndex]}
-      onPress={() => listRef.current?.scrollToIndex({ index: targetIndex })}
-    />
-  );
+  const scrollToPage = (page: number) => listRef.current?.scrollToIndex({ index: page });
 
   return (
     <>
@@ -60,11 +53,25 @@ export function PhotoPager({ photos, index, onIndexChange }: Props) {
         />
       </View>
       <View style={[styles.bar, { paddingBottom: insets.bottom + spacing.md }]}>
-        {photos.length > 1 && renderArrow('previous', index - 1)}
+        {photos.length > 1 && (
+          <IconButton
+            icon="chevron-left"
+            label={t('viewer.previous')}
+            isDisabled={isZoomed || index === 0}
+            onPress={() => scrollToPage(index - 1)}
+          />
+        )}
         <Text variant="caption" color="secondary" isCentered style={styles.caption}>
           {currentPhoto && t('viewer.caption', { date: formatDate(currentPhoto.takenAt) })}
         </Text>
-        {photos.length > 1 && renderArrow('next', index + 1)}
+        {photos.length > 1 && (
+          <IconButton
+            icon="chevron-right"
+            label={t('viewer.next')}
+            isDisabled={isZoomed || index === photos.length - 1}
+            onPress={() => scrollToPage(index + 1)}
+          />
+        )}
       </View>
     </>
   );

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import type { Request } from '../../domain/api.gen';
+import { canAppeal } from '../../domain/requestTracking';
 import { useFormat } from '../../hooks/useFormat';
 import { Card, Divider, Icon, ListRow, Notice, SectionTitle } from '../ui';
 import { useOpenLink } from './useOpenLink';
@@ -29,6 +30,7 @@ export function DeadlineSection({ request }: { request: Request }) {
     );
   }
 
+  const appealKey = canAppeal(request.deadline, new Date()) ? 'appeal' : 'appealExpired';
   const externalIcon = <Icon name="open-in-new" size={18} />;
   return (
     <>
@@ -65,8 +67,8 @@ export function DeadlineSection({ request }: { request: Request }) {
         <Divider isInset />
         <ListRow
           icon="scale-balance"
-          title={t('overdue.appeal', { date: formatDay(appealDueOn) })}
-          subtitle={t('overdue.appealHint')}
+          title={t(`overdue.${appealKey}`, { date: formatDay(appealDueOn) })}
+          subtitle={t(`overdue.${appealKey}Hint`)}
           trailing={externalIcon}
           onPress={() => openLink(CADA_URL)}
         />

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useAdapters } from '../../adapters';
 import type { Request } from '../../domain/api.gen';
@@ -8,9 +8,7 @@ import { useRequestPdf, type RequestDocument } from '../../services/requestPdf';
 import { showSnackbar } from '../../stores/snackbar';
 import { spacing } from '../../theme';
 import { Button, ErrorNotice, IconButton } from '../ui';
-
-/** Below this width, at the default font size, the three buttons fit a row only without icons. */
-const MIN_WIDTH_WITH_ICONS = 360;
+import { useIsNarrow } from './useIsNarrow';
 
 type Props = { request: Request; document?: RequestDocument };
 
@@ -18,10 +16,9 @@ type Props = { request: Request; document?: RequestDocument };
 export function PdfActions({ request, document = 'form' }: Props) {
   const { t } = useTranslation('requests');
   const { documents } = useAdapters();
-  const { width, fontScale } = useWindowDimensions();
   const pdf = useRequestPdf(request, document);
   const [error, setError] = useState<unknown>();
-  const hasIcons = width / fontScale >= MIN_WIDTH_WITH_ICONS;
+  const hasIcons = !useIsNarrow();
 
   async function runWithFile(action: (uri: string) => Promise<void>) {
     setError(undefined);

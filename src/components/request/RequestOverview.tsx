@@ -4,32 +4,27 @@ import { useTranslation } from 'react-i18next';
 
 import type { Request } from '../../domain/api.gen';
 import { hasBeenSent } from '../../domain/requestTracking';
-import { ParcelRow } from '../parcel/ParcelRow';
 import { ReplySection } from '../photo/ReplySection';
 import { Button, Card, ListRow, Notice } from '../ui';
 import { DeadlineSection } from './DeadlineSection';
 import { OfficeCard } from './OfficeCard';
 import { PostalInstructions } from './PostalInstructions';
 import { ReasonCard } from './ReasonCard';
-import { StatusChip } from './StatusChip';
+import { RequestRow } from './RequestRow';
 import { Timeline } from './Timeline';
 
 type Props = { request: Request; undoButton: ReactNode; onOpenPdf: () => void };
 
 /** The cards of Request Detail. What the user has to do comes before the timeline. */
 export function RequestOverview({ request, undoButton, onOpenPdf }: Props) {
-  const { t } = useTranslation(['requests', 'wizard']);
+  const { t } = useTranslation('requests');
   const navigation = useNavigation();
   const { id, parcelId, status, deadline } = request;
 
   return (
     <>
       <Card isPadded={false} testID="request-status">
-        <ParcelRow
-          parcel={request.parcel}
-          subtitle={t(`wizard:reasons.${request.reason}`)}
-          trailing={<StatusChip request={request} />}
-        />
+        <RequestRow request={request} />
       </Card>
       {status === 'failed' && (
         <Notice tone="danger" title={t('bounce.title')} message={t('bounce.message')} />

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
 import { useAdapters } from '../../adapters';
+import type { RequestStatus } from '../../domain/api.gen';
 import { useDescribeError } from '../../hooks/useDescribeError';
 import { useChangeStatus } from '../../services/requests';
 import { showSnackbar } from '../../stores/snackbar';
-import type { RequestStatus } from '../../domain/api.gen';
 
 /** The next step's button replaces the pressed one, so it stays busy for longer than a double tap. */
 const DOUBLE_TAP_WINDOW_MS = 400;

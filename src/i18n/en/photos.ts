@@ -10,10 +10,11 @@ export const photos: typeof french = {
   replies: {
     title: 'Replies',
     empty: 'No reply for this parcel',
-    emptyWithRequest:
-      'The office replies to you directly. Photograph its reply to file it with the parcel.',
-    emptyWithoutRequest:
-      'Request the extract that names the owner. You will file the photo of the reply here.',
+    emptyHints: {
+      sent: 'The office replies to you directly. Photograph its reply to file it with the parcel.',
+      unsent: 'Your request has not left yet. Open it to see the next step.',
+      none: 'Request the extract that names the owner. You will file the photo of the reply here.',
+    },
     request: 'Request owner extract',
     privacy:
       'These photos are never sent or backed up online. Keep the original: they will not move to another phone.',

@@ -5,6 +5,7 @@ export const requests: typeof french = {
     newRequest: 'New request',
     empty: 'No request yet — pick a parcel on the map.',
     emptyHint: 'Lopin fills in the official form, then you follow each step here.',
+    showMore: 'Show more',
     openMap: 'Open the map',
   },
   groups: {
@@ -91,12 +92,15 @@ export const requests: typeof french = {
     message: 'A month of silence counts as a refusal, but you still have options.',
     options: 'What to do now',
     followUp: 'Chase the office',
-    followUpHint: 'Your follow-up letter is ready, as a PDF.',
+    followUpHint: 'Your follow-up letter is ready.',
     townHall: 'Ask the town hall',
     townHallHint: 'It issues the same extract free of charge.',
     messaging: 'Write on impots.gouv.fr',
     messagingHint: 'Through the secure messaging of your personal account.',
     appeal: 'Appeal to the CADA by {{date}}',
+    appealExpired: 'The time to appeal to the CADA ran out on {{date}}',
+    appealExpiredHint:
+      'The commission for access to administrative documents reviews refusals for two months.',
     appealHint:
       'The commission for access to administrative documents reviews the refusal for free. Attach the PDF of your request.',
   },

@@ -8,10 +8,11 @@ export const photos = {
   replies: {
     title: 'Réponses',
     empty: 'Aucune réponse pour cette parcelle',
-    emptyWithRequest:
-      'Le service vous répond directement. Photographiez sa réponse pour la classer avec la parcelle.',
-    emptyWithoutRequest:
-      'Demandez l’extrait qui nomme le propriétaire. Vous classerez ici la photo de la réponse.',
+    emptyHints: {
+      sent: 'Le service vous répond directement. Photographiez sa réponse pour la classer avec la parcelle.',
+      unsent: 'Votre demande n’est pas encore partie. Ouvrez-la pour voir l’étape suivante.',
+      none: 'Demandez l’extrait qui nomme le propriétaire. Vous classerez ici la photo de la réponse.',
+    },
     request: 'Demander l’extrait',
     privacy:
       'Ces photos ne sont ni envoyées ni sauvegardées en ligne. Gardez l’original : elles ne suivront pas sur un autre téléphone.',

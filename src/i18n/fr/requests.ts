@@ -1,8 +1,9 @@
 export const requests = {
   list: {
     newRequest: 'Nouvelle demande',
-    empty: 'Aucune demande pour l’instant — choisissez une parcelle sur la carte.',
+    empty: 'Aucune demande pour l’instant. Choisissez une parcelle sur la carte.',
     emptyHint: 'Lopin remplit le formulaire officiel, puis vous suivez ici chaque étape.',
+    showMore: 'Afficher la suite',
     openMap: 'Ouvrir la carte',
   },
   groups: {
@@ -91,12 +92,15 @@ export const requests = {
     message: 'Un mois de silence vaut refus, mais il vous reste des recours.',
     options: 'Que faire maintenant',
     followUp: 'Relancer le service',
-    followUpHint: 'Votre lettre de relance est prête, en PDF.',
+    followUpHint: 'Votre lettre de relance est prête.',
     townHall: 'Demander à la mairie',
     townHallHint: 'Elle délivre gratuitement le même extrait.',
     messaging: 'Écrire sur impots.gouv.fr',
     messagingHint: 'Par la messagerie sécurisée de votre espace particulier.',
     appeal: 'Saisir la CADA d’ici le {{date}}',
+    appealExpired: 'Le délai pour saisir la CADA a expiré le {{date}}',
+    appealExpiredHint:
+      'La Commission d’accès aux documents administratifs examine les refus pendant deux mois.',
     appealHint:
       'La Commission d’accès aux documents administratifs examine le refus gratuitement. Joignez le PDF de votre demande.',
   },
