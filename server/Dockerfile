@@ -9,6 +9,8 @@ RUN CGO_ENABLED=0 go build -trimpath -o /lopin ./cmd/lopin
 FROM scratch
 COPY --from=build /etc/ssl/certs/ca-certificates.crt /etc/ssl/certs/
 COPY --from=build /lopin /lopin
+# A soft limit, so that a sales import does not double the heap.
+ENV GOMEMLIMIT=150MiB
 USER 65532:65532
 EXPOSE 8080
 ENTRYPOINT ["/lopin"]
