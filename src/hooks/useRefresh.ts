@@ -2,7 +2,7 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useQueryClient, type QueryKey } from '@tanstack/react-query';
 import { useCallback } from 'react';
 
-import { usePendingAction } from './usePendingAction';
+import { usePullToRefresh } from './usePullToRefresh';
 
 /**
  * Refetches the stale queries of `queryKeys`, a constant, each time the screen gains focus: a tab
@@ -22,9 +22,8 @@ export function useRefresh(queryKeys: QueryKey[]) {
       ),
     [queryClient, queryKeys],
   );
-  const { isPending, runAction } = usePendingAction(() => refetchQueries({}));
 
   useFocusEffect(useCallback(() => void refetchQueries({ stale: true }), [refetchQueries]));
 
-  return { refreshing: isPending, onRefresh: () => void runAction() };
+  return usePullToRefresh(() => refetchQueries({}));
 }

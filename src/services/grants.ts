@@ -17,31 +17,34 @@ async function redeemReceipt({ api, billing }: GrantContext, receipt: string) {
   return unwrap(api.POST('/purchases', { body: { receipt } }));
 }
 
-/**
- * An unconfirmed reward is not refused for good, because the ad provider can report late. It ends
- * as a 404 when its ID expires.
- */
-function isFinalRefusal(error: unknown, kind: Grant['kind']): boolean {
-  if (!(error instanceof ApiError)) return false;
-  return kind === 'receipt' ? RECEIPT_REFUSAL_CODES.includes(error.code) : error.status === 404;
+/** Returns false once the ID has expired. Until then the ad provider may still confirm the video. */
+async function claimReward({ api }: GrantContext, id: string): Promise<boolean> {
+  try {
+    await unwrap(api.POST('/rewards/{id}/claim', { params: { path: { id } } }));
+    return true;
+  } catch (error) {
+    if (error instanceof ApiError && error.status === 404) return false;
+    throw error;
+  }
 }
 
-async function sendGrant(context: GrantContext, { kind, proof }: Grant): Promise<boolean> {
-  if (kind === 'receipt') return (await redeemReceipt(context, proof)) !== null;
-  await unwrap(context.api.POST('/rewards/{id}/claim', { params: { path: { id: proof } } }));
-  return true;
+function isReceiptRefusal(error: unknown): boolean {
+  return error instanceof ApiError && RECEIPT_REFUSAL_CODES.includes(error.code);
 }
 
-/** Saves `grant` on the phone until the server answers. Rejects with the server's final refusal. */
+/** Saves `grant` on the phone until the server answers. Rejects when it refuses the receipt. */
 export async function submitGrant(context: GrantContext, grant: Grant): Promise<GrantOutcome> {
   const { addGrant, removeGrant } = usePendingGrantStore.getState();
   addGrant(grant);
   try {
-    const isGranted = await sendGrant(context, grant);
+    const isGranted =
+      grant.kind === 'receipt'
+        ? (await redeemReceipt(context, grant.proof)) !== null
+        : await claimReward(context, grant.proof);
     removeGrant(grant);
     return isGranted ? 'granted' : 'failed';
   } catch (error) {
-    if (!isFinalRefusal(error, grant.kind)) return 'pending';
+    if (!isReceiptRefusal(error)) return 'pending';
     removeGrant(grant);
     throw error;
   }
@@ -50,16 +53,16 @@ export async function submitGrant(context: GrantContext, grant: Grant): Promise<
 /** Sends every receipt that the store holds. A refused receipt does not stop the others. */
 export async function restoreReceipts(context: GrantContext) {
   const purchases: Purchase[] = [];
-  const errors: unknown[] = [];
+  const refusals: unknown[] = [];
   for (const receipt of await context.billing.restore()) {
     try {
       const purchase = await redeemReceipt(context, receipt);
       if (purchase) purchases.push(purchase);
     } catch (error) {
-      if (!isFinalRefusal(error, 'receipt')) throw error;
-      errors.push(error);
+      if (!isReceiptRefusal(error)) throw error;
+      refusals.push(error);
     }
   }
-  if (purchases.length === 0 && errors.length > 0) throw errors[0];
+  if (purchases.length === 0 && refusals.length > 0) throw refusals[0];
   return purchases;
 }

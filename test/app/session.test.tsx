@@ -91,10 +91,26 @@ test('signing out revokes the session', async () => {
   expect(server.getCalls('POST /auth/logout')).toHaveLength(1);
 });
 
-test('signing out works offline', async () => {
-  const { adapters } = await renderApp({ isOnline: false });
+async function signOutOffline() {
+  const app = await renderApp({ isOnline: false });
   await pressButton('Se déconnecter');
   await waitFor(() => expect(getCurrentRoute()?.name).toBe('Onboarding'));
+  return app;
+}
 
-  expect(adapters.state.token).toBeNull();
+test('an offline sign-out lasts after a restart', async () => {
+  const { restartApp } = await signOutOffline();
+  await restartApp();
+
+  expect(getCurrentRoute()?.name).toBe('Onboarding');
+});
+
+test('an offline sign-out revokes the session when the network returns', async () => {
+  const { adapters, server, setOnline } = await signOutOffline();
+  await setOnline(true);
+
+  await waitFor(() => expect(adapters.state.token).toBeNull());
+  expect(server.getCalls('POST /auth/logout')[0]?.headers.get('Authorization')).toBe(
+    'Bearer test-token',
+  );
 });

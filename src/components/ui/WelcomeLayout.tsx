@@ -1,4 +1,5 @@
-import type { ReactNode } from 'react';
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { useContext, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -14,9 +15,15 @@ type Props = {
 
 export function WelcomeLayout({ children, footer, action }: Props) {
   const insets = useSafeAreaInsets();
+  const hasTabBar = useContext(BottomTabBarHeightContext) !== undefined;
   return (
     <PaletteProvider name="welcome">
-      <View style={[styles.layout, { paddingBottom: insets.bottom + spacing.md }]}>
+      <View
+        style={[
+          styles.layout,
+          { paddingBottom: hasTabBar ? spacing.xs : insets.bottom + spacing.md },
+        ]}
+      >
         {children}
         {footer ? <View style={styles.footer}>{footer}</View> : null}
         {action ? (

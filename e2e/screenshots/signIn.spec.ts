@@ -1,0 +1,46 @@
+import { randomUUID } from 'node:crypto';
+
+import { dropCalls } from '../support/account';
+import { tapButton } from '../support/actions';
+import { test } from '../support/fixtures';
+import { createStateSaver, SIZES } from '../support/states';
+
+for (const { suffix, viewport } of SIZES) {
+  test.describe(`${viewport.width} dp`, () => {
+    test.use({ viewport });
+
+    test('onboarding and sign-in', async ({ page, dev }) => {
+      const saveState = createStateSaver(page, suffix);
+      const email = `camille.${randomUUID().slice(0, 6)}@lopin.example`;
+      await page.goto('/');
+      await saveState('onboarding-explore', 'À qui est');
+      await tapButton(page, 'Suivant');
+      await saveState('onboarding-request', 'Vous signez,');
+      await tapButton(page, 'Suivant');
+      await page.getByRole('checkbox').click();
+      await saveState('onboarding-rules', 'Quatre règles');
+      await tapButton(page, 'Continuer');
+
+      await saveState('signIn-email', 'Bienvenue sur Lopin');
+      await page.getByLabel('Adresse e-mail').fill('camille');
+      await tapButton(page, 'Recevoir mon code');
+      await saveState('signIn-email-invalid', /adresse complète/);
+      const restoreCalls = await dropCalls(page, '/auth/code');
+      await page.getByLabel('Adresse e-mail').fill(email);
+      await tapButton(page, 'Recevoir mon code');
+      await saveState('signIn-offline', /injoignable/);
+      await restoreCalls();
+      await tapButton(page, 'Recevoir mon code');
+
+      await saveState('signIn-code', 'Saisissez votre code');
+      const code = (await dev.listMessages(email))[0].subject.slice(0, 6);
+      await page.getByLabel('Code à 6 chiffres').fill(code === '000000' ? '111111' : '000000');
+      await saveState('signIn-code-wrong', page.getByRole('alert'));
+      await page.getByLabel('Code à 6 chiffres').fill(code);
+
+      await saveState('signIn-profile', /Où recevoir la réponse/);
+      await tapButton(page, 'Ouvrir la carte');
+      await saveState('signIn-profile-invalid', 'Saisissez votre prénom et votre nom.');
+    });
+  });
+}

@@ -1,0 +1,79 @@
+import { act, screen, waitFor } from '@testing-library/react-native';
+
+import { useReplyPhotoStore } from '../../src/stores/replyPhotos';
+import { createRefusal } from '../support/fakeServer';
+import { PARCEL_ID, REQUEST_ID, USER_ID } from '../support/fixtures';
+import { getCurrentRoute, navigateTo, renderApp } from '../support/renderApp';
+import { pressButton, typeText } from '../support/signIn';
+
+/** Launches the app with one reply photo and one cached PDF. */
+async function launchWithFiles() {
+  const app = await renderApp();
+  const { photos, documents, state } = app.adapters;
+  const fileName = await photos.store('file:///cache/capture.jpg');
+  const photo = {
+    id: '1',
+    requestId: REQUEST_ID,
+    parcelId: PARCEL_ID,
+    fileName,
+    takenAt: '2027-01-04',
+  };
+  await documents.write(USER_ID, 'request.pdf', new Uint8Array(1));
+  await act(async () => useReplyPhotoStore.getState().addPhoto(photo));
+  app.server.on('DELETE /me', undefined);
+  const countFiles = () => ({ photos: state.photoFileNames.size, pdfs: state.documents.size });
+  return { ...app, countFiles };
+}
+
+async function confirmAccountDeletion() {
+  await navigateTo('DeleteAccount');
+  await pressButton('Supprimer mon compte');
+  await pressButton('Supprimer définitivement');
+}
+
+test('photos have their own confirmation before anything is deleted', async () => {
+  const { server, countFiles } = await launchWithFiles();
+  await confirmAccountDeletion();
+
+  expect(await screen.findByText(/Supprimer aussi votre photo/)).toBeOnTheScreen();
+  expect(server.getCalls('DELETE /me')).toEqual([]);
+  expect(countFiles()).toEqual({ photos: 1, pdfs: 1 });
+});
+
+test('deletion erases the photos and the PDFs', async () => {
+  const { countFiles } = await launchWithFiles();
+  await confirmAccountDeletion();
+  await pressButton('Supprimer les photos et le compte');
+  await waitFor(() => expect(getCurrentRoute()?.name).toBe('Onboarding'));
+
+  expect(countFiles()).toEqual({ photos: 0, pdfs: 0 });
+});
+
+test('a deletion that the server refuses erases nothing', async () => {
+  const { server, countFiles } = await launchWithFiles();
+  server.on('DELETE /me', createRefusal(500, { code: 'internal', message: 'Service en panne.' }));
+  await confirmAccountDeletion();
+  await pressButton('Supprimer les photos et le compte');
+
+  expect(await screen.findByText('Service en panne.')).toBeOnTheScreen();
+  expect(countFiles()).toEqual({ photos: 1, pdfs: 1 });
+});
+
+test('signing out erases the PDFs and keeps the photos', async () => {
+  const { countFiles } = await launchWithFiles();
+  await navigateTo('Tabs', { screen: 'Account' });
+  await pressButton('Se déconnecter');
+
+  await waitFor(() => expect(countFiles()).toEqual({ photos: 1, pdfs: 0 }));
+});
+
+test('leaving an edited profile asks first and keeps the text', async () => {
+  await renderApp();
+  await navigateTo('EditProfile');
+  typeText('Ville', 'Pessac');
+  await pressButton('Retour');
+  await pressButton('Continuer la saisie');
+
+  expect(getCurrentRoute()?.name).toBe('EditProfile');
+  expect(screen.getByLabelText('Ville')).toHaveDisplayValue('Pessac');
+});
