@@ -32,6 +32,7 @@ test('the export is a JSON file of the account', async ({ page, user }) => {
   expect(download.suggestedFilename()).toBe('lopin-mes-donnees.json');
   expect(JSON.parse(await readFile(await download.path(), 'utf8'))).toEqual({
     ...(await user.getJson('/me/export')),
+    exported_at: expect.any(String),
   });
 });
 

@@ -72,7 +72,7 @@ for (const { suffix, viewport } of SIZES) {
       await goOffline(page);
       await saveState('account-offline', /Vous êtes hors ligne/);
       await tapButton(page, 'Ajouter une demande');
-      await saveState('credits-offline', /Reconnectez-vous/);
+      await saveState('credits-offline', /connexion est nécessaire/);
     });
   });
 }

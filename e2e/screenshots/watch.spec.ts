@@ -73,7 +73,7 @@ for (const { suffix, viewport } of SIZES) {
       await goOffline(page);
       await saveState('watchlist-offline', /Vous êtes hors ligne/);
       await tapButton(page, 'Renouveler l’abonnement');
-      await saveState('paywall-offline', /Reconnectez-vous/);
+      await saveState('paywall-offline', /connexion est nécessaire/);
     });
   });
 }

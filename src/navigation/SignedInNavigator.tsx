@@ -22,6 +22,7 @@ import { SalesScreen } from '../screens/SalesScreen';
 import { SearchScreen } from '../screens/SearchScreen';
 import { SettingsScreen } from '../screens/SettingsScreen';
 import { useAccount } from '../services/account';
+import { useDeletionRecovery } from '../services/accountDeletion';
 import { useSubmitRecovery } from '../services/submission';
 import { Stack, STACK_OPTIONS } from './stack';
 import { TabNavigator } from './TabNavigator';
@@ -39,6 +40,7 @@ function HomeScreen() {
 
 export function SignedInNavigator() {
   const { data: account, error, refetch } = useAccount();
+  useDeletionRecovery();
   if (!account) return <AccountLoadingScreen error={error} onRetry={refetch} />;
 
   return (

@@ -1,6 +1,7 @@
 import { noop } from '@tanstack/react-query';
 import { Fragment, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import {
   BackButton,
@@ -19,9 +20,10 @@ import {
 } from '../components/ui';
 import { useIsOnline } from '../hooks/useIsOnline';
 import { useAccount } from '../services/account';
-import { useDeleteAccount } from '../services/auth';
+import { useDeleteAccount } from '../services/accountDeletion';
 import { useReplyPhotoStore } from '../stores/replyPhotos';
 import { showSnackbar } from '../stores/snackbar';
+import { spacing } from '../theme';
 
 const ERASED_ITEMS = [
   ['profile', 'file-document-outline'],
@@ -47,7 +49,7 @@ export function DeleteAccountScreen() {
     <Screen
       header={<Header title={t('deletion.title')} left={<BackButton />} />}
       footer={
-        <>
+        <View style={styles.footer}>
           <OfflineNotice message={t('deletion.offline')} />
           {isOnline && <ErrorNotice error={deletion.error} />}
           <Button
@@ -57,7 +59,7 @@ export function DeleteAccountScreen() {
             isDisabled={!isOnline}
             onPress={() => setQuestion('account')}
           />
-        </>
+        </View>
       }
     >
       <Notice tone="warning" title={t('deletion.warningTitle')} message={t('deletion.warning')} />
@@ -100,3 +102,5 @@ export function DeleteAccountScreen() {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ footer: { gap: spacing.sm } });

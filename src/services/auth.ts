@@ -1,8 +1,6 @@
 import { noop, useMutation, useQuery } from '@tanstack/react-query';
 
 import { useAdapters } from '../adapters';
-import { eraseAccountStorage } from '../stores/accountStore';
-import { useEraseReplyPhotos } from '../stores/replyPhotos';
 import { clearSession, saveSession } from '../stores/session';
 import { unwrap } from './client';
 import { revokeLeftoverToken, revokeToken } from './revocation';
@@ -52,23 +50,5 @@ export function usePendingRevocation() {
     queryKey: ['pendingRevocation'],
     queryFn: () => revokeLeftoverToken(adapters),
     staleTime: 0,
-  });
-}
-
-/** Deletes the account on the server, then everything that the phone holds for it. */
-export function useDeleteAccount() {
-  const scope = useSessionScope();
-  const userId = useUserId();
-  const { tokenStore, documents } = useAdapters();
-  const eraseReplyPhotos = useEraseReplyPhotos();
-  return useMutation({
-    mutationFn: async () => {
-      await unwrap(scope.api.DELETE('/me'));
-      // The account is gone, so a file that resists must not keep the user signed in.
-      await Promise.allSettled([eraseReplyPhotos(), documents.eraseAccount(userId)]);
-      // Closing first prevents a pending write from recreating a key.
-      scope.close();
-      await Promise.all([clearSession(tokenStore), eraseAccountStorage(userId)]);
-    },
   });
 }

@@ -1,10 +1,16 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { useReplyPhotoStore } from '../../src/stores/replyPhotos';
-import { createRefusal } from '../support/fakeServer';
-import { PARCEL_ID, REQUEST_ID, USER_ID } from '../support/fixtures';
+import type { FakeAdapters } from '../support/fakeAdapters';
+import { createRefusal, dropConnection } from '../support/fakeServer';
+import { buildAccount, PARCEL_ID, REQUEST_ID, USER_ID } from '../support/fixtures';
 import { getCurrentRoute, navigateTo, renderApp } from '../support/renderApp';
 import { pressButton, typeText } from '../support/signIn';
+
+const UNAUTHORIZED = createRefusal(401, { code: 'unauthorized', message: 'Session expirée.' });
+
+/** A notification makes the app read the account again. */
+const notifyApp = (adapters: FakeAdapters) => act(async () => adapters.notifications.emitReceive());
 
 /** Launches the app with one reply photo and one cached PDF. */
 async function launchWithFiles() {
@@ -56,6 +62,35 @@ test('a deletion that the server refuses erases nothing', async () => {
   await pressButton('Supprimer les photos et le compte');
 
   expect(await screen.findByText('Service en panne.')).toBeOnTheScreen();
+  expect(countFiles()).toEqual({ photos: 1, pdfs: 1 });
+});
+
+test('a deletion whose answer was lost erases the files once the server refuses the session', async () => {
+  const { server, adapters, countFiles } = await launchWithFiles();
+  server.on('DELETE /me', dropConnection);
+  await confirmAccountDeletion();
+  await pressButton('Supprimer les photos et le compte');
+  await screen.findByText(/injoignable/);
+  server.on('GET /me', UNAUTHORIZED);
+  await notifyApp(adapters);
+
+  await waitFor(() => expect(countFiles()).toEqual({ photos: 0, pdfs: 0 }));
+});
+
+test('an expired session erases nothing once the account was seen after a failed deletion', async () => {
+  const { server, adapters, countFiles } = await launchWithFiles();
+  server.on('DELETE /me', dropConnection);
+  await confirmAccountDeletion();
+  await pressButton('Supprimer les photos et le compte');
+  await screen.findByText(/injoignable/);
+  server.on('GET /me', buildAccount({ creditCount: 7 }));
+  await notifyApp(adapters);
+  await navigateTo('Credits');
+  await screen.findByText('7');
+  server.on('GET /me', UNAUTHORIZED);
+  await notifyApp(adapters);
+  await waitFor(() => expect(getCurrentRoute()?.name).toBe('Onboarding'));
+
   expect(countFiles()).toEqual({ photos: 1, pdfs: 1 });
 });
 

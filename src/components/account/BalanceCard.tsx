@@ -20,7 +20,7 @@ export function BalanceCard({ account, onAdd }: { account: Account; onAdd?: () =
     <Card style={styles.card}>
       <View style={styles.row}>
         <View accessible style={[styles.row, styles.fill]} testID="balance">
-          <Text variant="figure">{count}</Text>
+          <Text variant="display">{count}</Text>
           <View style={styles.fill}>
             <Text variant="strong">{t('balance.available', { count })}</Text>
             <Text variant="caption" color="secondary">

@@ -3,7 +3,7 @@ import type { billing as french } from '../fr/billing';
 export const billing: typeof french = {
   creditAdded: 'One request was added to your balance.',
   nextRequest: 'Next request possible: {{date}}.',
-  offline: 'You are offline. Reconnect to continue.',
+  offline: 'A connection is needed to continue.',
   storeError: 'The store is not responding right now.',
   noOffer: {
     title: 'Purchases and videos are unavailable.',

@@ -1,7 +1,7 @@
 export const billing = {
   creditAdded: 'Une demande a été ajoutée à votre solde.',
   nextRequest: 'Prochaine demande possible : {{date}}.',
-  offline: 'Vous êtes hors ligne. Reconnectez-vous pour continuer.',
+  offline: 'Une connexion est nécessaire pour continuer.',
   storeError: 'La boutique ne répond pas pour le moment.',
   noOffer: {
     title: 'Achats et vidéos indisponibles.',
@@ -9,7 +9,7 @@ export const billing = {
   },
   video: {
     title: 'Une demande contre une vidéo',
-    description: 'Gratuit. Regardez une publicité jusqu’au bout.',
+    description: 'Gratuit, si elle est vue en entier.',
     action: 'Regarder une vidéo',
     failed: 'La vidéo n’a pas pu être lue. Réessayez dans un instant.',
     unavailable: 'Aucune vidéo n’est disponible pour le moment.',

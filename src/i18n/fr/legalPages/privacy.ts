@@ -36,7 +36,7 @@ export const privacy = {
       paragraphs: [
         'Vos données sont conservées tant que votre compte existe. Sa suppression les efface aussitôt, à deux exceptions près.',
         'Les numéros des reçus d’achat sont conservés sans lien avec vous, pour qu’un reçu ne serve pas deux fois.',
-        'Pendant 31 jours, une empreinte chiffrée de votre e-mail est conservée avec les dates de vos dernières demandes et de votre demande offerte, pour qu’une réinscription ne remette pas les limites à zéro.',
+        'Pendant 31 jours, une empreinte cryptographique de votre e-mail est conservée avec les dates de vos dernières demandes et de votre demande offerte, pour qu’une réinscription ne remette pas les limites à zéro.',
       ],
     },
     {
