@@ -107,6 +107,18 @@ test('a sideways drag on the chart inspects sales without moving the sheet', asy
   expect(await chart.boundingBox()).toEqual(position);
 });
 
+test('a downward drag on the chart moves the sheet', async ({ page }) => {
+  await openExpandedSheet(page, PARCEL_ID);
+  const chart = page.getByRole('img', { name: /^Graphique des prix/ });
+  await chart.hover({ position: { x: 60, y: 60 } });
+  const position = await chart.boundingBox();
+
+  await page.mouse.down();
+  await page.mouse.move(position.x + 60, position.y + 260, { steps: 20 });
+
+  await expect.poll(async () => (await chart.boundingBox()).y).toBeGreaterThan(position.y + 100);
+});
+
 test('the request button is in view at both snap points of a small screen', async ({ page }) => {
   await page.setViewportSize(SMALL_VIEWPORT);
   await page.goto(`/parcels/${PARCEL_ID}`);

@@ -131,6 +131,13 @@ const SALES_CASES = {
     expectedText: 'Aucune vente à proximité',
     edit: (body) => ({ ...body, totalCount: 0, sales: [], statistics: [] }),
   },
+  'no-median': {
+    expectedText: 'Pas de prix au m²',
+    edit: (body) => ({
+      ...body,
+      statistics: body.statistics.filter(({ type }) => type === 'Terrain'),
+    }),
+  },
   few: {
     expectedText: 'Trop peu de ventes',
     edit: ({ sales, statistics, ...body }) => ({
@@ -154,6 +161,32 @@ for (const [name, { expectedText, edit }] of Object.entries(SALES_CASES)) {
     await saveBlock(page, 'sales', `sales-${name}`);
   });
 }
+
+test('zoning: stale, with the rarer categories', async ({ page }) => {
+  const zones = [
+    ['2AU', 'future_urban_blocked', 'not_buildable'],
+    ['A', 'agricultural', 'not_buildable'],
+    ['Nh', 'limited', 'conditional'],
+    ['ZCa', 'business_sector', 'conditional'],
+    ['ZnC', 'closed_sector', 'not_buildable'],
+    ['UP1*1L30', 'other', 'unknown'],
+  ].map(([code, category, buildability]) => ({
+    code,
+    label: '',
+    category,
+    buildability,
+    sharePercent: 16,
+  }));
+  await editResponse(page, `${PARCEL_PATH}/zoning`, (zoning) => ({
+    ...zoning,
+    zones,
+    buildability: 'mixed',
+    isStale: true,
+  }));
+  await openExpandedSheet(page, PARCEL_ID);
+  await expect(getBlock(page, 'zoning')).toContainText('Données du');
+  await saveBlock(page, 'zoning', 'zoning-stale');
+});
 
 test('risks: one source fails', async ({ page }) => {
   await editResponse(page, `${PARCEL_PATH}/risks`, (risks) => ({

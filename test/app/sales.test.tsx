@@ -52,7 +52,9 @@ describe('the sales block', () => {
 
     fireEvent.press(screen.getByRole('radio', { name: 'Flats' }));
 
-    expect(getBlock('sales')).toHaveTextContent(/3\s100\s€\/m²Flats: price of only 1 saleToo few/);
+    expect(getBlock('sales')).toHaveTextContent(
+      /3\s100\s€\/m²Flats: price of a single saleToo few/,
+    );
   });
 
   test('forgets the selected type for another parcel', async () => {

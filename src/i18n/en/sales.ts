@@ -28,7 +28,7 @@ export const sales: typeof french = {
     Autre: 'Off-plan or other',
   },
   median: {
-    basis_one: '{{type}}: price of only {{total}} sale',
+    basis_one: '{{type}}: price of a single sale',
     basis_other: '{{type}}: median price of {{total}} sales',
     unreliable: 'Too few sales to reflect the market.',
     none: 'No price per m²: it is only calculated for one home or business unit sold on its own.',
@@ -50,7 +50,7 @@ export const sales: typeof french = {
   landArea: '{{area}} of land',
   empty: {
     title: 'No sales nearby',
-    message: 'No sale has been published within 500\u00a0m in the last five years.',
+    message: 'The national record covers this area, but lists no recent sale in it.',
   },
   notCovered: {
     title: 'Sales are not published here',

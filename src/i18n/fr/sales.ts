@@ -26,7 +26,7 @@ export const sales = {
     Autre: 'Neuf sur plan ou autre',
   },
   median: {
-    basis_one: '{{type}}\u00a0: prix de {{total}} seule vente',
+    basis_one: '{{type}}\u00a0: prix d’une seule vente',
     basis_other: '{{type}}\u00a0: prix médian de {{total}} ventes',
     unreliable: 'Trop peu de ventes pour refléter le marché.',
     none: 'Pas de prix au m²\u00a0: il ne se calcule que pour un logement ou un local vendu seul.',
@@ -48,7 +48,7 @@ export const sales = {
   landArea: 'Terrain de {{area}}',
   empty: {
     title: 'Aucune vente à proximité',
-    message: 'Aucune vente n’a été publiée à moins de 500\u00a0m ces cinq dernières années.',
+    message: 'Le fichier national couvre ce secteur, mais n’y recense aucune vente récente.',
   },
   notCovered: {
     title: 'Ventes non publiées ici',
