@@ -16,10 +16,10 @@ import {
   WelcomeLayout,
   WelcomePage,
 } from '../ui';
+import { PaywallLinks } from './PaywallLinks';
 import { PendingGrantNotice } from './PendingGrantNotice';
 import { RestoreButton } from './RestoreButton';
 import { StoreErrorNotice } from './StoreErrorNotice';
-import { SubscriptionTerms } from './SubscriptionTerms';
 import { useCheckout } from './useCheckout';
 
 const FEATURES = [
@@ -67,6 +67,9 @@ export function Paywall({ action, isFinishing = false }: Props) {
             {product.data.price} <Text>{t('paywall.period')}</Text>
           </Text>
         ) : null}
+        <Text variant="small" color="secondary" isCentered>
+          {t('paywall.terms')}
+        </Text>
         <Button
           label={t('paywall.subscribe')}
           isLoading={isFinishing}
@@ -75,12 +78,17 @@ export function Paywall({ action, isFinishing = false }: Props) {
         />
       </View>
       <RestoreButton isDisabled={!isOnline || isRunning || isFinishing} />
+      <PaywallLinks />
     </>
   );
 
   return (
     <WelcomeLayout action={action} footer={footer}>
-      <WelcomePage headline={t('paywall.headline')} accentHeadline={t('paywall.accentHeadline')}>
+      <WelcomePage
+        artworkIcon="eye-outline"
+        headline={t('paywall.headline')}
+        accentHeadline={t('paywall.accentHeadline')}
+      >
         <FeatureList
           features={FEATURES.map(([name, icon]) => ({
             icon,
@@ -88,7 +96,6 @@ export function Paywall({ action, isFinishing = false }: Props) {
             description: t(`paywall.${name}.description`),
           }))}
         />
-        {!isUnavailable && <SubscriptionTerms />}
       </WelcomePage>
     </WelcomeLayout>
   );

@@ -1,6 +1,6 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useContext, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, PaletteProvider, spacing } from '../../theme';
@@ -25,7 +25,16 @@ export function WelcomeLayout({ children, footer, action }: Props) {
         ]}
       >
         {children}
-        {footer ? <View style={styles.footer}>{footer}</View> : null}
+        {footer ? (
+          <ScrollView
+            style={styles.footer}
+            contentContainerStyle={styles.footerContent}
+            alwaysBounceVertical={false}
+            indicatorStyle="white"
+          >
+            {footer}
+          </ScrollView>
+        ) : null}
         {action ? (
           <View style={[styles.action, { top: insets.top + spacing.sm }]}>{action}</View>
         ) : null}
@@ -36,6 +45,8 @@ export function WelcomeLayout({ children, footer, action }: Props) {
 
 const styles = StyleSheet.create({
   layout: { flex: 1, backgroundColor: colors.midnight },
-  footer: { gap: spacing.xs, paddingHorizontal: spacing.xl, paddingTop: spacing.sm },
+  // With large text, the footer scrolls instead of covering the page.
+  footer: { flexGrow: 0, maxHeight: '70%' },
+  footerContent: { gap: spacing.xs, paddingHorizontal: spacing.xl, paddingTop: spacing.sm },
   action: { position: 'absolute', right: spacing.lg },
 });

@@ -5,8 +5,8 @@ import type { Alert } from '../../domain/api.gen';
 import { formatParcelTitle } from '../../domain/parcelId';
 import { useFormat } from '../../hooks/useFormat';
 import { useMarkAlertsRead } from '../../services/alerts';
-import { radius, spacing, usePalette } from '../../theme';
-import { Card, ListRow, Text } from '../ui';
+import { radius, usePalette } from '../../theme';
+import { Card, CARD_PADDING, Icon, IconTile, Text, Touchable } from '../ui';
 import { useOpenWatchedParcel } from './useOpenWatchedParcel';
 
 const ICONS = { new_sale: 'currency-eur', zoning_change: 'home-city-outline' } as const;
@@ -20,8 +20,14 @@ export function AlertCard({ alert }: { alert: Alert }) {
   const openParcel = useOpenWatchedParcel();
   const title = t(`alerts.${alert.kind}`);
   const day = formatRelativeDay(alert.createdAt);
-  const subtitle = `${formatParcelTitle(alert.parcelId, alert.communeName)}\n${alert.summary}`;
-  const labelParts = [...(alert.read ? [] : [t('alerts.unread')]), title, subtitle, day];
+  const parcelTitle = formatParcelTitle(alert.parcelId, alert.communeName);
+  const labelParts = [
+    ...(alert.read ? [] : [t('alerts.unread')]),
+    title,
+    alert.summary,
+    parcelTitle,
+    day,
+  ];
 
   function openAlert() {
     if (!alert.read) markRead(alert.id);
@@ -30,26 +36,25 @@ export function AlertCard({ alert }: { alert: Alert }) {
 
   return (
     <Card isPadded={false} variant={alert.read ? 'plain' : 'highlighted'}>
-      <ListRow
-        icon={ICONS[alert.kind]}
-        title={title}
-        subtitle={subtitle}
-        accessibilityLabel={labelParts.join(', ')}
-        trailing={
-          <View style={styles.trailing}>
-            <Text variant="small" color="secondary" maxFontSizeMultiplier={1.3}>
-              {day}
-            </Text>
-            {!alert.read && <View style={[styles.dot, { backgroundColor: palette.icon }]} />}
-          </View>
-        }
-        onPress={openAlert}
-      />
+      <Touchable aria-label={labelParts.join(', ')} onPress={openAlert} style={styles.row}>
+        <IconTile icon={ICONS[alert.kind]} />
+        <View style={styles.texts}>
+          <Text variant="strong">{title}</Text>
+          <Text variant="caption">{alert.summary}</Text>
+          <Text variant="caption" color="secondary">{`${parcelTitle} · ${day}`}</Text>
+        </View>
+        {alert.read ? (
+          <Icon name="chevron-right" size={20} color={palette.fieldBorder} />
+        ) : (
+          <View style={[styles.dot, { backgroundColor: palette.icon }]} />
+        )}
+      </Touchable>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  trailing: { alignSelf: 'stretch', alignItems: 'flex-end', gap: spacing.sm, paddingTop: 2 },
-  dot: { width: 10, height: 10, borderRadius: radius.pill },
+  row: { flexDirection: 'row', alignItems: 'center', gap: 10, padding: CARD_PADDING },
+  texts: { flex: 1, gap: 1 },
+  dot: { width: 10, height: 10, marginHorizontal: 5, borderRadius: radius.pill },
 });

@@ -18,7 +18,7 @@ export function WatchCard({ watch }: { watch: Watch }) {
     <Card isPadded={false}>
       <ParcelRow
         parcel={parcel}
-        subtitle={t(active ? 'checked' : 'inactive', { moment: formatMoment(lastCheckedAt) })}
+        subtitle={active ? t('checked', { moment: formatMoment(lastCheckedAt) }) : t('inactive')}
         onPress={() => openParcel(parcel.id)}
         action={
           <IconButton

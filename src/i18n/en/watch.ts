@@ -8,7 +8,7 @@ export const watch: typeof french = {
   unwatch: 'Stop watching {{parcel}}',
   watches: 'Watched parcels',
   checked: 'Checked {{moment}}',
-  inactive: 'Paused, checked {{moment}}',
+  inactive: 'Paused',
   openMap: 'Open the map',
   tabLabel_one: 'Watchlist, {{count}} unread alert',
   tabLabel_other: 'Watchlist, {{count}} unread alerts',

@@ -6,7 +6,7 @@ export const watch = {
   unwatch: 'Ne plus surveiller {{parcel}}',
   watches: 'Parcelles surveillées',
   checked: 'Vérifiée {{moment}}',
-  inactive: 'En pause, vérifiée {{moment}}',
+  inactive: 'En pause',
   openMap: 'Ouvrir la carte',
   tabLabel_one: 'Veille, {{count}} alerte non lue',
   tabLabel_other: 'Veille, {{count}} alertes non lues',

@@ -3,29 +3,24 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../theme';
-import { Button, Text } from '../ui';
+import { Button } from '../ui';
 
 const LEGAL_PAGES = ['terms', 'privacy'] as const;
 
-export function SubscriptionTerms() {
+export function PaywallLinks() {
   const { t } = useTranslation('billing');
   const navigation = useNavigation();
   return (
-    <View>
-      <Text variant="small" color="secondary" isCentered>
-        {t('paywall.terms')}
-      </Text>
-      <View style={styles.links}>
-        {LEGAL_PAGES.map((page) => (
-          <Button
-            key={page}
-            label={t(`paywall.${page}Link`)}
-            variant="text"
-            isCompact
-            onPress={() => navigation.navigate('LegalPage', { page })}
-          />
-        ))}
-      </View>
+    <View style={styles.links}>
+      {LEGAL_PAGES.map((page) => (
+        <Button
+          key={page}
+          label={t(`paywall.${page}Link`)}
+          variant="text"
+          isCompact
+          onPress={() => navigation.navigate('LegalPage', { page })}
+        />
+      ))}
     </View>
   );
 }
@@ -36,5 +31,6 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     justifyContent: 'center',
     columnGap: spacing.xl,
+    marginTop: -spacing.xs,
   },
 });
