@@ -2,7 +2,7 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useQueryClient, type QueryKey } from '@tanstack/react-query';
 import { useCallback } from 'react';
 
-import { usePullToRefresh } from './usePullToRefresh';
+import { usePendingAction } from './usePendingAction';
 
 /**
  * Refetches the stale queries of `queryKeys`, a constant, each time the screen gains focus: a tab
@@ -25,5 +25,6 @@ export function useRefresh(queryKeys: QueryKey[]) {
 
   useFocusEffect(useCallback(() => void refetchQueries({ stale: true }), [refetchQueries]));
 
-  return usePullToRefresh(() => refetchQueries({}));
+  const { isPending, runAction } = usePendingAction(() => refetchQueries({}));
+  return { refreshing: isPending, onRefresh: () => void runAction() };
 }
