@@ -69,9 +69,12 @@ test.each([
   expect(screen.queryByRole('button', { name: 'Étape précédente' })).toBeNull();
 });
 
-test('a lost response is resolved without a tap when the server has the request', async () => {
+test.each([
+  ['a lost response', dropConnection],
+  ['an ID conflict', createRefusal(409, { code: 'idempotency_conflict', message: 'Déjà reçue.' })],
+])('%s is resolved without a tap when the server has the request', async (_, reply) => {
   const server = createWizardServer();
-  server.on('POST /requests', dropConnection);
+  server.on('POST /requests', reply);
   server.on('GET /requests/{id}', buildRequest());
 
   await submitDraft(server);
