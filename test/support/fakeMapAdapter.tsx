@@ -17,6 +17,7 @@ export function createMemoryTileStore() {
     writeText,
     downloadFile: writeText,
     deleteFile: async (name) => void files.delete(name),
+    deleteAllFiles: async () => files.clear(),
   };
   return { ...store, files };
 }

@@ -1,9 +1,10 @@
 import type { TileStore } from '../../../src/adapters/map/types';
 
+const CACHE_NAME = 'tiles';
 const SAVED_AT_HEADER = 'X-Saved-At';
 
 // Cache Storage survives a reload, as files survive a restart of the app.
-const openCache = () => caches.open('tiles');
+const openCache = () => caches.open(CACHE_NAME);
 const getFileUrl = (name: string) => `/tile-files/${name}`;
 
 async function writeText(name: string, text: string): Promise<number> {
@@ -44,5 +45,9 @@ export const browserTileStore: TileStore = {
   async deleteFile(name) {
     const cache = await openCache();
     await cache.delete(getFileUrl(name));
+  },
+
+  async deleteAllFiles() {
+    await caches.delete(CACHE_NAME);
   },
 };

@@ -53,4 +53,9 @@ export const fileTileStore: TileStore = {
     const file = new File(getTileDirectory(), name);
     if (file.exists) file.delete();
   },
+
+  async deleteAllFiles() {
+    const directory = getTileDirectory();
+    if (directory.exists) directory.delete();
+  },
 };

@@ -44,6 +44,7 @@ export interface TileStore {
   /** Resolves to the file's size in bytes. */
   downloadFile(name: string, url: string): Promise<number>;
   deleteFile(name: string): Promise<void>;
+  deleteAllFiles(): Promise<void>;
 }
 
 export interface MapAdapter {
