@@ -1,5 +1,6 @@
 import { getButton, goOffline, openTab, tapButton } from './support/actions';
 import { expect, test } from './support/fixtures';
+import { expectSelectedParcel } from './support/map';
 import {
   createDraft,
   EMPTY_LIST_TEXT,
@@ -91,6 +92,15 @@ test('a request seen only in the list opens after an offline restart', async ({
 
   await expectStatus(page, 'Remise');
   await expect(page.getByText(/^Vous êtes hors ligne/).filter({ visible: true })).toBeVisible();
+});
+
+test('a request links to its parcel on the map', async ({ page, user, dev }) => {
+  const { id } = await dev.createRequest(user.email, { parcelId: PARCEL_IDS.email });
+  await page.goto(`/requests/${id}`);
+
+  await tapButton(page, /Voir la parcelle sur la carte/);
+
+  await expectSelectedParcel(page, 'AD 48');
 });
 
 async function signOut(page) {

@@ -1,5 +1,6 @@
 import { goOffline, openTab, tapButton } from '../support/actions';
 import { expect, test } from '../support/fixtures';
+import { waitForPdf } from '../support/pdf';
 import { saveScreenshot, SMALL_VIEWPORT } from '../support/screenshots';
 import { createDraft, EMPTY_LIST_TEXT, expectStatus, PARCEL_IDS } from '../support/tracking';
 import { API_URL } from '../support/urls';
@@ -182,7 +183,7 @@ test('end of the detail, its PDF and a missing request', async ({ page, user, de
   await expect(page.getByText('Pas de connexion')).toBeVisible();
   await saveScreenshot(page, 'request-pdf-offline');
   await tapButton(page, 'Réessayer');
-  await expect(page.getByTestId('pdf-view')).toBeVisible();
+  await waitForPdf(page);
   await saveScreenshot(page, 'request-pdf');
   await page.setViewportSize(SMALL_VIEWPORT);
   await saveScreenshot(page, 'request-pdf-small');
