@@ -1,4 +1,6 @@
 version: '2'
+run:
+  build-tags: [longfault]
 linters:
   default: standard
   enable: [bodyclose, errorlint, depguard, nilerr, rowserrcheck, unconvert, unparam]
