@@ -16,7 +16,7 @@ const PAGES = [
 export function LegalScreen({ navigation }: ScreenProps<'Legal'>) {
   const { t } = useTranslation('legal');
   return (
-    <Screen header={<Header title={t('title')} left={<BackButton />} />}>
+    <Screen header={<Header title={t('header')} left={<BackButton />} />}>
       <Card isPadded={false}>
         {PAGES.map(([page, icon], index) => (
           <Fragment key={page}>

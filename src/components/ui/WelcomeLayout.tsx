@@ -46,7 +46,7 @@ export function WelcomeLayout({ children, footer, action }: Props) {
 const styles = StyleSheet.create({
   layout: { flex: 1, backgroundColor: colors.midnight },
   // With large text, the footer scrolls instead of covering the page.
-  footer: { flexGrow: 0, maxHeight: '70%' },
+  footer: { flexGrow: 0, flexShrink: 0, maxHeight: '70%' },
   footerContent: { gap: spacing.xs, paddingHorizontal: spacing.xl, paddingTop: spacing.sm },
   action: { position: 'absolute', right: spacing.lg },
 });

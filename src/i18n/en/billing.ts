@@ -74,7 +74,7 @@ export const billing: typeof french = {
     section: 'History',
     empty: 'No purchase yet',
     showMore: 'Show more',
-    emptyHint: 'Your purchases and renewals will appear here.',
+    emptyHint: 'Your purchases will appear here.',
     single_request: 'One request',
     watch_monthly: 'Watch, one month',
     period: '{{start}} to {{end}}',

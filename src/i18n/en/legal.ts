@@ -7,6 +7,7 @@ import { terms } from './legalPages/terms';
 
 export const legal: typeof french = {
   title: 'Legal notices and sources',
+  header: 'Legal notices',
   subtitle: 'Lopin is not the administration',
   operator: {
     title: 'Operator',

@@ -76,7 +76,7 @@ export const billing = {
     section: 'Historique',
     empty: 'Aucun achat pour le moment',
     showMore: 'Voir plus',
-    emptyHint: 'Vos achats et renouvellements apparaîtront ici.',
+    emptyHint: 'Vos achats apparaîtront ici.',
     single_request: 'Une demande',
     watch_monthly: 'Veille, un mois',
     period: 'Du {{start}} au {{end}}',

@@ -6,6 +6,7 @@ import { terms } from './legalPages/terms';
 
 export const legal = {
   title: 'Mentions légales et sources',
+  header: 'Mentions légales',
   subtitle: 'Lopin n’est pas l’administration',
   operator: {
     title: 'Éditeur',
