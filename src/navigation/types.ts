@@ -2,7 +2,7 @@ import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
-export type LegalPageName = 'terms' | 'privacy' | 'sources' | 'freeRoute' | 'independence';
+type LegalPageName = 'terms' | 'privacy' | 'sources' | 'freeRoute' | 'independence';
 
 export type TabParamList = {
   Map: { parcelId?: string } | undefined;
