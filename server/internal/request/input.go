@@ -8,7 +8,6 @@ import (
 	"unicode/utf8"
 
 	"github.com/google/uuid"
-	"golang.org/x/text/unicode/norm"
 
 	"lopin/internal/apperror"
 	"lopin/internal/cerfa"
@@ -46,9 +45,10 @@ type Input struct {
 	ConfirmDuplicate bool   `json:"-"`
 }
 
+// normalize gives the texts as the form prints them, so that the rules see no invisible character.
 func (input Input) normalize() Input {
-	input.ReasonText = norm.NFC.String(strings.TrimSpace(strings.ReplaceAll(input.ReasonText, "\r\n", "\n")))
-	input.LotNumbers = norm.NFC.String(strings.Join(strings.Fields(input.LotNumbers), " "))
+	input.ReasonText = strings.TrimSpace(cerfa.NormalizeText(input.ReasonText))
+	input.LotNumbers = strings.Join(strings.Fields(cerfa.NormalizeText(input.LotNumbers)), " ")
 	return input
 }
 

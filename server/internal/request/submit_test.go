@@ -106,6 +106,8 @@ func TestSubmitRefusesInvalidInputByField(t *testing.T) {
 		code, field string
 	}{
 		"canvassing":      {func(input *request.Input) { input.ReasonText = "publipostage de voisins" }, "canvassing", "reasonText"},
+		"soft hyphen":     {func(input *request.Input) { input.ReasonText = "publi\u00adpostage de voisins" }, "canvassing", "reasonText"},
+		"invisible text":  {func(input *request.Input) { input.ReasonText = strings.Repeat("\u200b", 20) }, "reason_too_short", "reasonText"},
 		"19 characters":   {func(input *request.Input) { input.ReasonText = "  " + strings.Repeat("e\u0301", 19) }, "reason_too_short", "reasonText"},
 		"501 characters":  {func(input *request.Input) { input.ReasonText = strings.Repeat("a", 501) }, "reason_too_long", "reasonText"},
 		"9 points":        {func(input *request.Input) { input.Signature = newSignature(9) }, "signature_too_short", "signature"},
