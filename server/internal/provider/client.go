@@ -81,7 +81,7 @@ func (c *Client) GetJSON(ctx context.Context, path string, query url.Values, res
 	if err != nil {
 		return err
 	}
-	return c.Fail(json.Unmarshal(body, result))
+	return c.Fail(decodeJSON(body, result))
 }
 
 // PostJSON sends payload to path and decodes the response into result. It merges and retries calls as Get does.
@@ -94,7 +94,7 @@ func (c *Client) PostJSON(ctx context.Context, path string, payload, result any)
 	if err != nil {
 		return err
 	}
-	return c.Fail(json.Unmarshal(body, result))
+	return c.Fail(decodeJSON(body, result))
 }
 
 // Download streams the file at an absolute URL. Only ctx bounds its duration, and nothing bounds its size.
@@ -157,4 +157,15 @@ func (c *Client) send(ctx context.Context, method, requestURL string, payload []
 		return nil, errors.Join(&StatusError{StatusCode: response.StatusCode}, response.Body.Close())
 	}
 	return response.Body, nil
+}
+
+// decodeJSON recovers because the GeoJSON decoder panics on a null member of a collection,
+// and callers decode in goroutines, where a panic would end the process.
+func decodeJSON(body []byte, result any) (err error) {
+	defer func() {
+		if recovered := recover(); recovered != nil {
+			err = fmt.Errorf("decode response: panic: %v", recovered)
+		}
+	}()
+	return json.Unmarshal(body, result)
 }

@@ -10,10 +10,12 @@ import (
 	"testing/synctest"
 	"time"
 
+	"github.com/paulmach/orb/geojson"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
 	"lopin/internal/provider"
+	"lopin/internal/provider/providertest"
 )
 
 // handlerTransport answers in process, so that synctest's fake clock applies.
@@ -140,4 +142,10 @@ func TestOversizedResponseIsAFailure(t *testing.T) {
 func TestInvalidJSONIsAFailure(t *testing.T) {
 	client := newClient(func(w http.ResponseWriter, _ *http.Request) { _, _ = w.Write([]byte("<html>")) })
 	assert.ErrorIs(t, client.GetJSON(t.Context(), "/", nil, &struct{}{}), provider.ErrUnavailable)
+}
+
+func TestGeometryThatPanicsItsDecoderIsAFailure(t *testing.T) {
+	client := newClient(providertest.Respond([]byte(`{"type":"GeometryCollection","geometries":[null]}`)))
+
+	assert.ErrorIs(t, client.GetJSON(t.Context(), "/", nil, &geojson.Geometry{}), provider.ErrUnavailable)
 }
