@@ -20,6 +20,12 @@ func (System) Now() time.Time {
 // Paris is the time zone of calendar months, deadlines and printed dates.
 var Paris = mustLoadLocation("Europe/Paris")
 
+// StartOfDay returns the first instant of the Paris day that contains t.
+func StartOfDay(t time.Time) time.Time {
+	year, month, day := t.In(Paris).Date()
+	return time.Date(year, month, day, 0, 0, 0, 0, Paris)
+}
+
 // StartOfMonth returns the first instant of the Paris month that contains t.
 func StartOfMonth(t time.Time) time.Time {
 	year, month, _ := t.In(Paris).Date()

@@ -8,8 +8,8 @@ import (
 	"github.com/riverqueue/river/rivertype"
 )
 
-// BatchQueue takes imports and other long jobs, so that they never delay an email.
-const BatchQueue = "batch"
+// batchQueue takes imports and other long jobs, so that they never delay an email.
+const batchQueue = "batch"
 
 // Registry collects the workers and schedules of the domain packages.
 type Registry struct {
@@ -26,11 +26,11 @@ func Register[T river.JobArgs](registry *Registry, timeout time.Duration, work f
 	river.AddWorker(registry.workers, &worker[T]{timeout: timeout, work: work})
 }
 
-// Schedule enqueues args on BatchQueue at start-up and then at every interval, unless such a job is unfinished.
+// Schedule enqueues args on batchQueue at start-up and then at every interval, unless such a job is unfinished.
 // River's timer restarts with the process, so the worker itself decides whether its work is due.
 func (r *Registry) Schedule(interval time.Duration, args river.JobArgs) {
 	options := &river.InsertOpts{
-		Queue:       BatchQueue,
+		Queue:       batchQueue,
 		MaxAttempts: 5,
 		UniqueOpts: river.UniqueOpts{ByState: []rivertype.JobState{
 			rivertype.JobStateAvailable, rivertype.JobStatePending, rivertype.JobStateRetryable,

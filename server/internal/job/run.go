@@ -31,7 +31,7 @@ func Run(ctx context.Context, db *gorm.DB, databaseURL string, registry *Registr
 		PeriodicJobs: registry.periodicJobs,
 		Queues: map[string]river.QueueConfig{
 			river.QueueDefault: {MaxWorkers: 8},
-			BatchQueue:         {MaxWorkers: 3},
+			batchQueue:         {MaxWorkers: 3},
 		},
 		// A job of a killed instance runs again after this delay, or after its own timeout if that is longer.
 		RescueStuckJobsAfter: 2 * time.Minute,

@@ -84,11 +84,8 @@ func (f *fixture) ServeHTTP(writer http.ResponseWriter, request *http.Request) {
 
 // signIn creates a user whose session lasts 30 days, and registers deviceToken in English.
 func (f *fixture) signIn(deviceToken string) session {
-	created := session{id: uuid.New(), userID: accounttest.CreateUser(f.t, f.db).ID}
-	require.NoError(f.t, f.db.Exec(
-		"INSERT INTO sessions (id, user_id, token_hash, created_at, expires_at) VALUES (?, ?, ?, ?, ?)",
-		created.id, created.userID, created.id[:], f.clock.Now(), f.clock.Now().AddDate(0, 0, 30),
-	).Error)
+	userID := accounttest.CreateUser(f.t, f.db).ID
+	created := session{id: accounttest.CreateSession(f.t, f.db, userID, f.clock.Now().AddDate(0, 0, 30)), userID: userID}
 	require.NoError(f.t, f.service.SetToken(f.t.Context(), created.id, deviceToken, locale.English))
 	return created
 }

@@ -32,7 +32,7 @@ type Deadline struct {
 }
 
 func (d Deadline) IsOverdue(now time.Time) bool {
-	return getStartOfDay(now).After(d.ResponseDueOn)
+	return clock.StartOfDay(now).After(d.ResponseDueOn)
 }
 
 // GetDeadline returns nil unless the request has left and awaits the office's reply.
@@ -98,9 +98,4 @@ func addMonths(t time.Time, monthCount int) time.Time {
 	monthStart := clock.StartOfMonth(t).AddDate(0, monthCount, 0)
 	dayCount := monthStart.AddDate(0, 1, -1).Day()
 	return monthStart.AddDate(0, 0, min(t.In(clock.Paris).Day(), dayCount)-1)
-}
-
-func getStartOfDay(t time.Time) time.Time {
-	year, month, day := t.In(clock.Paris).Date()
-	return time.Date(year, month, day, 0, 0, 0, 0, clock.Paris)
 }

@@ -45,7 +45,7 @@ func TestDeadlineIsAnEstimateUntilTheDeliveryReport(t *testing.T) {
 	assert.True(t, sent.GetDeadline().IsEstimate)
 	f.clock.Advance(2 * day)
 
-	delivered := f.report(sent, mail.Delivered)
+	delivered := f.applyReport(sent, mail.Delivered)
 
 	assert.False(t, delivered.GetDeadline().IsEstimate)
 	assert.Equal(t, newParisTime(2027, time.February, 17, 0), delivered.GetDeadline().ResponseDueOn)
@@ -54,15 +54,15 @@ func TestDeadlineIsAnEstimateUntilTheDeliveryReport(t *testing.T) {
 func TestDeadlineOfABouncedRequestRunsFromPostingToTheReply(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
-	ready := f.move(f.report(f.report(f.submitAndSend(), mail.Delivered), mail.Failed), request.StatusReadyToPost)
+	ready := f.setStatuses(f.applyReport(f.applyReport(f.submitAndSend(), mail.Delivered), mail.Failed), request.StatusReadyToPost)
 	assert.Nil(t, ready.GetDeadline())
 	f.clock.Advance(5 * day)
 
-	posted := f.move(ready, request.StatusPosted)
+	posted := f.setStatuses(ready, request.StatusPosted)
 
 	assert.True(t, posted.GetDeadline().IsEstimate)
 	assert.Equal(t, newParisTime(2027, time.February, 20, 0), posted.GetDeadline().ResponseDueOn)
-	notified := f.move(posted, request.StatusTakenInCharge, request.StatusNotified)
+	notified := f.setStatuses(posted, request.StatusTakenInCharge, request.StatusNotified)
 	assert.Nil(t, notified.GetDeadline())
 }
 
@@ -85,7 +85,7 @@ func TestReminderIsNotRepeatedAfterALaterStep(t *testing.T) {
 	sent := f.submitAndSend()
 	f.sendRemindersAt(newParisTime(2027, time.February, 15, 10))
 
-	f.undo(f.move(sent, request.StatusTakenInCharge))
+	f.undo(f.setStatuses(sent, request.StatusTakenInCharge))
 	f.sendRemindersAt(newParisTime(2027, time.February, 16, 10))
 
 	assert.Equal(t, []string{reminderTitle}, f.listPushTitles())
@@ -94,7 +94,7 @@ func TestReminderIsNotRepeatedAfterALaterStep(t *testing.T) {
 func TestAnsweredRequestGetsNoReminder(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
-	f.move(f.submit(postalParcelID), request.StatusPosted, request.StatusTakenInCharge, request.StatusNotified)
+	f.setStatuses(f.submit(postalParcelID), request.StatusPosted, request.StatusTakenInCharge, request.StatusNotified)
 
 	f.sendRemindersAt(newParisTime(2027, time.February, 15, 10))
 
@@ -104,7 +104,7 @@ func TestAnsweredRequestGetsNoReminder(t *testing.T) {
 func TestFollowUpLetterIsAvailableTheDayAfterTheResponseDate(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
-	posted := f.move(f.submit(noOfficeParcelID), request.StatusPosted)
+	posted := f.setStatuses(f.submit(noOfficeParcelID), request.StatusPosted)
 	f.clock.Set(newParisTime(2027, time.February, 15, 23))
 	_, err := f.service.RenderFollowUp(f.ctx, f.user.ID, posted.ID)
 	require.ErrorIs(t, err, request.ErrNotOverdue)

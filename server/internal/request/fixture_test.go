@@ -94,18 +94,14 @@ func newFixture(t testing.TB) *fixture {
 		DB: db, Clock: f.clock, Queue: queue, Parcels: f.providers, Offices: f.providers, Forms: f.providers, Mail: f.sender,
 		Push: &push.Service{DB: db, Clock: f.clock, Queue: queue},
 	}
-	return f.withNewUser(t)
+	return f.addUser(t)
 }
 
-// withNewUser returns a fixture for another user of the same service.
-func (f fixture) withNewUser(t testing.TB) *fixture {
+// addUser returns a fixture for another user of the same service.
+func (f fixture) addUser(t testing.TB) *fixture {
 	t.Helper()
 	f.user = accounttest.CreateUser(t, f.db)
-	sessionID := uuid.New()
-	require.NoError(t, f.db.Exec(
-		"INSERT INTO sessions (id, user_id, token_hash, created_at, expires_at) VALUES (?, ?, ?, now(), 'infinity')",
-		sessionID, f.user.ID, sessionID[:],
-	).Error)
+	sessionID := accounttest.CreateSession(t, f.db, f.user.ID, f.clock.Now().AddDate(100, 0, 0))
 	require.NoError(t, f.service.Push.SetToken(f.ctx, sessionID, f.user.ID.String(), locale.English))
 	return &f
 }
@@ -162,29 +158,29 @@ func (f *fixture) sendMail(target request.Request) time.Duration {
 func (f *fixture) submitAndSend() request.Request {
 	submitted := f.submit(emailParcelID)
 	f.sendMail(submitted)
-	return f.reload(submitted)
+	return f.reloadRequest(submitted)
 }
 
-func (f *fixture) report(target request.Request, outcome mail.Outcome) request.Request {
+func (f *fixture) applyReport(target request.Request, outcome mail.Outcome) request.Request {
 	require.NoError(f.t, f.service.ApplyReport(f.ctx, mail.Report{Token: *target.ReportToken, Outcome: outcome}))
-	return f.reload(target)
+	return f.reloadRequest(target)
 }
 
-func (f *fixture) move(target request.Request, statuses ...request.Status) request.Request {
+func (f *fixture) setStatuses(target request.Request, statuses ...request.Status) request.Request {
 	for _, status := range statuses {
 		_, err := f.service.SetStatus(f.ctx, f.user.ID, target.ID, status)
 		require.NoError(f.t, err)
 	}
-	return f.reload(target)
+	return f.reloadRequest(target)
 }
 
 func (f *fixture) undo(target request.Request) request.Request {
 	_, err := f.service.Undo(f.ctx, f.user.ID, target.ID)
 	require.NoError(f.t, err)
-	return f.reload(target)
+	return f.reloadRequest(target)
 }
 
-func (f *fixture) reload(target request.Request) request.Request {
+func (f *fixture) reloadRequest(target request.Request) request.Request {
 	stored, err := f.service.Get(f.ctx, f.user.ID, target.ID)
 	require.NoError(f.t, err)
 	return stored

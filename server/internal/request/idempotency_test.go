@@ -86,7 +86,7 @@ func TestReplaySucceedsWithProvidersDownAndTheLimitReached(t *testing.T) {
 	replayed, err := f.trySubmit(input)
 
 	require.NoError(t, err)
-	assert.Equal(t, f.reload(first), replayed)
+	assert.Equal(t, f.reloadRequest(first), replayed)
 }
 
 func TestReplayMayChangeConfirmDuplicate(t *testing.T) {
@@ -121,7 +121,7 @@ func TestAnotherUsersIDIsNotFoundAndCostsNothing(t *testing.T) {
 	input := newInput(emailParcelID)
 	_, err := f.trySubmit(input)
 	require.NoError(t, err)
-	other := f.withNewUser(t)
+	other := f.addUser(t)
 	other.grantCredits(1)
 
 	result, err := other.trySubmit(input)

@@ -52,7 +52,7 @@ func TestRandomHistoriesKeepTransitionsCreditsAndLimitsLegal(t *testing.T) {
 	shared.service.DailyMailLimit = 1_000_000
 
 	rapid.Check(t, func(rt *rapid.T) {
-		m := &model{fixture: shared.withNewUser(t), creditedByPeriod: map[string]bool{}}
+		m := &model{fixture: shared.addUser(t), creditedByPeriod: map[string]bool{}}
 		m.t = rt
 		m.clock.Set(rapid.SampledFrom(startTimes).Draw(rt, "start"))
 		rt.Repeat(map[string]func(*rapid.T){
@@ -101,7 +101,7 @@ func (m *model) receiveReport(t *rapid.T) {
 	if target.ReportToken == nil {
 		t.Skip("postal request")
 	}
-	m.report(target, rapid.SampledFrom([]mail.Outcome{mail.Delivered, mail.Failed, mail.Delayed}).Draw(t, "outcome"))
+	m.applyReport(target, rapid.SampledFrom([]mail.Outcome{mail.Delivered, mail.Failed, mail.Delayed}).Draw(t, "outcome"))
 }
 
 func (m *model) takeStep(t *rapid.T) {
@@ -156,7 +156,7 @@ func (m *model) drawRequest(t *rapid.T, isFavoured func(request.Request) bool) r
 
 func (m *model) checkInvariants(t *rapid.T) {
 	// Events have sequential IDs and requests random ones, so this order is the same when a seed is replayed.
-	m.requests = m.list(0, 1000).Requests
+	m.requests = m.listPage(0, 1000).Requests
 	slices.SortFunc(m.requests, func(a, b request.Request) int { return int(b.Events[0].ID - a.Events[0].ID) })
 	m.checkTransitions(t)
 	m.checkCredits(t)

@@ -13,7 +13,7 @@ import (
 	"lopin/internal/request"
 )
 
-func (f *fixture) list(offset, limit int) request.Page {
+func (f *fixture) listPage(offset, limit int) request.Page {
 	page, err := f.service.List(f.ctx, f.user.ID, offset, limit)
 	require.NoError(f.t, err)
 	return page
@@ -27,10 +27,10 @@ func TestListOrdersByStatusThenNewestAcrossPages(t *testing.T) {
 	f.clock.Advance(time.Hour)
 	newer := f.submit(postalParcelID)
 	f.clock.Advance(time.Hour)
-	posted := f.move(f.submit(postalParcelID), request.StatusPosted)
+	posted := f.setStatuses(f.submit(postalParcelID), request.StatusPosted)
 	submitted := f.submit(emailParcelID)
 
-	firstPage, secondPage := f.list(0, 3), f.list(3, 3)
+	firstPage, secondPage := f.listPage(0, 3), f.listPage(3, 3)
 
 	var ids []uuid.UUID
 	for _, listed := range append(firstPage.Requests, secondPage.Requests...) {
@@ -47,11 +47,11 @@ func TestListQueryCountDoesNotGrowWithThePage(t *testing.T) {
 	f.submitMany(5)
 	queryCount := 0
 	require.NoError(t, f.db.Callback().Query().Register("count", func(*gorm.DB) { queryCount++ }))
-	f.list(0, 1)
+	f.listPage(0, 1)
 	singleRowQueryCount := queryCount
 	require.Positive(t, singleRowQueryCount)
 
-	f.list(0, 5)
+	f.listPage(0, 5)
 
 	assert.Equal(t, 2*singleRowQueryCount, queryCount)
 }
@@ -59,8 +59,8 @@ func TestListQueryCountDoesNotGrowWithThePage(t *testing.T) {
 func TestAnotherUsersRequestIsNotFound(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
-	id := f.move(f.submit(postalParcelID), request.StatusPosted).ID
-	other := f.withNewUser(t)
+	id := f.setStatuses(f.submit(postalParcelID), request.StatusPosted).ID
+	other := f.addUser(t)
 
 	_, getErr := f.service.Get(f.ctx, other.user.ID, id)
 	_, formErr := f.service.GetForm(f.ctx, other.user.ID, id)
@@ -71,5 +71,5 @@ func TestAnotherUsersRequestIsNotFound(t *testing.T) {
 	for _, err := range []error{getErr, formErr, statusErr, undoErr, followUpErr} {
 		assert.ErrorIs(t, err, apperror.ErrNotFound)
 	}
-	assert.Zero(t, other.list(0, 10).TotalCount)
+	assert.Zero(t, other.listPage(0, 10).TotalCount)
 }

@@ -74,7 +74,7 @@ func TestFailedRequestCountsNeitherInTheQuotaNorAsARepeat(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
 
-	f.report(f.submitAndSend(), mail.Failed)
+	f.applyReport(f.submitAndSend(), mail.Failed)
 
 	assert.Zero(t, f.getQuota())
 	submittedAt, err := f.service.GetRecentSubmission(f.ctx, f.user.ID, emailParcelID)

@@ -10,11 +10,12 @@ import (
 
 	"github.com/google/uuid"
 
+	"lopin/internal/clock"
 	"lopin/internal/mail"
 )
 
 const (
-	DefaultDailyMailLimit = 50
+	defaultDailyMailLimit = 50
 
 	// The delay doubles from minRetryDelay to maxRetryDelay, so the attempts span about a day.
 	maxSendAttempts = 100
@@ -39,7 +40,7 @@ func (s *Service) SendMail(ctx context.Context, userID, id uuid.UUID) (retryDela
 		return 0, nil
 	case errors.Is(err, errDailyMailLimit):
 		now := s.Clock.Now()
-		return getStartOfDay(now).AddDate(0, 0, 1).Sub(now), nil
+		return clock.StartOfDay(now).AddDate(0, 0, 1).Sub(now), nil
 	case err != nil:
 		return 0, ignoreDeleted(err)
 	}
@@ -101,7 +102,7 @@ func (s *Service) startAttempt(ctx context.Context, userID, id uuid.UUID) (mail.
 
 // countOfficeMail counts the request against today's limit of its office, once however many attempts it takes.
 func (s *Service) countOfficeMail(u update) error {
-	today := getStartOfDay(u.now)
+	today := clock.StartOfDay(u.now)
 	if lastAttemptAt := u.request.LastAttemptAt; lastAttemptAt != nil && !lastAttemptAt.Before(today) {
 		return nil
 	}
@@ -111,7 +112,7 @@ func (s *Service) countOfficeMail(u update) error {
 			day_start = greatest(stored.day_start, excluded.day_start),
 			message_count = CASE WHEN stored.day_start < excluded.day_start THEN 1 ELSE stored.message_count + 1 END
 		WHERE stored.day_start < excluded.day_start OR stored.message_count < ?`,
-		u.request.Office.Email, today, cmp.Or(s.DailyMailLimit, DefaultDailyMailLimit),
+		u.request.Office.Email, today, cmp.Or(s.DailyMailLimit, defaultDailyMailLimit),
 	)
 	if result.Error != nil {
 		return fmt.Errorf("count mail to office %s: %w", u.request.Office.ID, result.Error)

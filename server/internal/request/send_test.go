@@ -68,12 +68,12 @@ func TestRequestStaysQueuedUntilTheRelayIsBack(t *testing.T) {
 	f.sender.SetError(errRelayDown)
 	assert.Equal(t, 2*time.Second, f.sendMail(queued))
 	assert.Equal(t, 4*time.Second, f.sendMail(queued))
-	assert.Nil(t, f.reload(queued).SentAt)
+	assert.Nil(t, f.reloadRequest(queued).SentAt)
 
 	f.sender.SetError(nil)
 
 	assert.Zero(t, f.sendMail(queued))
-	assert.NotNil(t, f.reload(queued).SentAt)
+	assert.NotNil(t, f.reloadRequest(queued).SentAt)
 }
 
 func TestRequestFailsAndIsRefundedAfterADayOfRetries(t *testing.T) {
@@ -89,7 +89,7 @@ func TestRequestFailsAndIsRefundedAfterADayOfRetries(t *testing.T) {
 	}
 
 	assert.Greater(t, f.clock.Now().Sub(queued.CreatedAt), 20*time.Hour)
-	assert.Equal(t, request.StatusFailed, f.reload(queued).Status)
+	assert.Equal(t, request.StatusFailed, f.reloadRequest(queued).Status)
 	assert.Equal(t, 1, f.countCredits())
 }
 
@@ -110,13 +110,13 @@ func TestReportThatOvertakesTheSendEndsTheRetries(t *testing.T) {
 	f := newFixture(t)
 	queued := f.submit(emailParcelID)
 	f.service.Mail = senderFunc(func(context.Context, mail.Message) error {
-		f.report(queued, mail.Delivered)
+		f.applyReport(queued, mail.Delivered)
 		return errRelayDown
 	})
 
 	assert.Zero(t, f.sendMail(queued))
 
-	delivered := f.reload(queued)
+	delivered := f.reloadRequest(queued)
 	assert.Equal(t, request.StatusDelivered, delivered.Status)
 	assert.NotNil(t, delivered.SentAt)
 }
@@ -135,14 +135,14 @@ func TestSendIsRecordedDespiteAShutdown(t *testing.T) {
 	_, err := f.service.SendMail(ctx, f.user.ID, queued.ID)
 
 	require.NoError(t, err)
-	assert.NotNil(t, f.reload(queued).SentAt)
+	assert.NotNil(t, f.reloadRequest(queued).SentAt)
 }
 
 func TestMailOverTheOfficesDailyLimitWaitsForMidnight(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
 	f.service.DailyMailLimit = 1
-	f.withNewUser(t).submitAndSend()
+	f.addUser(t).submitAndSend()
 	queued := f.submit(emailParcelID)
 
 	retryDelay := f.sendMail(queued)

@@ -44,7 +44,7 @@ type Service struct {
 	Forms   FormFiller
 	Mail    mail.Sender
 	Push    *push.Service
-	// DailyMailLimit caps the emails to one office address per Paris day. Zero means DefaultDailyMailLimit.
+	// DailyMailLimit caps the emails to one office address per Paris day. Zero means defaultDailyMailLimit.
 	DailyMailLimit int
 }
 

@@ -21,7 +21,7 @@ func TestSubmitToAnEmailOfficeSpendsTheMonthlyCreditAndQueuesOneJob(t *testing.T
 	t.Parallel()
 	f := newFixture(t)
 
-	stored := f.reload(f.submit(emailParcelID))
+	stored := f.reloadRequest(f.submit(emailParcelID))
 
 	assert.Equal(t, request.StatusSubmitted, stored.Status)
 	assert.Equal(t, request.ChannelEmail, stored.Channel)
@@ -34,7 +34,7 @@ func TestSubmitToAPostalOfficeIsReadyToPost(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
 
-	stored := f.reload(f.submit(postalParcelID))
+	stored := f.reloadRequest(f.submit(postalParcelID))
 
 	assert.Equal(t, request.StatusReadyToPost, stored.Status)
 	assert.Equal(t, request.ChannelPost, stored.Channel)
@@ -46,7 +46,7 @@ func TestSubmitWithoutAListedOfficeIsReadyToPost(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
 
-	stored := f.reload(f.submit(noOfficeParcelID))
+	stored := f.reloadRequest(f.submit(noOfficeParcelID))
 
 	assert.Equal(t, request.StatusReadyToPost, stored.Status)
 	assert.Nil(t, stored.Office)
@@ -89,7 +89,7 @@ func TestSubmitRecordsTheMandateVersionAndTheFormHash(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
 
-	stored := f.reload(f.submit(postalParcelID))
+	stored := f.reloadRequest(f.submit(postalParcelID))
 
 	pdf, err := f.service.GetForm(f.ctx, f.user.ID, stored.ID)
 	require.NoError(t, err)

@@ -22,7 +22,7 @@ func TestPostalRouteRecordsEachStep(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
 
-	notified := f.move(f.submit(postalParcelID), request.StatusPosted, request.StatusTakenInCharge, request.StatusNotified)
+	notified := f.setStatuses(f.submit(postalParcelID), request.StatusPosted, request.StatusTakenInCharge, request.StatusNotified)
 
 	assert.Equal(t, []request.Status{"ready_to_post", "posted", "taken_in_charge", "notified"}, listEventStatuses(notified))
 	assert.Empty(t, notified.ListAllowedStatuses(request.SourceUser, f.clock.Now()))
@@ -48,7 +48,7 @@ func TestUserMayMoveOn24HoursAfterSendingWithoutAReport(t *testing.T) {
 
 	f.sendMail(queued)
 
-	sent := f.reload(queued)
+	sent := f.reloadRequest(queued)
 	assert.Empty(t, sent.ListAllowedStatuses(request.SourceUser, f.clock.Now().Add(day-time.Second)))
 	assert.Equal(t, []request.Status{request.StatusTakenInCharge}, sent.ListAllowedStatuses(request.SourceUser, f.clock.Now().Add(day)))
 }
@@ -57,7 +57,7 @@ func TestUndoRevertsOneStepOnly(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
 
-	undone := f.undo(f.move(f.submit(postalParcelID), request.StatusPosted, request.StatusTakenInCharge))
+	undone := f.undo(f.setStatuses(f.submit(postalParcelID), request.StatusPosted, request.StatusTakenInCharge))
 
 	assert.Equal(t, []request.Status{"ready_to_post", "posted"}, listEventStatuses(undone))
 	_, err := f.service.Undo(f.ctx, f.user.ID, undone.ID)
@@ -70,16 +70,16 @@ func TestSubmitAndReportsCannotBeUndone(t *testing.T) {
 	sent := f.submitAndSend()
 
 	assert.False(t, sent.CanUndo)
-	assert.False(t, f.report(sent, mail.Delivered).CanUndo)
+	assert.False(t, f.applyReport(sent, mail.Delivered).CanUndo)
 }
 
 func TestPostingAFailedRequestIsFreeAndCountsFromThatDay(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
-	failed := f.report(f.submitAndSend(), mail.Failed)
+	failed := f.applyReport(f.submitAndSend(), mail.Failed)
 	f.clock.Advance(8 * day)
 
-	ready := f.move(failed, request.StatusReadyToPost)
+	ready := f.setStatuses(failed, request.StatusReadyToPost)
 
 	assert.Equal(t, request.ChannelPost, ready.Channel)
 	assert.Equal(t, 1, f.countCredits())
@@ -89,19 +89,19 @@ func TestPostingAFailedRequestIsFreeAndCountsFromThatDay(t *testing.T) {
 func TestPostingAFailedRequestChecksTheLimits(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
-	failed := f.report(f.submitAndSend(), mail.Failed)
+	failed := f.applyReport(f.submitAndSend(), mail.Failed)
 	f.submitMany(5)
 
 	_, err := f.service.SetStatus(f.ctx, f.user.ID, failed.ID, request.StatusReadyToPost)
 
 	require.ErrorIs(t, err, request.ErrWeeklyLimit)
-	assert.Equal(t, failed, f.reload(failed))
+	assert.Equal(t, failed, f.reloadRequest(failed))
 }
 
 func TestUndoBackToFailedRefundsNothingMore(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
-	ready := f.move(f.report(f.submitAndSend(), mail.Failed), request.StatusReadyToPost)
+	ready := f.setStatuses(f.applyReport(f.submitAndSend(), mail.Failed), request.StatusReadyToPost)
 
 	undone := f.undo(ready)
 
@@ -115,7 +115,7 @@ func TestDeliveryReportNotifiesOnce(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
 
-	delivered := f.report(f.report(f.submitAndSend(), mail.Delivered), mail.Delivered)
+	delivered := f.applyReport(f.applyReport(f.submitAndSend(), mail.Delivered), mail.Delivered)
 
 	assert.Equal(t, []request.Status{"submitted", "delivered"}, listEventStatuses(delivered))
 	assert.Equal(t, []string{"Request delivered"}, f.listPushTitles())
@@ -125,10 +125,10 @@ func TestDeliveryReportNotifiesOnce(t *testing.T) {
 func TestDuplicateBounceRefundsAndNotifiesOnce(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
-	failed := f.report(f.submitAndSend(), mail.Failed)
+	failed := f.applyReport(f.submitAndSend(), mail.Failed)
 	f.submit(postalParcelID)
 
-	f.report(failed, mail.Failed)
+	f.applyReport(failed, mail.Failed)
 
 	assert.Zero(t, f.countCredits())
 	assert.Equal(t, []string{"Request not delivered"}, f.listPushTitles())
@@ -139,7 +139,7 @@ func TestBounceWinsOverADeliveryInEitherOrder(t *testing.T) {
 	f := newFixture(t)
 
 	for _, outcomes := range [][2]mail.Outcome{{mail.Delivered, mail.Failed}, {mail.Failed, mail.Delivered}} {
-		result := f.report(f.report(f.submitAndSend(), outcomes[0]), outcomes[1])
+		result := f.applyReport(f.applyReport(f.submitAndSend(), outcomes[0]), outcomes[1])
 
 		assert.Equal(t, request.StatusFailed, result.Status)
 		assert.Equal(t, 1, f.countCredits())
@@ -151,7 +151,7 @@ func TestDelayReportChangesNothing(t *testing.T) {
 	f := newFixture(t)
 	sent := f.submitAndSend()
 
-	assert.Equal(t, sent, f.report(sent, mail.Delayed))
+	assert.Equal(t, sent, f.applyReport(sent, mail.Delayed))
 }
 
 func TestReportWithAnUnknownTokenIsIgnored(t *testing.T) {
@@ -161,14 +161,14 @@ func TestReportWithAnUnknownTokenIsIgnored(t *testing.T) {
 
 	require.NoError(t, f.service.ApplyReport(f.ctx, mail.Report{Token: mail.NewReportToken(), Outcome: mail.Failed}))
 
-	assert.Equal(t, sent, f.reload(sent))
+	assert.Equal(t, sent, f.reloadRequest(sent))
 }
 
 func TestBounceAfterTheUsersStepTakesEffectOnUndo(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
-	taken := f.move(f.report(f.submitAndSend(), mail.Delivered), request.StatusTakenInCharge)
-	require.Equal(t, request.StatusTakenInCharge, f.report(taken, mail.Failed).Status)
+	taken := f.setStatuses(f.applyReport(f.submitAndSend(), mail.Delivered), request.StatusTakenInCharge)
+	require.Equal(t, request.StatusTakenInCharge, f.applyReport(taken, mail.Failed).Status)
 	require.Zero(t, f.countCredits())
 
 	undone := f.undo(taken)

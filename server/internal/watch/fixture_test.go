@@ -119,10 +119,9 @@ func newFixture(t testing.TB) *fixture {
 }
 
 func (f *fixture) createSubscriber() uuid.UUID {
-	userID, sessionID := accounttest.CreateUser(f.t, f.DB).ID, uuid.New()
+	userID := accounttest.CreateUser(f.t, f.DB).ID
 	f.setSubscriptionEnd(userID, f.clock.Now().AddDate(0, 1, 0))
-	f.executeSQL("INSERT INTO sessions (id, user_id, token_hash, created_at, expires_at) VALUES (?, ?, uuid_send(gen_random_uuid()), ?, 'infinity')",
-		sessionID, userID, f.clock.Now())
+	sessionID := accounttest.CreateSession(f.t, f.DB, userID, f.clock.Now().AddDate(1, 0, 0))
 	require.NoError(f.t, f.Push.SetToken(f.t.Context(), sessionID, "ExponentPushToken["+sessionID.String()+"]", locale.French))
 	return userID
 }

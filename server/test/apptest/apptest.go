@@ -23,11 +23,10 @@ import (
 	"lopin/internal/database/databasetest"
 )
 
-// LoadTown returns the town that all tests share, as it never changes.
-var LoadTown = sync.OnceValue(func() *town.Town {
+func init() {
+	// The default mode prints every route.
 	gin.SetMode(gin.ReleaseMode)
-	return town.New()
-})
+}
 
 // Server has the fake offices and no sales. It works no job until StartJobs.
 type Server struct {
@@ -50,7 +49,7 @@ func WithSetting(name, value string) Option {
 func Start(t testing.TB, options ...Option) *Server {
 	t.Helper()
 	clock := clocktest.New()
-	standIns, err := standin.Start(clock, LoadTown(), relay.Config{})
+	standIns, err := standin.Start(clock, town.New(), relay.Config{})
 	require.NoError(t, err)
 	t.Cleanup(func() { assert.NoError(t, standIns.Close()) })
 

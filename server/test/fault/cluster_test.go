@@ -13,6 +13,7 @@ import (
 	"lopin/dev/relay"
 	"lopin/dev/seed"
 	"lopin/dev/standin"
+	"lopin/dev/town"
 	"lopin/internal/app"
 	"lopin/internal/clock"
 	"lopin/internal/config"
@@ -57,7 +58,7 @@ func newCluster(t *testing.T, databaseURL string, relayConfig relay.Config) *clu
 
 // startStandIns withholds the sales dataset, which the instances would otherwise import in every test.
 func startStandIns(t *testing.T, relayConfig relay.Config) *standin.StandIns {
-	standIns, err := standin.Start(clock.System{}, apptest.LoadTown(), relayConfig)
+	standIns, err := standin.Start(clock.System{}, town.New(), relayConfig)
 	require.NoError(t, err)
 	t.Cleanup(func() { assert.NoError(t, standIns.Close()) })
 	require.NoError(t, standIns.SetFailure("sales", standin.ServerError))

@@ -12,6 +12,7 @@ import (
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
+	"lopin/dev/town"
 	"lopin/internal/api"
 	"lopin/internal/provider"
 	"lopin/internal/push"
@@ -28,7 +29,7 @@ const (
 
 // listCachedPaths returns the routes whose provider responses are cached.
 func listCachedPaths(t *testing.T) []string {
-	other, err := apptest.LoadTown().Get(t.Context(), otherParcelID)
+	other, err := town.New().Get(t.Context(), otherParcelID)
 	require.NoError(t, err)
 	tile := maptile.At(other.Center, 17)
 	return []string{

@@ -1,4 +1,4 @@
-// Package accounttest creates users for tests.
+// Package accounttest creates users and sessions for tests.
 package accounttest
 
 import (
@@ -10,6 +10,7 @@ import (
 	"gorm.io/gorm"
 
 	"lopin/internal/account"
+	"lopin/internal/auth"
 )
 
 // CreateUser inserts a user with a complete profile and no credit.
@@ -27,4 +28,12 @@ func CreateUser(t testing.TB, db *gorm.DB) account.User {
 	}
 	require.NoError(t, db.Create(&user).Error)
 	return user
+}
+
+// CreateSession inserts a session that expires at expiresAt, and returns its ID.
+func CreateSession(t testing.TB, db *gorm.DB, userID uuid.UUID, expiresAt time.Time) uuid.UUID {
+	t.Helper()
+	id := uuid.New()
+	require.NoError(t, db.Create(&auth.Session{ID: id, UserID: userID, TokenHash: id[:], ExpiresAt: expiresAt}).Error)
+	return id
 }
