@@ -11,6 +11,7 @@ import (
 	"slices"
 	"strconv"
 	"strings"
+	"sync"
 
 	"github.com/gin-gonic/gin"
 	"github.com/paulmach/orb"
@@ -40,7 +41,17 @@ type geocoder struct {
 }
 
 // NewAddressHandler serves GET /search and GET /reverse.
-func NewAddressHandler(source *town.Town) http.Handler {
+func NewAddressHandler() http.Handler {
+	router := gin.New()
+	router.GET("/search", getGeocoder().search)
+	router.GET("/reverse", getGeocoder().reverse)
+	return router
+}
+
+// getGeocoder shares one read-only index, because building it takes longer than most tests.
+var getGeocoder = sync.OnceValue(func() *geocoder { return newGeocoder(town.New()) })
+
+func newGeocoder(source *town.Town) *geocoder {
 	g := &geocoder{}
 	for _, commune := range source.Communes() {
 		g.add(commune, commune.Center, geojson.Properties{"type": "municipality", "id": commune.InseeCode, "name": commune.Name})
@@ -59,10 +70,7 @@ func NewAddressHandler(source *town.Town) http.Handler {
 			})
 		}
 	}
-	router := gin.New()
-	router.GET("/search", g.search)
-	router.GET("/reverse", g.reverse)
-	return router
+	return g
 }
 
 func (g *geocoder) add(commune town.Commune, point orb.Point, properties geojson.Properties) {

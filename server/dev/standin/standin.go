@@ -64,7 +64,7 @@ func Start(clock clock.Clock, cadastre *town.Town, relayConfig relay.Config) (*S
 	}
 	s.providers = map[string]provider{
 		"cadastre":  {"APICARTO_URL", fakecadastre.New(cadastre)},
-		"geocoder":  {"GEOCODER_URL", fakegeocoder.NewAddressHandler(cadastre)},
+		"geocoder":  {"GEOCODER_URL", fakegeocoder.NewAddressHandler()},
 		"communes":  {"COMMUNES_URL", fakegeocoder.NewCommuneHandler(cadastre)},
 		"sales":     {"DATAGOUV_URL", s.Sales},
 		"zoning":    {"ZONING_URL", s.Zoning},

@@ -39,7 +39,7 @@ func New(t testing.TB) *Fixture {
 		DB:       databasetest.New(t),
 		Clock:    clocktest.New(),
 		Cadastre: providertest.NewServer(t, fakecadastre.New(town.New())),
-		Geocoder: providertest.NewServer(t, fakegeocoder.NewAddressHandler(town.New())),
+		Geocoder: providertest.NewServer(t, fakegeocoder.NewAddressHandler()),
 		Communes: providertest.NewServer(t, fakegeocoder.NewCommuneHandler(town.New())),
 	}
 	fixture.Restart()
