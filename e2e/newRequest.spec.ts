@@ -2,6 +2,7 @@ import { execFileSync } from 'node:child_process';
 
 import { getButton, goOffline, openTab, tapButton } from './support/actions';
 import { expect, test } from './support/fixtures';
+import { PARCEL_IDS } from './support/tracking';
 import { API_URL } from './support/urls';
 import {
   continueToStep,
@@ -11,7 +12,6 @@ import {
   getReasonField,
   goToCreditStep,
   goToSubmitStep,
-  PARCELS,
   REASON_TEXT,
   startRequest,
 } from './support/wizard';
@@ -38,7 +38,7 @@ test.describe('in English', () => {
   test.use({ locale: 'en-GB' });
 
   test('check 3: canvassing reason rejected', async ({ page, user: _user }) => {
-    await startRequest(page, PARCELS.postal);
+    await startRequest(page, PARCEL_IDS.postal);
     await continueToStep(page, 2);
 
     await enterReason(page, 'publipostage de voisins');
@@ -48,7 +48,7 @@ test.describe('in English', () => {
   });
 
   test('check 4: email route', async ({ page, user }) => {
-    await goToSubmitStep(page, PARCELS.email);
+    await goToSubmitStep(page, PARCEL_IDS.email);
     expect(await getCreditCount(user)).toBe(1);
 
     await tapButton(page, 'Send the request');
@@ -60,7 +60,7 @@ test.describe('in English', () => {
   });
 
   test('check 12: offline submit', async ({ page, user }) => {
-    await goToSubmitStep(page, PARCELS.email);
+    await goToSubmitStep(page, PARCEL_IDS.email);
 
     await goOffline(page);
 
@@ -76,7 +76,7 @@ test.describe('in English', () => {
 });
 
 test('check 5: bounce refunds the credit', async ({ page, user }) => {
-  await goToSubmitStep(page, PARCELS.bouncing);
+  await goToSubmitStep(page, PARCEL_IDS.bouncing);
 
   await tapButton(page, 'Envoyer la demande');
 
@@ -88,7 +88,7 @@ test('check 5: bounce refunds the credit', async ({ page, user }) => {
 });
 
 test('check 6: postal route', async ({ page, user }) => {
-  await goToSubmitStep(page, PARCELS.postal);
+  await goToSubmitStep(page, PARCEL_IDS.postal);
   await tapButton(page, 'Valider la demande');
 
   const [download] = await Promise.all([
@@ -98,7 +98,7 @@ test('check 6: postal route', async ({ page, user }) => {
 
   const pdfPath = await download.path();
   const text = execFileSync('pdftotext', [pdfPath, '-'], { encoding: 'utf8' }).replace(/\s+/g, ' ');
-  for (const expected of ['Camille Exemple', PARCELS.postal, 'Voisinage', REASON_TEXT]) {
+  for (const expected of ['Camille Exemple', PARCEL_IDS.postal, 'Voisinage', REASON_TEXT]) {
     expect(text).toContain(expected);
   }
   expect(countSignaturePixels(pdfPath)).toBeGreaterThan(500);
@@ -109,7 +109,7 @@ test('check 7: weekly limit', async ({ page, user, dev }) => {
   await createPastRequests(dev, user.email, [6, 4, 3, 2, 1]);
   await dev.grantCredits(user.email, 1);
 
-  await goToCreditStep(page, PARCELS.postal);
+  await goToCreditStep(page, PARCEL_IDS.postal);
 
   const { reachedLimit } = (await user.getJson('/me')).quota;
   expect(reachedLimit.code).toBe('weekly_limit');
@@ -122,9 +122,9 @@ test('check 8: monthly limit with spare credits', async ({ page, user, dev }) =>
   await dev.setClock(new Date(now.getFullYear(), now.getMonth(), 25, 12).toISOString());
   await createPastRequests(dev, user.email, [22, 20, 18, 16, 14, 12, 10, 8, 6]);
   await dev.grantCredits(user.email, 3);
-  await goToSubmitStep(page, PARCELS.postal);
+  await goToSubmitStep(page, PARCEL_IDS.postal);
   // The tenth request comes from another phone, so that the server is the one to refuse.
-  await dev.createRequest(user.email, { parcelId: PARCELS.email });
+  await dev.createRequest(user.email, { parcelId: PARCEL_IDS.email });
 
   await tapButton(page, 'Valider la demande');
 
@@ -140,7 +140,7 @@ test('a retry after a dropped response shows one request and one spent credit', 
   dev,
 }) => {
   await dev.grantCredits(user.email, 1);
-  await goToSubmitStep(page, PARCELS.postal);
+  await goToSubmitStep(page, PARCEL_IDS.postal);
   // Without this, the app would find the request before the retry.
   await page.route(`${API_URL}/requests/*`, (route) => route.abort());
   await page.route(
@@ -163,7 +163,7 @@ test('a retry after a dropped response shows one request and one spent credit', 
 });
 
 test('a draft survives a reload, at its step', async ({ page, user: _user }) => {
-  await goToCreditStep(page, PARCELS.postal);
+  await goToCreditStep(page, PARCEL_IDS.postal);
   await continueToStep(page, 4);
   await drawSignature(page);
   await expect(page.getByLabel('Zone de signature, signée')).toBeVisible();
@@ -182,7 +182,7 @@ test('a request takes at most 10 taps from the parcel sheet', async ({ page, use
   await page.exposeFunction('countTap', () => tapCount++);
   await page.addInitScript("addEventListener('pointerdown', () => countTap(), true)");
 
-  await goToSubmitStep(page, PARCELS.email);
+  await goToSubmitStep(page, PARCEL_IDS.email);
   await tapButton(page, 'Envoyer la demande');
 
   await expect(getButton(page, 'Suivre ma demande')).toBeVisible();
@@ -192,7 +192,7 @@ test('a request takes at most 10 taps from the parcel sheet', async ({ page, use
 });
 
 test('back from a submitted request returns to the map', async ({ page, user: _user }) => {
-  await goToSubmitStep(page, PARCELS.postal);
+  await goToSubmitStep(page, PARCEL_IDS.postal);
   await tapButton(page, 'Valider la demande');
   await tapButton(page, 'Suivre ma demande');
 
@@ -203,7 +203,7 @@ test('back from a submitted request returns to the map', async ({ page, user: _u
 
 test('a credit that is bought on step 3 lets the request continue', async ({ page, user, dev }) => {
   await createPastRequests(dev, user.email, [0]);
-  await goToCreditStep(page, PARCELS.postal);
+  await goToCreditStep(page, PARCEL_IDS.postal);
   await expect(getButton(page, 'Continuer')).toBeDisabled();
 
   await tapButton(page, /^Acheter/);

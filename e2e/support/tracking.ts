@@ -1,6 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 
 import { tapButton } from './actions';
+import { startRequest } from './wizard';
 
 /** A parcel for each kind of office. */
 export const PARCEL_IDS = {
@@ -8,12 +9,12 @@ export const PARCEL_IDS = {
   email: '01053000AD0048',
   bouncing: '02408000AC0007',
   withoutOffice: '05061000AB0012',
+  withSeveralOffices: '69384000AV0059',
 };
 
 export const NOTIFIED_STEPS = ['posted', 'taken_in_charge', 'notified'];
 
-export const EMPTY_LIST_TEXT =
-  'Aucune demande pour l’instant. Choisissez une parcelle sur la carte.';
+export const EMPTY_LIST_TEXT = 'Aucune demande : choisissez une parcelle sur la carte.';
 
 /** Waits for the status in the summary of Request Detail. */
 export async function expectStatus(page: Page, label: string) {
@@ -22,9 +23,7 @@ export async function expectStatus(page: Page, label: string) {
 
 /** Opens the wizard from the parcel's sheet, which saves a draft, and restarts the app. */
 export async function createDraft(page: Page, parcelId: string) {
-  await page.goto(`/parcels/${parcelId}`);
-  await tapButton(page, 'Demander l’extrait du propriétaire');
-  await expect(page.getByText(/^Étape 1 sur 6/)).toBeVisible();
+  await startRequest(page, parcelId);
   await page.goto('/');
 }
 

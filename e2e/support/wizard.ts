@@ -2,14 +2,6 @@ import { expect, type Page } from '@playwright/test';
 
 import { tapButton } from './actions';
 
-export const PARCELS = {
-  postal: '33063000AB0123',
-  email: '01053000AD0048',
-  bouncing: '02408000AC0007',
-  withoutOffice: '05061000AB0012',
-  withSeveralOffices: '69384000AV0059',
-};
-
 export const REASON_TEXT =
   'Un arbre de cette parcelle menace ma toiture et je souhaite écrire à son propriétaire.';
 

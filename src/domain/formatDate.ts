@@ -35,7 +35,7 @@ function parseDate(input: DateInput): Date {
 
 function formatWithDay(date: Date, pattern: string, language: Language): string {
   const { locale, firstDay } = CONVENTIONS[language];
-  return format(date, `${date.getDate() === 1 ? firstDay : 'd'} ${pattern}`, { locale });
+  return format(date, `${date.getDate() === 1 ? firstDay : 'd'}\u00a0${pattern}`, { locale });
 }
 
 function getYearPattern(date: Date, now: Date): string {
@@ -59,7 +59,7 @@ export function formatDay(input: DateInput, language: Language, now: Date): stri
 }
 
 /** "9 h 12" */
-export function formatTime(input: DateInput, language: Language): string {
+function formatTime(input: DateInput, language: Language): string {
   return format(parseDate(input), CONVENTIONS[language].time);
 }
 

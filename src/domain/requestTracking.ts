@@ -1,11 +1,25 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { parseISO } from 'date-fns/parseISO';
 
-import type { Deadline, Request } from './api.gen';
+import type { Deadline, Request, RequestStatus } from './api.gen';
 
 const MIN_POLL_INTERVAL_MS = 1500;
 const MAX_POLL_INTERVAL_MS = 30_000;
 const POLL_BACKOFF_RATIO = 0.3;
+
+const USER_STATUSES = [
+  'ready_to_post',
+  'posted',
+  'taken_in_charge',
+  'notified',
+] satisfies RequestStatus[];
+
+export type UserStatus = (typeof USER_STATUSES)[number];
+
+/** The step that the server allows the user, provided that this release has a button for it. */
+export function findNextStatus({ allowedStatuses }: Request): UserStatus | undefined {
+  return USER_STATUSES.find((status) => allowedStatuses.includes(status));
+}
 
 /** The server allows no user step on a submitted request until its delivery report times out. */
 export function isAwaitingReport(request: Request): boolean {

@@ -6,11 +6,13 @@ import { CameraCapture } from '../components/photo/CameraCapture';
 import { useAddPhotos } from '../components/photo/useAddPhotos';
 import { useCameraPermission } from '../components/photo/useCameraPermission';
 import { Button, EmptyState, Header, IconButton, Screen } from '../components/ui';
+import { useCloseScreen } from '../hooks/useCloseScreen';
 import type { ScreenProps } from '../navigation/types';
 import { PaletteProvider } from '../theme';
 
-export function ReplyCameraScreen({ navigation, route }: ScreenProps<'ReplyCamera'>) {
+export function ReplyCameraScreen({ route }: ScreenProps<'ReplyCamera'>) {
   const { t } = useTranslation(['photos', 'common']);
+  const closeScreen = useCloseScreen();
   const { openSettings } = useAdapters();
   const { permission, isError, requestPermission } = useCameraPermission();
   const { addFromLibrary } = useAddPhotos(route.params);
@@ -18,10 +20,6 @@ export function ReplyCameraScreen({ navigation, route }: ScreenProps<'ReplyCamer
   const [isTorchOn, setIsTorchOn] = useState(false);
   const isUnavailable = hasFailed || isError;
   const isGranted = permission === 'granted';
-
-  function closeScreen() {
-    if (navigation.isFocused()) navigation.goBack();
-  }
 
   async function pickFromLibrary() {
     if ((await addFromLibrary()) > 0) closeScreen();

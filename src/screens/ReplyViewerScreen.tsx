@@ -3,14 +3,16 @@ import { useTranslation } from 'react-i18next';
 
 import { PhotoPager } from '../components/photo/PhotoPager';
 import { ConfirmDialog, Header, IconButton, Screen } from '../components/ui';
+import { useCloseScreen } from '../hooks/useCloseScreen';
 import type { ScreenProps } from '../navigation/types';
 import { useDeleteReplyPhoto, useReplyPhotoStore } from '../stores/replyPhotos';
 import { showSnackbar } from '../stores/snackbar';
 import { PaletteProvider } from '../theme';
 
-export function ReplyViewerScreen({ navigation, route }: ScreenProps<'ReplyViewer'>) {
+export function ReplyViewerScreen({ route }: ScreenProps<'ReplyViewer'>) {
   const { parcelId, photoId } = route.params;
   const { t } = useTranslation(['photos', 'common']);
+  const closeScreen = useCloseScreen();
   const deletePhoto = useDeleteReplyPhoto();
   const allPhotos = useReplyPhotoStore((state) => state.photos);
   const photos = allPhotos.filter((photo) => photo.parcelId === parcelId);
@@ -19,10 +21,6 @@ export function ReplyViewerScreen({ navigation, route }: ScreenProps<'ReplyViewe
   // Deleting the last photo, or overscrolling, puts `scrollIndex` out of range.
   const index = Math.max(0, Math.min(scrollIndex, photos.length - 1));
   const photo = photos[index];
-
-  function closeScreen() {
-    if (navigation.isFocused()) navigation.goBack();
-  }
 
   async function confirmDeletion() {
     setIsConfirming(false);

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { RefreshControl, StyleSheet } from 'react-native';
 
+import { NextStatusButton } from '../components/request/NextStatusButton';
 import { RefreshNotice } from '../components/request/RefreshNotice';
 import { RequestOverview } from '../components/request/RequestOverview';
 import { useStatusActions } from '../components/request/useStatusActions';
@@ -13,7 +14,7 @@ import {
   ListSkeleton,
   Screen,
 } from '../components/ui';
-import type { RequestStatus } from '../domain/api.gen';
+import { findNextStatus } from '../domain/requestTracking';
 import { useRefresh } from '../hooks/useRefresh';
 import type { ScreenProps } from '../navigation/types';
 import { REQUESTS_QUERY_KEY, useRequest } from '../services/requests';
@@ -21,22 +22,13 @@ import { spacing } from '../theme';
 
 const QUERY_KEYS = [REQUESTS_QUERY_KEY];
 
-/** The statuses that have a button. The server's `allowedStatuses` decides which one is shown. */
-const USER_STATUSES = [
-  'ready_to_post',
-  'posted',
-  'taken_in_charge',
-  'notified',
-] satisfies RequestStatus[];
-
 export function RequestDetailScreen({ navigation, route }: ScreenProps<'RequestDetail'>) {
   const { requestId } = route.params;
   const { t } = useTranslation('requests');
   const { data: request, error, refetch } = useRequest(requestId);
-  const { changeStatus, isPending } = useStatusActions(requestId);
+  const statusActions = useStatusActions(requestId);
   const refreshProps = useRefresh(QUERY_KEYS);
   const openPdf = () => navigation.navigate('RequestPdf', { requestId, document: 'form' });
-  const nextStatus = USER_STATUSES.find((status) => status === request?.allowedStatuses[0]);
 
   const header = (
     <Header
@@ -55,14 +47,7 @@ export function RequestDetailScreen({ navigation, route }: ScreenProps<'RequestD
     );
   }
 
-  const nextButton = nextStatus && (
-    <Button
-      label={t(`actions.${nextStatus}`)}
-      icon={nextStatus === 'ready_to_post' ? 'email-outline' : 'check'}
-      isLoading={isPending}
-      onPress={() => changeStatus(nextStatus)}
-    />
-  );
+  const nextStatus = findNextStatus(request);
   const undoButton = request.canUndo && (
     <Button
       label={t('actions.undo')}
@@ -70,14 +55,14 @@ export function RequestDetailScreen({ navigation, route }: ScreenProps<'RequestD
       variant="text"
       isCompact
       style={styles.undo}
-      isDisabled={isPending}
-      onPress={() => changeStatus('undo')}
+      isDisabled={statusActions.isPending}
+      onPress={() => statusActions.changeStatus('undo')}
     />
   );
   return (
     <Screen
       header={header}
-      footer={nextButton}
+      footer={nextStatus && <NextStatusButton status={nextStatus} actions={statusActions} />}
       refreshControl={<RefreshControl {...refreshProps} />}
     >
       <RefreshNotice hasFailed={!!error} onRetry={refetch} />

@@ -1,24 +1,14 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { useAdapters } from '../adapters';
 import { PdfActions } from '../components/request/PdfActions';
-import { BackButton, EmptyState, ErrorState, Header, Screen, Skeleton } from '../components/ui';
+import { PdfSkeleton } from '../components/request/PdfSkeleton';
+import { BackButton, EmptyState, ErrorState, Header, Screen } from '../components/ui';
 import type { Request } from '../domain/api.gen';
 import type { ScreenProps } from '../navigation/types';
 import { useRequestPdf, type RequestDocument } from '../services/requestPdf';
 import { useRequest } from '../services/requests';
-import { spacing } from '../theme';
-
-function PageSkeleton() {
-  const { t } = useTranslation();
-  return (
-    <View accessible role="progressbar" aria-label={t('loading')} style={styles.page}>
-      <Skeleton style={styles.skeleton} />
-    </View>
-  );
-}
 
 function DocumentView({ request, document }: { request: Request; document: RequestDocument }) {
   const { t } = useTranslation('requests');
@@ -26,7 +16,7 @@ function DocumentView({ request, document }: { request: Request; document: Reque
   const { data: uri, error, refetch } = useRequestPdf(request, document);
   const [isUnreadable, setIsUnreadable] = useState(false);
 
-  if (!uri) return error ? <ErrorState error={error} onRetry={refetch} /> : <PageSkeleton />;
+  if (!uri) return error ? <ErrorState error={error} onRetry={refetch} /> : <PdfSkeleton />;
   if (isUnreadable) return <EmptyState icon="file-alert-outline" title={t('pdf.unreadable')} />;
   return (
     <PdfView
@@ -41,7 +31,7 @@ export function RequestPdfScreen({ route }: ScreenProps<'RequestPdf'>) {
   const { requestId, document } = route.params;
   const { t } = useTranslation('requests');
   const { data: request, error, refetch } = useRequest(requestId);
-  const placeholder = error ? <ErrorState error={error} onRetry={refetch} /> : <PageSkeleton />;
+  const placeholder = error ? <ErrorState error={error} onRetry={refetch} /> : <PdfSkeleton />;
   return (
     <Screen
       isScrollable={false}
@@ -52,8 +42,3 @@ export function RequestPdfScreen({ route }: ScreenProps<'RequestPdf'>) {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  page: { flex: 1, padding: spacing.lg },
-  skeleton: { flexGrow: 1 },
-});

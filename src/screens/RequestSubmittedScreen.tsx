@@ -2,116 +2,60 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useAdapters } from '../adapters';
-import { ParcelRow } from '../components/parcel/ParcelRow';
+import { EmailSummary } from '../components/request/EmailSummary';
+import { NextStatusButton } from '../components/request/NextStatusButton';
+import { OutcomeHeading } from '../components/request/OutcomeHeading';
 import { PdfActions } from '../components/request/PdfActions';
 import { PostalInstructions } from '../components/request/PostalInstructions';
-import {
-  Button,
-  Card,
-  Divider,
-  ErrorNotice,
-  ErrorState,
-  Header,
-  IconButton,
-  ListRow,
-  ListSkeleton,
-  Screen,
-} from '../components/ui';
-import { OutcomeHeading } from '../components/wizard/OutcomeHeading';
-import { PushOffer } from '../components/wizard/PushOffer';
+import { useStatusActions } from '../components/request/useStatusActions';
+import { Button, ErrorState, Header, IconButton, ListSkeleton, Screen } from '../components/ui';
+import { useCloseScreen } from '../hooks/useCloseScreen';
 import type { ScreenProps } from '../navigation/types';
-import { useAccount } from '../services/account';
-import { useChangeStatus, useRequest } from '../services/requests';
+import { useRequest } from '../services/requests';
 
 export function RequestSubmittedScreen({ navigation, route }: ScreenProps<'RequestSubmitted'>) {
-  const { t } = useTranslation(['wizard', 'requests', 'common']);
+  const { t } = useTranslation(['wizard', 'common']);
   const { requestId } = route.params;
   const { haptics } = useAdapters();
   const { data: request, error, refetch } = useRequest(requestId);
-  const email = useAccount().data?.email;
-  const statusChange = useChangeStatus(requestId);
+  const statusActions = useStatusActions(requestId);
+  const closeScreen = useCloseScreen();
   useEffect(() => haptics.playSuccess(), [haptics]);
 
-  const renderHeader = (title: string) => (
+  const outcome = request?.status === 'failed' ? 'failed' : (request?.channel ?? 'email');
+  const header = (
     <Header
-      title={title}
-      right={<IconButton icon="close" label={t('common:close')} onPress={navigation.goBack} />}
+      title={t(`submitted.headers.${outcome}`)}
+      right={<IconButton icon="close" label={t('common:close')} onPress={closeScreen} />}
     />
   );
-  const renderTrackButton = (variant: 'primary' | 'text') => (
-    <Button
-      label={t('submitted.track')}
-      variant={variant}
-      onPress={() => navigation.replace('RequestDetail', { requestId })}
-    />
-  );
-
   if (!request) {
     return (
-      <Screen header={renderHeader(t('requests:detail.title'))}>
+      <Screen header={header}>
         {error ? <ErrorState error={error} onRetry={refetch} /> : <ListSkeleton />}
       </Screen>
     );
   }
 
-  if (request.channel === 'post') {
-    return (
-      <Screen
-        header={renderHeader(t('submitted.postalHeader'))}
-        footer={
-          <>
-            <PdfActions request={request} />
-            {renderTrackButton('text')}
-          </>
-        }
-      >
-        <OutcomeHeading request={request} />
-        <PostalInstructions request={request} />
-      </Screen>
-    );
-  }
-
-  const hasBounced = request.status === 'failed';
-  const bounceFooter = (
+  const footer = (
     <>
-      <ErrorNotice error={statusChange.error} />
+      {outcome === 'post' && <PdfActions request={request} />}
+      {outcome === 'failed' && <NextStatusButton status="ready_to_post" actions={statusActions} />}
       <Button
-        label={t('requests:actions.ready_to_post')}
-        icon="email-outline"
-        isLoading={statusChange.isPending}
-        onPress={() => statusChange.mutate('ready_to_post')}
+        label={t('submitted.track')}
+        variant={outcome === 'email' ? 'primary' : 'text'}
+        onPress={() => navigation.replace('RequestDetail', { requestId })}
       />
-      {renderTrackButton('text')}
     </>
   );
-
   return (
-    <Screen
-      header={renderHeader(t(hasBounced ? 'submitted.bouncedHeader' : 'submitted.emailHeader'))}
-      footer={hasBounced ? bounceFooter : renderTrackButton('primary')}
-    >
+    <Screen header={header} footer={footer}>
       <OutcomeHeading request={request} />
-      <Card isPadded={false}>
-        <ParcelRow parcel={request.parcel} subtitle={request.office?.name} />
-      </Card>
-      <Card isPadded={false}>
-        {!hasBounced && (
-          <>
-            <ListRow
-              icon="inbox-arrow-down-outline"
-              title={t('submitted.replyTitle')}
-              subtitle={t('submitted.replyMessage', { email })}
-            />
-            <Divider isInset />
-          </>
-        )}
-        <ListRow
-          icon="file-pdf-box"
-          title={t('requests:pdf.open')}
-          onPress={() => navigation.navigate('RequestPdf', { requestId, document: 'form' })}
-        />
-      </Card>
-      {!hasBounced && <PushOffer />}
+      {outcome === 'post' ? (
+        <PostalInstructions request={request} />
+      ) : (
+        <EmailSummary request={request} />
+      )}
     </Screen>
   );
 }

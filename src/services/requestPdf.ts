@@ -2,10 +2,13 @@ import { useQuery } from '@tanstack/react-query';
 
 import { useAdapters } from '../adapters';
 import type { Request } from '../domain/api.gen';
+import { buildRequestInput, type Draft } from '../domain/draft';
+import { useAccount } from './account';
 import { unwrap } from './client';
 import { ConnectionError } from './errors';
 import { useApi, useUserId } from './SessionProvider';
 
+const PREVIEW_FILE_NAME = 'preview.pdf';
 const DOCUMENTS = {
   form: { route: '/requests/{id}/pdf', filePrefix: 'demande' },
   followUp: { route: '/requests/{id}/follow-up', filePrefix: 'relance' },
@@ -42,6 +45,27 @@ export function useRequestPdf({ id, parcelId }: Request, document: RequestDocume
     queryFn: ({ signal }) => loadFile(signal),
     staleTime: Infinity,
     // The system may purge the file, so its URI is kept only while a screen uses it.
+    gcTime: 0,
+  });
+}
+
+/** The URI of the filled form, with a watermark. It spends nothing. */
+export function usePreviewPdf(draft: Draft) {
+  const api = useApi();
+  const userId = useUserId();
+  const { documents } = useAdapters();
+  const { fullName, address, postcode, city } = useAccount().data ?? {};
+  const body = buildRequestInput(draft);
+  return useQuery({
+    queryKey: ['preview', body, fullName, address, postcode, city],
+    queryFn: async ({ signal }) => {
+      const pdf = await unwrap(
+        api.POST('/requests/preview', { body, parseAs: 'arrayBuffer', signal }),
+      );
+      return documents.write(userId, PREVIEW_FILE_NAME, new Uint8Array(pdf));
+    },
+    staleTime: Infinity,
+    // Every preview overwrites the same file, so an earlier result must not be reused.
     gcTime: 0,
   });
 }

@@ -118,6 +118,19 @@ export function useRequest(id: string) {
   });
 }
 
+/** `submittedAt` is set when the user requested the parcel in the last 30 days. */
+export function useRecentRequest(parcelId: string) {
+  const api = useApi();
+  return useQuery({
+    queryKey: ['recentRequest', parcelId],
+    queryFn: ({ signal }) =>
+      unwrap(
+        api.GET('/parcels/{id}/recent-request', { params: { path: { id: parcelId } }, signal }),
+      ),
+    staleTime: 0,
+  });
+}
+
 /** Returns a function that caches a request that the server has just created or changed. */
 export function useStoreRequest() {
   const queryClient = useQueryClient();

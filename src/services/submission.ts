@@ -1,26 +1,17 @@
-import {
-  useIsMutating,
-  useMutation,
-  useQueries,
-  useQuery,
-  useQueryClient,
-} from '@tanstack/react-query';
-import { useEffect } from 'react';
+import { useIsMutating, useMutation, useQueries, useQueryClient } from '@tanstack/react-query';
 import { useShallow } from 'zustand/react/shallow';
 
-import { useAdapters } from '../adapters';
 import { REQUEST_TIMEOUT_MS } from '../config/network';
 import type { Request, RequestInput } from '../domain/api.gen';
-import { buildRequestInput, type Draft } from '../domain/draft';
+import { buildRequestInput } from '../domain/draft';
 import { useDraftStore } from '../stores/drafts';
-import { ACCOUNT_QUERY_KEY, useAccount } from './account';
+import { ACCOUNT_QUERY_KEY } from './account';
 import { unwrap, type Api } from './client';
 import { ApiError } from './errors';
 import { useStoreRequest } from './requests';
-import { useApi, useUserId } from './SessionProvider';
+import { useApi } from './SessionProvider';
 
 const SUBMIT_MUTATION_KEY = ['submitRequest'];
-const PREVIEW_FILE_NAME = 'preview.pdf';
 const OUTCOME_POLL_INTERVAL_MS = 3000;
 
 /** The server sends these without looking the request up, so they say nothing of an earlier call. */
@@ -34,46 +25,6 @@ export function isConclusiveRefusal(error: unknown): error is ApiError {
   return error.status < 500
     ? !INCONCLUSIVE_CODES.includes(error.code)
     : CONCLUSIVE_SERVER_CODES.includes(error.code);
-}
-
-/** The account, read again on mount: its credits and limits decide whether a submit can succeed. */
-export function useCurrentAccount() {
-  const query = useAccount();
-  const { refetch } = query;
-  useEffect(() => void refetch({ cancelRefetch: false }), [refetch]);
-  return query;
-}
-
-/** `submittedAt` is set when the user requested the parcel in the last 30 days. */
-export function useRecentRequest(id: string) {
-  const api = useApi();
-  return useQuery({
-    queryKey: ['recentRequest', id],
-    queryFn: ({ signal }) =>
-      unwrap(api.GET('/parcels/{id}/recent-request', { params: { path: { id } }, signal })),
-    staleTime: 0,
-  });
-}
-
-/** The URI of the filled form, with a watermark. It spends nothing. */
-export function usePreview(draft: Draft) {
-  const api = useApi();
-  const userId = useUserId();
-  const { documents } = useAdapters();
-  const { fullName, address, postcode, city } = useAccount().data ?? {};
-  const body = buildRequestInput(draft);
-  return useQuery({
-    queryKey: ['preview', body, fullName, address, postcode, city],
-    queryFn: async ({ signal }) => {
-      const pdf = await unwrap(
-        api.POST('/requests/preview', { body, parseAs: 'arrayBuffer', signal }),
-      );
-      return documents.write(userId, PREVIEW_FILE_NAME, new Uint8Array(pdf));
-    },
-    staleTime: Infinity,
-    // Every preview overwrites the same file, so an earlier result must not be reused.
-    gcTime: 0,
-  });
 }
 
 function useDraftOutcome() {

@@ -37,6 +37,20 @@ test('a bounce appears without a refresh and reloads the credit balance', async 
   expect(server.getCalls('GET /me').length).toBeGreaterThan(accountCallCount);
 });
 
+test('a request with a deadline asks for the notification permission', async () => {
+  const deadline = {
+    responseDueOn: '2099-02-04',
+    appealDueOn: '2099-04-04',
+    isEstimate: true,
+    isOverdue: false,
+  };
+  const { adapters } = await openDetail([buildRequest({ status: 'posted', deadline })]);
+
+  await pressButton(/Activer les notifications/);
+
+  expect(adapters.notifications.requestPermission).toHaveBeenCalledTimes(1);
+});
+
 test('a refused step shows the message of the server', async () => {
   const { server } = await openDetail([buildRequest()]);
   const message = 'Cette étape n’est plus possible.';

@@ -84,7 +84,7 @@ test('a draft is cancelled only after a confirmation', async () => {
   expect(useDraftStore.getState().drafts).toHaveLength(1);
   await pressButton('Annuler le brouillon');
 
-  expect(await screen.findByText(/^Aucune demande pour l’instant/)).toBeOnTheScreen();
+  expect(await screen.findByText(/^Aucune demande/)).toBeOnTheScreen();
 });
 
 test('a draft whose submit has an unknown outcome cannot be cancelled', async () => {

@@ -5,7 +5,14 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 import { createRefusal } from '../support/fakeServer';
 import { buildOffice } from '../support/fixtures';
 import { pressButton } from '../support/signIn';
-import { createWizardServer, getDraft, openWizard, waitForRoute } from '../support/wizardDriver';
+import {
+  createWizardServer,
+  getButton,
+  getDraft,
+  openWizard,
+  waitForRoute,
+  waitForStepChange,
+} from '../support/wizardDriver';
 
 afterEach(() => jest.restoreAllMocks());
 
@@ -34,6 +41,12 @@ test('a repeat within 30 days does not continue until it is confirmed', async ()
   fireEvent.press(checkbox);
   await pressButton('Continuer');
   expect(getDraft()).toMatchObject({ step: 'reason', confirmDuplicate: true });
+});
+
+test('a canvassing text blocks Continue', async () => {
+  await openWizard({ step: 'reason', reasonText: 'publipostage de voisins' });
+
+  expect(getButton('Continuer')).toBeDisabled();
 });
 
 test('a text that is too short is reported on Continue', async () => {
@@ -72,6 +85,25 @@ test('a signature of fewer than ten points does not continue', async () => {
   await pressButton('Voir le formulaire rempli');
 
   expect(screen.getByRole('alert')).toHaveTextContent(/trop courte/);
+});
+
+test('the mandate can be signed without drawing', async () => {
+  await openWizard({ step: 'mandate', signature: [] });
+
+  await pressButton('Signer de mes initiales');
+  await pressButton('Voir le formulaire rempli');
+
+  expect(await screen.findByTestId('pdf-view')).toBeOnTheScreen();
+});
+
+test('a step that was opened from the recap continues to the recap', async () => {
+  await openWizard({ step: 'submit' });
+  await pressButton(/Voisinage/);
+  await waitForStepChange();
+
+  await pressButton('Continuer');
+
+  expect(getDraft()?.step).toBe('submit');
 });
 
 test('a refused reason text leads from the preview to its field', async () => {

@@ -4,8 +4,8 @@ import { useDraftStore } from '../../src/stores/drafts';
 import { buildDraft } from '../support/draftFixtures';
 import { createRefusal, dropConnection } from '../support/fakeServer';
 import { buildAccount, buildRequest } from '../support/fixtures';
-import { renderApp } from '../support/renderApp';
-import { pressButton } from '../support/signIn';
+import { getCurrentRoute, navigateTo, renderApp } from '../support/renderApp';
+import { pressButton, signIn } from '../support/signIn';
 import {
   createWizardServer,
   getButton,
@@ -93,6 +93,31 @@ test('a submit interrupted by a kill is completed at the next launch', async () 
 
   await waitFor(() => expect(server.getCalls('GET /requests/{id}')).not.toHaveLength(0));
   await waitFor(() => expect(getDraft()).toBeUndefined());
+});
+
+test('a submit that completes below another screen leaves that screen open', async () => {
+  const server = createWizardServer();
+  server.on('POST /requests', dropConnection);
+  server.on('GET /requests/{id}', dropConnection);
+  await submitDraft(server);
+  await navigateTo('Legal');
+
+  server.on('GET /requests/{id}', buildRequest());
+  await waitFor(() => expect(getDraft()).toBeUndefined());
+
+  expect(getCurrentRoute()?.name).toBe('Legal');
+  await pressButton('Retour');
+  await waitForRoute('RequestSubmitted');
+});
+
+test('a draft whose submit met an expired session is back after sign-in', async () => {
+  const server = createWizardServer();
+  server.on('POST /requests', createRefusal(401, { code: 'unauthorized', message: 'Expirée.' }));
+  await submitDraft(server);
+
+  await signIn(server);
+
+  expect(getDraft()).toMatchObject({ step: 'submit', signature: buildDraft().signature });
 });
 
 test('a draft is unlocked when the server lacks its request after the timeout', async () => {

@@ -37,3 +37,10 @@ export function getButton(name: string) {
 export async function waitForRoute(name: string) {
   await waitFor(() => expect(getCurrentRoute()?.name).toBe(name));
 }
+
+/** The wizard ignores taps for a moment after it changes step. */
+export async function waitForStepChange() {
+  await waitFor(() =>
+    expect(screen.getByTestId('wizard-step')).toHaveProp('pointerEvents', 'auto'),
+  );
+}

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
@@ -9,6 +9,7 @@ import { durations } from '../../theme';
 import { PhotoImage } from './PhotoImage';
 
 const DOUBLE_TAP_SCALE = 2.5;
+const IS_ANDROID = Platform.OS === 'android';
 
 type Props = {
   photo: ReplyPhoto;
@@ -23,6 +24,10 @@ export function ZoomablePhoto({ photo, label, frame, isZoomed, onZoomChange }: P
   const zoom = useSharedValue(NO_ZOOM);
 
   const pinch = Gesture.Pinch()
+    .onTouchesDown(({ numberOfTouches }, stateManager) => {
+      // Android's pager intercepts as soon as one finger moves sideways, which cancels the pinch.
+      if (IS_ANDROID && numberOfTouches === 2) stateManager.activate();
+    })
     .onChange(({ scaleChange, focalX, focalY }) => {
       zoom.set(scaleZoom(zoom.get(), scaleChange, { x: focalX, y: focalY }, frame));
     })

@@ -4,8 +4,9 @@ import { useTranslation } from 'react-i18next';
 import type { Request } from '../../domain/api.gen';
 import { canAppeal } from '../../domain/requestTracking';
 import { useFormat } from '../../hooks/useFormat';
+import { useOpenLink } from '../../hooks/useOpenLink';
 import { Card, Divider, Icon, ListRow, Notice, SectionTitle } from '../ui';
-import { useOpenLink } from './useOpenLink';
+import { PushOffer } from './PushOffer';
 
 const TAX_PORTAL_URL = 'https://www.impots.gouv.fr';
 const CADA_URL = 'https://www.cada.fr';
@@ -22,11 +23,14 @@ export function DeadlineSection({ request }: { request: Request }) {
   const date = formatDay(responseDueOn);
   if (!isOverdue) {
     return (
-      <Notice
-        icon="calendar-clock"
-        title={t(isEstimate ? 'deadline.estimatedDue' : 'deadline.due', { date })}
-        message={t('deadline.advice')}
-      />
+      <>
+        <Notice
+          icon="calendar-clock"
+          title={t(isEstimate ? 'deadline.estimatedDue' : 'deadline.due', { date })}
+          message={t('deadline.advice')}
+        />
+        <PushOffer benefit="deadline" />
+      </>
     );
   }
 

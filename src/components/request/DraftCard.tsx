@@ -14,9 +14,9 @@ export function DraftCard({ draft }: { draft: Draft }) {
   const deleteDraft = useDraftStore((state) => state.deleteDraft);
   const [isConfirming, setIsConfirming] = useState(false);
   const parcel = formatParcelTitle(draft.parcel.id, draft.parcel.communeName);
-  const progress = t('draft.step', {
-    number: getStepNumber(draft.step),
-    total: STEPS.length,
+  const progress = t('wizard:progress', {
+    stepNumber: getStepNumber(draft.step),
+    stepCount: STEPS.length,
     name: t(`wizard:steps.${draft.step}`),
   });
 

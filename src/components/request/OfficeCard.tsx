@@ -1,14 +1,15 @@
 import { useTranslation } from 'react-i18next';
 
 import type { Request } from '../../domain/api.gen';
+import { formatInlineAddress } from '../../domain/formatAddress';
+import { useOpenLink } from '../../hooks/useOpenLink';
 import { Card, Divider, ListRow } from '../ui';
-import { useOpenLink } from './useOpenLink';
 
 export function OfficeCard({ request: { office, channel } }: { request: Request }) {
   const { t } = useTranslation('requests');
   const openLink = useOpenLink();
   const phone = office?.phone;
-  const lines = [t(`office.${channel}`), office?.postalAddress.replaceAll('\n', ', ')];
+  const lines = [t(`office.${channel}`), office && formatInlineAddress(office.postalAddress)];
   return (
     <Card isPadded={false}>
       <ListRow

@@ -4,11 +4,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { useAdapters } from '../../adapters';
 import type { Request } from '../../domain/api.gen';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { useRequestPdf, type RequestDocument } from '../../services/requestPdf';
 import { showSnackbar } from '../../stores/snackbar';
 import { spacing } from '../../theme';
 import { Button, ErrorNotice, IconButton } from '../ui';
-import { useIsNarrow } from './useIsNarrow';
 
 type Props = { request: Request; document?: RequestDocument };
 

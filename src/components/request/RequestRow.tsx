@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
 import type { Request } from '../../domain/api.gen';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import type { Tone } from '../../theme';
 import { ParcelRow } from '../parcel/ParcelRow';
 import { Chip } from '../ui';
-import { useIsNarrow } from './useIsNarrow';
 
 const TONES = {
   failed: 'danger',

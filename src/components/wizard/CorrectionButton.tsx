@@ -4,17 +4,17 @@ import { useTranslation } from 'react-i18next';
 import type { Correction, Step } from '../../domain/draft';
 import { Button } from '../ui';
 
-type Props = { correction: Correction; onOpenStep: (step: Step) => void };
+type Props = { correction: Correction; onEditStep: (step: Step) => void };
 
 /** Leads to the step, or to the profile, where the cause of a refusal can be removed. */
-export function CorrectionButton({ correction, onOpenStep }: Props) {
+export function CorrectionButton({ correction, onEditStep }: Props) {
   const { t } = useTranslation('wizard');
   const navigation = useNavigation();
   return (
     <Button
       label={t(`corrections.${correction}`)}
       onPress={() =>
-        correction === 'profile' ? navigation.navigate('EditProfile') : onOpenStep(correction)
+        correction === 'profile' ? navigation.navigate('EditProfile') : onEditStep(correction)
       }
     />
   );

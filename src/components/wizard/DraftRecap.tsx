@@ -13,11 +13,11 @@ type Props = {
   account: Account;
   /** Undefined while the directory has not answered. */
   offices: Office[] | undefined;
-  onOpenStep: (step: Step) => void;
+  onEditStep: (step: Step) => void;
 };
 
-/** Each row opens the place where it is edited, unless the draft is locked. */
-export function DraftRecap({ draft, account, offices, onOpenStep }: Props) {
+/** Each row opens the step or screen that edits it, unless the draft is locked. */
+export function DraftRecap({ draft, account, offices, onEditStep }: Props) {
   const { t } = useTranslation('wizard');
   const navigation = useNavigation();
   const { parcel, reason, isOutcomeUnknown: isLocked } = draft;
@@ -32,7 +32,7 @@ export function DraftRecap({ draft, account, offices, onOpenStep }: Props) {
         <ParcelRow
           parcel={parcel}
           subtitle={lotNumbers ? t('submit.lots', { lotNumbers }) : parcel.id}
-          onPress={isLocked ? undefined : () => onOpenStep('parcel')}
+          onPress={isLocked ? undefined : () => onEditStep('parcel')}
         />
       </Card>
       <Card isPadded={false}>
@@ -41,7 +41,7 @@ export function DraftRecap({ draft, account, offices, onOpenStep }: Props) {
             icon={REASON_ICONS[reason]}
             title={t(`reasons.${reason}`)}
             subtitle={draft.reasonText.trim()}
-            onPress={isLocked ? undefined : () => onOpenStep('reason')}
+            onPress={isLocked ? undefined : () => onEditStep('reason')}
           />
         )}
         <Divider isInset />
@@ -49,7 +49,7 @@ export function DraftRecap({ draft, account, offices, onOpenStep }: Props) {
           <>
             <OfficeRow
               office={office}
-              onPress={isLocked || offices.length < 2 ? undefined : () => onOpenStep('parcel')}
+              onPress={isLocked || offices.length < 2 ? undefined : () => onEditStep('parcel')}
             />
             <Divider isInset />
           </>

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useAdapters } from '../../adapters';
 import type { Office } from '../../domain/api.gen';
+import { formatInlineAddress } from '../../domain/formatAddress';
 import { spacing, usePalette } from '../../theme';
 import { Card, CARD_PADDING, Divider, Icon, Notice, Text, Touchable } from '../ui';
 import { OfficeRow } from './OfficeRow';
@@ -75,7 +76,7 @@ function OfficeOption({ office, isSelected, onPress }: OptionProps) {
       <View style={styles.texts}>
         <Text variant="strong">{office.name}</Text>
         <Text variant="caption" color="secondary">
-          {office.postalAddress.replaceAll('\n', ', ')}
+          {formatInlineAddress(office.postalAddress)}
         </Text>
         <Text variant="caption" color="accent">
           {t(office.acceptsEmail ? 'office.byEmail' : 'office.byPost')}

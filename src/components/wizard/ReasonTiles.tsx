@@ -4,6 +4,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useAdapters } from '../../adapters';
 import type { Reason } from '../../domain/api.gen';
 import { REASONS } from '../../domain/reason';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { radius, spacing, usePalette } from '../../theme';
 import { Icon, Text, Touchable, type IconName } from '../ui';
 
@@ -17,17 +18,14 @@ export const REASON_ICONS: Record<Reason, IconName> = {
   other: 'dots-horizontal',
 };
 
-/** In dp at a font scale of 1. Below it, the longest word does not fit in half a row. */
-const MIN_TWO_COLUMN_WIDTH = 350;
-
 type Props = { value: Reason | undefined; onChange: (reason: Reason) => void };
 
 export function ReasonTiles({ value, onChange }: Props) {
   const { t } = useTranslation('wizard');
   const { haptics } = useAdapters();
   const palette = usePalette();
-  const { width, fontScale } = useWindowDimensions();
-  const isNarrow = width / fontScale < MIN_TWO_COLUMN_WIDTH;
+  const { fontScale } = useWindowDimensions();
+  const isNarrow = useIsNarrow();
   // A narrow screen drops the icons to keep two columns; large text takes one column.
   const hasOneColumn = isNarrow && fontScale > 1;
   const hasIcons = hasOneColumn || !isNarrow;

@@ -30,7 +30,6 @@ export const requests: typeof french = {
     overdue: 'No reply',
   },
   draft: {
-    step: 'Step {{number}} of {{total}} · {{name}}',
     unconfirmed: 'Checking whether it was sent',
     cancel: 'Cancel draft',
     cancelNamed: 'Cancel draft {{parcel}}',
@@ -44,7 +43,7 @@ export const requests: typeof french = {
     showOnMap: 'See the parcel on the map',
     reason: 'Reason',
     lots: 'Co-ownership lots: {{lotNumbers}}',
-    ownerDate: 'The extract shows the owner on 1 January: a more recent sale may not appear.',
+    ownerDate: 'The extract shows the owner on 1 January: a more recent sale may not appear.',
   },
   timeline: {
     title: 'Progress of the request',
@@ -77,14 +76,18 @@ export const requests: typeof french = {
     undone: 'Last step undone.',
   },
   bounce: {
-    title: 'Your credit is back.',
-    message:
-      'The email could not be delivered to the office. You can post the same form, without using a credit.',
+    title: 'The email did not arrive.',
+    message: 'Your credit is back. You can post the same form without using it.',
   },
   deadline: {
     due: 'Reply due by {{date}}.',
     estimatedDue: 'Reply due around {{date}} (estimate).',
     advice: 'If you hear nothing, we will tell you what to do.',
+  },
+  push: {
+    enable: 'Turn on notifications',
+    delivery: 'To know whether the email arrives, and when the time to reply runs out.',
+    deadline: 'For a reminder on that date.',
   },
   overdue: {
     title: 'The time to reply ran out on {{date}}.',
@@ -127,6 +130,7 @@ export const requests: typeof french = {
   pdf: {
     form: 'Form',
     followUp: 'Follow-up letter',
+    loading: 'Preparing the document',
     open: 'View and print the PDF',
     print: 'Print',
     share: 'Share',

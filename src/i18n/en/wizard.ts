@@ -27,7 +27,7 @@ export const wizard: typeof french = {
   parcel: {
     title: 'Is this the right parcel?',
     explanation:
-      'You are requesting its cadastral register extract: the document that gives the name and address of its owner on 1 January.',
+      'You are requesting its cadastral register extract: the document that gives the name and address of its owner on 1 January.',
     repeat:
       'You already requested this parcel’s extract on {{date}}. The office has one month to answer.',
     confirmRepeat: 'I want to request it again',
@@ -44,7 +44,7 @@ export const wizard: typeof french = {
     noneHint:
       'The directory lists no office for this commune. Lopin fills in the form; check with your local tax office where to send it.',
     severalHint:
-      'Several offices cover this commune. The nearest comes first; the wrong office must forward your request to the right one.',
+      'Several offices cover this commune. If in doubt, keep the first: it will forward your request if needed.',
     offline:
       'The office will appear once you are connected, before anything is sent. You can prepare the request in the meantime.',
   },
@@ -52,7 +52,7 @@ export const wizard: typeof french = {
     title: 'Why this request?',
     required: 'Choose a reason.',
     label: 'Explain in a few words',
-    hint: 'At least {{min}} characters',
+    hint: 'At least {{min}} characters, ideally in French',
     notice: 'The extract may not be used for canvassing or mass mailing.',
     errors: {
       canvassing: 'Canvassing is not a lawful reason.',
@@ -104,7 +104,8 @@ export const wizard: typeof french = {
     padCaption: 'Sign with your finger',
     emptyPad: 'Signature area, empty',
     signedPad: 'Signature area, signed',
-    padHint: 'Double-tap and hold, then draw your signature.',
+    padHint: 'Draw your signature, or use the Sign with my initials button below.',
+    useInitials: 'Sign with my initials',
     consent:
       'Your signature will appear on the mandate and on the form, both in French. It commits you to the rules of use.',
     required: 'Sign in the box to continue.',
@@ -115,7 +116,6 @@ export const wizard: typeof french = {
     title: 'Check the form',
     caption: 'Page 1: the official form. Page 2: your reason and the mandate. Nothing is sent yet.',
     document: 'Filled form, two pages',
-    loading: 'Preparing the form',
     refused: 'One detail to correct',
     unavailable: 'Preview unavailable',
     offline: 'The preview needs a connection. Your draft is saved.',
@@ -148,9 +148,7 @@ export const wizard: typeof french = {
     notReceived: 'The request did not go through and no credit was used. You can try again.',
   },
   submitted: {
-    emailHeader: 'Request submitted',
-    postalHeader: 'Request ready',
-    bouncedHeader: 'Request not delivered',
+    headers: { email: 'Request submitted', post: 'Request ready', failed: 'Request not delivered' },
     queued: {
       title: 'Sending',
       message: 'The email leaves in a moment, even if you close Lopin.',
@@ -177,9 +175,6 @@ export const wizard: typeof french = {
     },
     replyTitle: 'The reply comes straight to you',
     replyMessage: 'At {{email}}. The office has one month to answer.',
-    pushMessage:
-      'Lopin can tell you if the email does not arrive, and when the office’s deadline has passed.',
-    enablePush: 'Turn on notifications',
     track: 'Track my request',
   },
 };

@@ -1,7 +1,7 @@
 export const requests = {
   list: {
     newRequest: 'Nouvelle demande',
-    empty: 'Aucune demande pour l’instant. Choisissez une parcelle sur la carte.',
+    empty: 'Aucune demande : choisissez une parcelle sur la carte.',
     emptyHint: 'Lopin remplit le formulaire officiel, puis vous suivez ici chaque étape.',
     showMore: 'Afficher la suite',
     openMap: 'Ouvrir la carte',
@@ -28,7 +28,6 @@ export const requests = {
     overdue: 'Sans réponse',
   },
   draft: {
-    step: 'Étape {{number}} sur {{total}} · {{name}}',
     unconfirmed: 'Envoi en cours de vérification',
     cancel: 'Annuler le brouillon',
     cancelNamed: 'Annuler le brouillon {{parcel}}',
@@ -44,7 +43,7 @@ export const requests = {
     reason: 'Motif',
     lots: 'Lots de copropriété : {{lotNumbers}}',
     ownerDate:
-      'L’extrait indique le propriétaire au 1er janvier : une vente plus récente peut ne pas y figurer.',
+      'L’extrait indique le propriétaire au 1er janvier : une vente plus récente peut ne pas y figurer.',
   },
   timeline: {
     title: 'Suivi de la demande',
@@ -77,14 +76,19 @@ export const requests = {
     undone: 'Dernière étape annulée.',
   },
   bounce: {
-    title: 'Votre crédit vous a été rendu.',
+    title: 'L’e-mail n’est pas arrivé.',
     message:
-      'L’e-mail n’a pas pu être remis au service. Vous pouvez poster le même formulaire, sans utiliser de crédit.',
+      'Votre crédit vous a été rendu. Vous pouvez poster le même formulaire sans l’utiliser.',
   },
   deadline: {
     due: 'Réponse attendue d’ici le {{date}}.',
     estimatedDue: 'Réponse attendue vers le {{date}} (estimation).',
     advice: 'Sans nouvelles, nous vous indiquerons quoi faire.',
+  },
+  push: {
+    enable: 'Activer les notifications',
+    delivery: 'Pour savoir si l’e-mail arrive, et quand le délai de réponse expire.',
+    deadline: 'Pour un rappel à cette date.',
   },
   overdue: {
     title: 'Le délai de réponse a expiré le {{date}}.',
@@ -127,6 +131,7 @@ export const requests = {
   pdf: {
     form: 'Formulaire',
     followUp: 'Lettre de relance',
+    loading: 'Préparation du document',
     open: 'Voir et imprimer le PDF',
     print: 'Imprimer',
     share: 'Partager',

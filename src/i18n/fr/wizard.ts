@@ -42,7 +42,7 @@ export const wizard = {
     noneHint:
       'L’annuaire ne donne pas de service pour cette commune. Lopin remplit le formulaire ; demandez à votre centre des finances publiques où l’envoyer.',
     severalHint:
-      'Plusieurs services couvrent cette commune. Le plus proche vient en premier. En cas d’erreur, il doit transmettre la demande au service compétent.',
+      'Plusieurs services couvrent cette commune. Dans le doute, gardez le premier : il transmettra au besoin.',
     offline:
       'Le service s’affichera au retour de la connexion, avant tout envoi. Vous pouvez préparer la demande en attendant.',
   },
@@ -75,8 +75,8 @@ export const wizard = {
     },
     count_one: '{{count}} demande disponible',
     count_other: '{{count}} demandes disponibles',
-    spentOnSubmit: 'Votre crédit n’est utilisé qu’à la dernière étape.',
-    noOverride: 'Un crédit ne permet pas de dépasser la limite.',
+    spentOnSubmit: 'Rien n’est décompté avant l’envoi.',
+    noOverride: 'Un crédit ne lève pas la limite.',
     limits: 'Limites légales',
     freeTitle: 'La même demande est gratuite au service des impôts.',
     freeMessage: 'Lopin vous fait gagner du temps et ne vend pas le document.',
@@ -102,7 +102,8 @@ export const wizard = {
     padCaption: 'Signez avec le doigt',
     emptyPad: 'Zone de signature, vide',
     signedPad: 'Zone de signature, signée',
-    padHint: 'Touchez deux fois, gardez le doigt posé, puis tracez votre signature.',
+    padHint: 'Tracez votre signature, ou utilisez le bouton Signer de mes initiales, plus bas.',
+    useInitials: 'Signer de mes initiales',
     consent:
       'Votre signature figurera sur le mandat et sur le formulaire. Elle vous engage à respecter les règles d’utilisation.',
     required: 'Signez dans le cadre pour continuer.',
@@ -114,7 +115,6 @@ export const wizard = {
     caption:
       'Page 1 : le formulaire officiel. Page 2 : votre motif et le mandat. Rien n’est encore envoyé.',
     document: 'Formulaire rempli, deux pages',
-    loading: 'Préparation du formulaire',
     refused: 'Un détail à corriger',
     unavailable: 'Aperçu indisponible',
     offline: 'L’aperçu a besoin d’une connexion. Votre brouillon est enregistré.',
@@ -149,16 +149,14 @@ export const wizard = {
       'La demande n’est pas partie et aucun crédit n’a été utilisé. Vous pouvez réessayer.',
   },
   submitted: {
-    emailHeader: 'Demande enregistrée',
-    postalHeader: 'Demande prête',
-    bouncedHeader: 'Demande non remise',
+    headers: { email: 'Demande enregistrée', post: 'Demande prête', failed: 'Demande non remise' },
     queued: {
       title: 'Envoi en cours',
-      message: 'L’e-mail part dans un instant, même si vous fermez Lopin.',
+      message: 'L’e-mail part même si vous fermez Lopin.',
     },
     sent: {
       title: 'Envoyée par e-mail',
-      message: 'Nous attendons la confirmation de sa remise au service.',
+      message: 'Nous attendons la confirmation de remise.',
     },
     delivered: {
       title: 'Envoyée par e-mail',
@@ -171,7 +169,7 @@ export const wizard = {
     },
     postal: {
       title: 'Il ne reste qu’à la poster',
-      message: 'Ce service ne reçoit pas les demandes par e-mail.',
+      message: 'Ce service ne la reçoit pas par e-mail.',
     },
     noOffice: {
       title: 'Il ne reste qu’à la poster',
@@ -179,9 +177,6 @@ export const wizard = {
     },
     replyTitle: 'La réponse vous arrive directement',
     replyMessage: 'À {{email}}. Le service a un mois pour répondre.',
-    pushMessage:
-      'Lopin peut vous prévenir si l’e-mail n’arrive pas, et quand le délai de réponse est passé.',
-    enablePush: 'Activer les notifications',
     track: 'Suivre ma demande',
   },
 };

@@ -6,7 +6,7 @@ import { CreditOffers } from '../../components/billing/CreditOffers';
 import { LimitNotice } from '../../components/billing/LimitNotice';
 import { Button, Card, IconTile, ListRow, Notice, OfflineNotice, Text } from '../../components/ui';
 import { StepLayout } from '../../components/wizard/StepLayout';
-import { useCurrentAccount } from '../../services/submission';
+import { useCurrentAccount } from '../../hooks/useCurrentAccount';
 import type { StepProps } from './stepProps';
 
 export function CreditStep({ onContinue, onClose }: StepProps) {

@@ -6,7 +6,10 @@ import { Button, Text } from '../../components/ui';
 import { MandateCard } from '../../components/wizard/MandateCard';
 import { SignaturePad } from '../../components/wizard/SignaturePad';
 import { StepLayout } from '../../components/wizard/StepLayout';
+import { buildInitialsSignature } from '../../domain/initialsSignature';
 import { addStroke, isSignatureComplete, type Stroke } from '../../domain/signature';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useAccount } from '../../services/account';
 import { useDraftStore } from '../../stores/drafts';
 import { spacing } from '../../theme';
 import type { StepProps } from './stepProps';
@@ -14,6 +17,7 @@ import type { StepProps } from './stepProps';
 export function MandateStep({ draft, refusal, onChange, onContinue }: StepProps) {
   const { t } = useTranslation('wizard');
   const findDraft = useDraftStore((state) => state.findDraft);
+  const fullName = useAccount().data?.fullName ?? '';
   const [isDrawing, setIsDrawing] = useState(false);
   const [hasTriedToContinue, setHasTriedToContinue] = useState(false);
   const isEmpty = draft.signature.length === 0;
@@ -22,6 +26,7 @@ export function MandateStep({ draft, refusal, onChange, onContinue }: StepProps)
     hasTriedToContinue && !isComplete
       ? t(isEmpty ? 'mandate.required' : 'mandate.tooShort')
       : refusal?.message;
+  useAnnouncement(isComplete ? t('mandate.signedPad') : undefined);
 
   function saveStroke(stroke: Stroke) {
     setIsDrawing(false);
@@ -64,6 +69,15 @@ export function MandateStep({ draft, refusal, onChange, onContinue }: StepProps)
       <Text variant="caption" color="secondary">
         {t('mandate.consent')}
       </Text>
+      {/* Drawing is out of reach with a screen reader, a switch or voice control. */}
+      <Button
+        label={t('mandate.useInitials')}
+        icon="format-letter-case-upper"
+        variant="text"
+        isCompact
+        isDisabled={isComplete}
+        onPress={() => onChange({ signature: buildInitialsSignature(fullName) })}
+      />
     </StepLayout>
   );
 }

@@ -11,7 +11,7 @@ import { MAX_LOT_NUMBERS_LENGTH, selectOffice } from '../../domain/draft';
 import { useFormat } from '../../hooks/useFormat';
 import { useAccount } from '../../services/account';
 import { useOffices } from '../../services/offices';
-import { useRecentRequest } from '../../services/submission';
+import { useRecentRequest } from '../../services/requests';
 import type { StepProps } from './stepProps';
 
 export function ParcelStep({ draft, refusal, onChange, onContinue }: StepProps) {

@@ -3,22 +3,23 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useAdapters } from '../../adapters';
-import { Button, EmptyState, Skeleton, Text } from '../../components/ui';
+import { PdfSkeleton } from '../../components/request/PdfSkeleton';
+import { Button, EmptyState, Text } from '../../components/ui';
 import { CorrectionButton } from '../../components/wizard/CorrectionButton';
 import { StepLayout } from '../../components/wizard/StepLayout';
 import { findCorrection } from '../../domain/draft';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useDescribeError } from '../../hooks/useDescribeError';
 import { ApiError, ConnectionError } from '../../services/errors';
-import { usePreview } from '../../services/submission';
+import { usePreviewPdf } from '../../services/requestPdf';
 import { spacing } from '../../theme';
 import type { StepProps } from './stepProps';
 
-export function PreviewStep({ draft, onContinue, onOpenStep }: StepProps) {
+export function PreviewStep({ draft, onContinue, onEditStep }: StepProps) {
   const { t } = useTranslation(['wizard', 'common']);
   const { PdfView } = useAdapters();
   const describeError = useDescribeError();
-  const { data: uri, error, refetch } = usePreview(draft);
+  const { data: uri, error, refetch } = usePreviewPdf(draft);
   const [hasViewerFailed, setHasViewerFailed] = useState(false);
   const refusal = error instanceof ApiError ? error : undefined;
   const correction = refusal && findCorrection(refusal);
@@ -35,7 +36,7 @@ export function PreviewStep({ draft, onContinue, onOpenStep }: StepProps) {
         footer={
           <CorrectionButton
             correction={correction}
-            onOpenStep={(step) => onOpenStep(step, refusal)}
+            onEditStep={(step) => onEditStep(step, refusal)}
           />
         }
       >
@@ -84,9 +85,7 @@ export function PreviewStep({ draft, onContinue, onOpenStep }: StepProps) {
           onError={() => setHasViewerFailed(true)}
         />
       ) : (
-        <View accessible role="progressbar" aria-label={t('preview.loading')} style={styles.page}>
-          <Skeleton style={styles.fill} />
-        </View>
+        <PdfSkeleton />
       )}
     </StepLayout>
   );
@@ -94,6 +93,4 @@ export function PreviewStep({ draft, onContinue, onOpenStep }: StepProps) {
 
 const styles = StyleSheet.create({
   introduction: { gap: spacing.xs, paddingHorizontal: spacing.lg, paddingTop: spacing.lg },
-  page: { flex: 1, paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
-  fill: { flexGrow: 1 },
 });

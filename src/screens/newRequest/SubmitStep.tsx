@@ -8,13 +8,14 @@ import { DraftRecap } from '../../components/wizard/DraftRecap';
 import { OfficePlaceholder } from '../../components/wizard/OfficePlaceholder';
 import { StepLayout } from '../../components/wizard/StepLayout';
 import { findCorrection, selectOffice } from '../../domain/draft';
+import { useCurrentAccount } from '../../hooks/useCurrentAccount';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { ApiError, ConnectionError } from '../../services/errors';
 import { useOffices } from '../../services/offices';
-import { isConclusiveRefusal, useCurrentAccount, useSubmitDraft } from '../../services/submission';
+import { isConclusiveRefusal, useSubmitDraft } from '../../services/submission';
 import type { StepProps } from './stepProps';
 
-export function SubmitStep({ draft, onChange, onOpenStep }: StepProps) {
+export function SubmitStep({ draft, onChange, onEditStep }: StepProps) {
   const { t } = useTranslation(['wizard', 'common']);
   const isOnline = useIsOnline();
   const { data: account, error: accountError, refetch: refetchAccount } = useCurrentAccount();
@@ -54,7 +55,7 @@ export function SubmitStep({ draft, onChange, onOpenStep }: StepProps) {
 
   const footer =
     state === 'needsCorrection' && correction ? (
-      <CorrectionButton correction={correction} onOpenStep={(step) => onOpenStep(step, refusal)} />
+      <CorrectionButton correction={correction} onEditStep={(step) => onEditStep(step, refusal)} />
     ) : (
       <Button
         label={t(isDuplicate ? 'submit.repeat' : isEmail ? 'submit.send' : 'submit.finalize')}
@@ -90,7 +91,7 @@ export function SubmitStep({ draft, onChange, onOpenStep }: StepProps) {
         <OfficePlaceholder error={officesError} onRetry={refetchOffices} />
       )}
       {state === 'ready' && error && !refusal && <Notice message={t('submit.notReceived')} />}
-      <DraftRecap draft={draft} account={account} offices={offices} onOpenStep={onOpenStep} />
+      <DraftRecap draft={draft} account={account} offices={offices} onEditStep={onEditStep} />
       {offices && (
         <Text variant="caption" color="secondary">
           {t(isEmail ? 'submit.emailTerms' : 'submit.postalTerms')}

@@ -7,6 +7,7 @@ export type StepProps = {
   refusal: ApiError | undefined;
   onChange: (change: DraftChange) => void;
   onContinue: () => void;
-  onOpenStep: (step: Step, refusal?: ApiError) => void;
+  /** Opens an earlier step, whose Continue button leads straight back to this one. */
+  onEditStep: (step: Step, refusal?: ApiError) => void;
   onClose: () => void;
 };

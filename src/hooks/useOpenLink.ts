@@ -1,7 +1,7 @@
 import { openURL } from 'expo-linking';
 import { useTranslation } from 'react-i18next';
 
-import { showSnackbar } from '../../stores/snackbar';
+import { showSnackbar } from '../stores/snackbar';
 
 /** Returns a function that opens a web or `tel:` URL. A tablet may have no app for the latter. */
 export function useOpenLink() {

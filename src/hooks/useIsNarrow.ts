@@ -1,6 +1,7 @@
 import { useWindowDimensions } from 'react-native';
 
-const MIN_REGULAR_WIDTH = 340;
+/** In dp at a font scale of 1. */
+const MIN_REGULAR_WIDTH = 350;
 
 /** True on a small phone, and on any phone with large text. */
 export function useIsNarrow(): boolean {
