@@ -145,10 +145,10 @@ func (d document) drawWatermark() {
 	d.SetAlpha(1, "Normal")
 }
 
-// formatNearestAddress says "near", because the address can be that of a neighbouring parcel.
+// formatNearestAddress qualifies the address, which can be that of a neighbouring parcel.
 func formatNearestAddress(address string) string {
 	if address == "" {
 		return ""
 	}
-	return "près de " + address
+	return address + " (adresse la plus proche)"
 }

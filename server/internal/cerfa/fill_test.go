@@ -66,19 +66,19 @@ func TestFillWritesEachValueInItsBox(t *testing.T) {
 			form := fillPages(t, newService(t), newForm())[0]
 
 			for expected, box := range map[string][4]float64{
-				"Camille Martin":                     {217, 676, 555, 692},
-				"12 rue des Érables":                 {216, 645, 555, 663},
-				"Tenay":                              {307, 628, 555, 646},
-				"":                                   {217, 610, 555, 628},
-				"Maine-et-Loire (49)":                {217, 548, 555, 566},
-				"Noyant-Villages (code INSEE 49228)": {217, 524, 555, 542},
-				"073 AL":                             {40, 459, 168, 474},
-				"48":                                 {168, 459, 297, 474},
-				"près de 8 rue Haute":                {299, 459, 555, 474},
-				"12, 14":                             {169, 435, 555, 450},
-				"01":                                 {324, 111, 348, 124},
-				"03":                                 {360, 111, 384, 124},
-				"2027":                               {400, 111, 440, 124},
+				"Camille Martin":                       {217, 676, 555, 692},
+				"12 rue des Érables":                   {216, 645, 555, 663},
+				"Tenay":                                {307, 628, 555, 646},
+				"":                                     {217, 610, 555, 628},
+				"Maine-et-Loire (49)":                  {217, 548, 555, 566},
+				"Noyant-Villages (code INSEE 49228)":   {217, 524, 555, 542},
+				"073 AL":                               {40, 459, 168, 474},
+				"48":                                   {168, 459, 297, 474},
+				"8 rue Haute (adresse la plus proche)": {299, 459, 555, 474},
+				"12, 14":                               {169, 435, 555, 450},
+				"01":                                   {324, 111, 348, 124},
+				"03":                                   {360, 111, 384, 124},
+				"2027":                                 {400, 111, 440, 124},
 			} {
 				assert.Equal(t, expected, form.findRuns(box[0], box[1], box[2], box[3]).getText())
 			}

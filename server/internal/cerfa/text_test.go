@@ -70,5 +70,5 @@ func TestFillOmitsAnUnprintableNearestAddress(t *testing.T) {
 	form := newForm()
 	form.NearestAddress = "8 rue 王"
 
-	assert.NotContains(t, fillPages(t, specimenService, form)[0].getText(), "près de")
+	assert.NotContains(t, fillPages(t, specimenService, form)[0].getText(), "la plus proche")
 }
