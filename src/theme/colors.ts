@@ -28,8 +28,7 @@ const light = {
   pressed: 'rgba(37, 99, 235, 0.12)',
   text: colors.ink,
   secondary: '#475569',
-  /** Contrast is 4.5:1 on a card only. */
-  muted: '#64748b',
+  muted: '#5d6d84',
   accent: '#1d4ed8',
   icon: colors.primary,
   success: '#15803d',
