@@ -13,6 +13,10 @@ jest.mock('react-native-maps', () => jest.requireActual('../support/reactNativeM
 
 const parcels = createParcelGrid(20, 25);
 
+// The tests count renders. Mounting 500 views would only slow every query down.
+Polygon.mockReturnValue(null);
+beforeEach(() => Polygon.mockClear());
+
 /** Renders the whole app on the phone's map component, with 500 parcels in view. */
 async function renderDenseMap() {
   const server = createFakeServer();
@@ -20,7 +24,7 @@ async function renderDenseMap() {
   const map = { ...createFakeMapAdapter({ center: BORDEAUX, zoom: 17 }), MapView: GoogleMapView };
   const app = await renderApp({ server, adapters: Object.assign(createFakeAdapters(), { map }) });
   await layOutMap();
-  await waitFor(() => expect(screen.queryAllByTestId('polygon')).toHaveLength(500));
+  await waitFor(() => expect(Polygon).toHaveBeenCalledTimes(500));
   return app;
 }
 

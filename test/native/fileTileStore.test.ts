@@ -7,7 +7,7 @@ const listNames = async () => (await fileTileStore.listFiles()).map(({ name }) =
 
 afterEach(async () => {
   jest.restoreAllMocks();
-  for (const name of await listNames()) await fileTileStore.deleteFile(name);
+  await fileTileStore.deleteAllFiles();
 });
 
 test('reads back the latest text of a tile', async () => {
@@ -15,6 +15,23 @@ test('reads back the latest text of a tile', async () => {
   await fileTileStore.writeText('tile.json', 'second');
 
   expect(await fileTileStore.readText('tile.json')).toBe('second');
+});
+
+test('deletes one tile', async () => {
+  await fileTileStore.writeText('first.json', 'tile');
+  await fileTileStore.writeText('second.json', 'tile');
+
+  await fileTileStore.deleteFile('first.json');
+
+  expect(await listNames()).toEqual(['second.json']);
+});
+
+test('deletes every tile', async () => {
+  await fileTileStore.writeText('tile.json', 'tile');
+
+  await fileTileStore.deleteAllFiles();
+
+  expect(await listNames()).toEqual([]);
 });
 
 test('reads a missing tile as undefined', async () => {

@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import NetInfo, { type NetInfoState } from '@react-native-community/netinfo';
-import { onlineManager } from '@tanstack/react-query';
+import { notifyManager, onlineManager } from '@tanstack/react-query';
 import { act, configure, render, screen, waitFor } from '@testing-library/react-native';
 import * as Linking from 'expo-linking';
 import { useLocales, type Locale } from 'expo-localization';
@@ -16,6 +16,8 @@ import { createFakeServer, type FakeServer } from './fakeServer';
 import { buildAccount } from './fixtures';
 
 configure({ asyncUtilTimeout: 10_000 });
+// The query cache notifies components from a timer, which no `act` of a test covers.
+notifyManager.setNotifyFunction((notify) => void act(notify));
 
 beforeEach(async () => {
   hideSnackbar();

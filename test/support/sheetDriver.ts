@@ -16,13 +16,15 @@ export function createSheetServer(parcel: Parcel = buildParcel()) {
   return server;
 }
 
-export const getBlock = (name: 'sales' | 'zoning' | 'risks') => screen.getByTestId(`${name}-block`);
+export const getBlock = (name: 'sales' | 'zoning' | 'risks', options = {}) =>
+  screen.getByTestId(`${name}-block`, options);
 
 /** Selects a parcel, and waits until each block has an answer or an error. */
 export async function openSheet(parcelId = buildParcel().id) {
   await navigateTo('Tabs', { screen: 'Map', params: { parcelId } });
   await screen.findByText(new RegExp(parcelId));
-  await waitFor(() => expect(screen.queryAllByLabelText(/^Loading: /)).toHaveLength(0));
+  // A failed `toHaveLength` prints the elements, which takes seconds at each attempt.
+  await waitFor(() => expect(screen.queryAllByLabelText(/^Loading: /).length).toBe(0));
 }
 
 /** Renders the app in English, with the sheet of a parcel open. */
