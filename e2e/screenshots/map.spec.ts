@@ -1,5 +1,6 @@
 import { getButton, goOffline, tapButton } from '../support/actions';
 import { expect, test } from '../support/fixtures';
+import { enableLargeText } from '../support/largeText';
 import {
   expectSelectedParcel,
   getParcel,
@@ -12,14 +13,16 @@ import {
 import { saveScreenshot, SMALL_VIEWPORT } from '../support/screenshots';
 
 const TILE_URLS = '**/tiles/parcels/**';
-const SIZES = [
-  { suffix: '', viewport: { width: 390, height: 844 } },
-  { suffix: '-small', viewport: SMALL_VIEWPORT },
+const LAYOUTS = [
+  { title: 'regular screen', suffix: '' },
+  { title: 'small screen', suffix: '-small', viewport: SMALL_VIEWPORT },
+  { title: 'large text', suffix: '-large-text', hasLargeText: true },
 ];
 
-for (const { suffix, viewport } of SIZES) {
-  test.describe(`${viewport.width} dp`, () => {
-    test.use({ viewport });
+for (const { title, suffix, viewport, hasLargeText } of LAYOUTS) {
+  test.describe(title, () => {
+    if (viewport) test.use({ viewport });
+    if (hasLargeText) test.beforeEach(({ page }) => enableLargeText(page));
 
     async function saveState(page, name, text) {
       await expect(page.getByText(text).first()).toBeInViewport();

@@ -1,5 +1,8 @@
+import { addMinutes } from 'date-fns';
+
 import { getButton, goOffline, tapButton } from '../support/actions';
 import { expect, test } from '../support/fixtures';
+import { enableLargeText } from '../support/largeText';
 import {
   editResponse,
   expandSheet,
@@ -17,6 +20,14 @@ const SHOW_ALL_LABEL = /^(Voir les|See all) \d+/;
 
 // Requesting the fixture signs the page in.
 test.beforeEach(({ user: _user }) => {});
+
+/** Leaves the calls to `url` pending. The returned function fails them, and all later ones. */
+async function holdCalls(page, url) {
+  let failCalls;
+  const hasFailed = new Promise((resolve) => (failCalls = resolve));
+  await page.route(url, (route) => hasFailed.then(() => route.abort()));
+  return failCalls;
+}
 
 async function saveBlock(page, block, name) {
   await expect(page.getByRole('progressbar')).toHaveCount(0);
@@ -62,15 +73,18 @@ test('small screen with long names and an unknown area', async ({ page }) => {
   await saveTour(page, '-small');
 });
 
+test('large text', async ({ page }) => {
+  await enableLargeText(page);
+  await saveTour(page, '-large-text');
+});
+
 test.describe('in English', () => {
   test.use({ locale: 'en-GB' });
   test('filled', ({ page }) => saveTour(page, '-english'));
 });
 
 test('loading, then unavailable', async ({ page }) => {
-  let failCalls;
-  const hasFailed = new Promise((resolve) => (failCalls = resolve));
-  await page.route(BLOCK_URL, (route) => hasFailed.then(() => route.abort()));
+  const failCalls = await holdCalls(page, BLOCK_URL);
   await openExpandedSheet(page, PARCEL_ID);
   await expect(page.getByRole('progressbar')).toHaveCount(3);
   await saveScreenshot(page, 'sheet-loading');
@@ -78,6 +92,30 @@ test('loading, then unavailable', async ({ page }) => {
   failCalls();
   await expect(page.getByText('Données indisponibles')).toHaveCount(3);
   await saveScreenshot(page, 'sheet-unavailable');
+});
+
+test('sales list: loading, then failed', async ({ page }) => {
+  const failCalls = await holdCalls(page, /\/sales\?.*offset=/);
+  await openExpandedSheet(page, PARCEL_ID);
+  await tapButton(page, SHOW_ALL_LABEL);
+  await page.getByRole('radio', { name: /^Terrains/ }).click();
+  await expect(page.getByRole('progressbar')).toBeInViewport();
+  await saveScreenshot(page, 'sales-list-loading');
+
+  failCalls();
+  await expect(getButton(page, 'Réessayer')).toBeInViewport();
+  await saveScreenshot(page, 'sales-list-failed');
+});
+
+test('sales list: emptied by a refresh', async ({ page }) => {
+  await openExpandedSheet(page, PARCEL_ID);
+  await expect(getButton(page, SHOW_ALL_LABEL)).toBeVisible();
+  await editResponse(page, `${PARCEL_PATH}/sales`, SALES_CASES.empty.edit);
+  // The list refreshes the overview only when it is stale.
+  await page.clock.setSystemTime(addMinutes(new Date(), 5));
+  await tapButton(page, SHOW_ALL_LABEL);
+  await expect(page.getByRole('heading', { name: 'Aucune vente à proximité' })).toBeInViewport();
+  await saveScreenshot(page, 'sales-list-empty');
 });
 
 test('watched, then offline', async ({ page, dev, user }) => {

@@ -23,6 +23,7 @@ export const PARCEL_ZOOM = 17;
 export const ADDRESS_ZOOM = 18;
 export const STREET_ZOOM = 17.5;
 export const COMMUNE_ZOOM = 14;
+const CADASTRE_TILE_ZOOM = 15;
 
 export const FRANCE_CAMERA: Camera = { center: [2.4, 46.6], zoom: 5 };
 
@@ -38,6 +39,11 @@ const TAP_ZOOM_STEP = 3;
 export function isParcelZoom(zoom: number): boolean {
   // The native map reports a zoom of 17 as a 32-bit float, which can fall just short.
   return zoom > PARCEL_ZOOM - 0.01;
+}
+
+/** Between a commune and its tappable parcels, IGN's picture of the cadastre shows the outlines. */
+export function isCadastreTileZoom(zoom: number): boolean {
+  return zoom >= CADASTRE_TILE_ZOOM && !isParcelZoom(zoom);
 }
 
 export function toScreenPoint(position: Position, { camera, width, height }: Viewport): Point {

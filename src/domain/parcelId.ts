@@ -19,7 +19,7 @@ export function formatParcelReference(id: string): string {
   return prefix === '000' ? reference : `${prefix} ${reference}`;
 }
 
-/** "Bordeaux · AB 123" */
+/** "Bordeaux · AB 123". No line breaks inside the reference. */
 export function formatParcelTitle(id: string, communeName: string): string {
-  return `${communeName} · ${formatParcelReference(id)}`;
+  return `${communeName} · ${formatParcelReference(id).replaceAll(' ', '\u00a0')}`;
 }

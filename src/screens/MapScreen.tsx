@@ -1,14 +1,15 @@
 import { useEffect, useLayoutEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ParcelChooser } from '../components/map/ParcelChooser';
 import { ParcelMap } from '../components/map/ParcelMap';
-import { PARCEL_SHEET_LOW_HEIGHT, ParcelSheet } from '../components/parcel/ParcelSheet';
+import { ParcelSheet } from '../components/parcel/ParcelSheet';
+import { IsScreenCoveredContext } from '../components/parcel/sales/PriceGuard';
 import { Header } from '../components/ui';
 import { AlertsButton } from '../components/watch/AlertsButton';
 import { useAndroidBack } from '../hooks/useAndroidBack';
+import { useIsCovered } from '../hooks/useIsCovered';
 import { useSelectParcel } from '../hooks/useSelectParcel';
 import type { TabScreenProps } from '../navigation/types';
 import { useTabBarStyle } from '../navigation/useTabBarStyle';
@@ -23,13 +24,12 @@ import { colors } from '../theme';
 
 export function MapScreen({ navigation, route }: TabScreenProps<'Map'>) {
   const { t } = useTranslation();
-  const insets = useSafeAreaInsets();
   const selection = useMapSelectionStore((state) => state.selection);
   const isSheetOpen = useMapSelectionStore(selectIsSheetOpen);
   const tabBarStyle = useTabBarStyle();
   const { selectParcel } = useSelectParcel();
   const parcelId = route.params?.parcelId;
-  const sheetHeight = PARCEL_SHEET_LOW_HEIGHT + insets.bottom;
+  const isCovered = useIsCovered(navigation.getParent());
 
   useAndroidBack(selection !== undefined, clearSelection);
 
@@ -50,18 +50,19 @@ export function MapScreen({ navigation, route }: TabScreenProps<'Map'>) {
   return (
     <View style={styles.screen}>
       <Header title={t('appName')} right={<AlertsButton />} />
-      <ParcelMap sheetHeight={sheetHeight} />
+      <ParcelMap />
       {selection?.kind === 'choice' && (
         <ParcelChooser
           parcels={selection.parcels}
           reason={selection.reason}
-          height={sheetHeight}
           onChoose={(parcel) => selectParcel(parcel, 'frame')}
           onClose={clearSelection}
         />
       )}
       {selection?.kind === 'parcel' && (
-        <ParcelSheet parcel={selection.parcel} onClose={clearSelection} />
+        <IsScreenCoveredContext value={isCovered}>
+          <ParcelSheet parcel={selection.parcel} onClose={clearSelection} />
+        </IsScreenCoveredContext>
       )}
     </View>
   );

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AsOfLabel } from '../components/parcel/AsOfLabel';
-import { PriceGuard } from '../components/parcel/sales/PriceGuard';
+import { IsScreenCoveredContext, PriceGuard } from '../components/parcel/sales/PriceGuard';
 import { SalesList } from '../components/parcel/sales/SalesList';
 import { TypeFilter } from '../components/parcel/sales/TypeFilter';
 import { useSalesTexts } from '../components/parcel/sales/useSalesTexts';
@@ -18,17 +18,19 @@ import {
 } from '../components/ui';
 import type { PropertyType } from '../domain/api.gen';
 import { formatParcelReference } from '../domain/parcelId';
+import { useIsCovered } from '../hooks/useIsCovered';
 import type { ScreenProps } from '../navigation/types';
 import { useSalesOverview } from '../services/parcelData';
 import { spacing } from '../theme';
 
-export function SalesScreen({ route }: ScreenProps<'Sales'>) {
+export function SalesScreen({ navigation, route }: ScreenProps<'Sales'>) {
   const { parcelId } = route.params;
   const { t } = useTranslation('sales');
   const { describeAbsence, describePeriod } = useSalesTexts(parcelId);
   const [type, setType] = useState<PropertyType>();
   const query = useSalesOverview(parcelId);
   const overview = query.data;
+  const isCovered = useIsCovered(navigation);
 
   const header = (
     <Header title={t('title')} left={<BackButton />}>
@@ -44,7 +46,7 @@ export function SalesScreen({ route }: ScreenProps<'Sales'>) {
         {query.error ? (
           <ErrorState error={query.error} onRetry={query.refetch} />
         ) : (
-          <ListSkeleton rowCount={6} />
+          <ListSkeleton rowCount={6} hasThumbnails={false} />
         )}
       </Screen>
     );
@@ -60,27 +62,29 @@ export function SalesScreen({ route }: ScreenProps<'Sales'>) {
 
   return (
     <Screen header={header} isScrollable={false}>
-      <PriceGuard style={styles.list}>
-        <SalesList
-          key={type}
-          parcelId={parcelId}
-          type={type}
-          savedSales={overview.sales}
-          header={
-            <View style={styles.introduction}>
-              <View>
-                <Text variant="heading">
-                  {t('around', { reference: formatParcelReference(parcelId) })}
-                </Text>
-                <Text variant="caption" color="secondary">
-                  {describePeriod(overview)}
-                </Text>
+      <IsScreenCoveredContext value={isCovered}>
+        <PriceGuard style={styles.list}>
+          <SalesList
+            key={type}
+            parcelId={parcelId}
+            type={type}
+            savedSales={overview.sales}
+            header={
+              <View style={styles.introduction}>
+                <View>
+                  <Text variant="heading">
+                    {t('around', { reference: formatParcelReference(parcelId) })}
+                  </Text>
+                  <Text variant="caption" color="secondary">
+                    {describePeriod(overview)}
+                  </Text>
+                </View>
+                <AsOfLabel query={query} />
               </View>
-              <AsOfLabel query={query} />
-            </View>
-          }
-        />
-      </PriceGuard>
+            }
+          />
+        </PriceGuard>
+      </IsScreenCoveredContext>
     </Screen>
   );
 }

@@ -4,6 +4,9 @@ export const radius = { sm: 8, md: 10, control: 12, card: 14, sheet: 20, pill: 9
 
 export const MIN_TARGET_SIZE = 44;
 
+/** Limits on the phone's text size setting. Text that cannot scroll stops at `fixed`. */
+export const maxFontScales = { scrolling: 2, fixed: 1.3 };
+
 export const DISABLED_OPACITY = 0.45;
 
 /** Animation durations, in milliseconds. */

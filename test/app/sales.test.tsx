@@ -109,6 +109,18 @@ describe('under the screen of the reply photos', () => {
     expect(screen.queryAllByLabelText(/€/, HIDDEN)).toHaveLength(0);
   });
 
+  test('the prices return only once that screen has slid away', async () => {
+    await renderSheet();
+    await openReplies();
+    fireEvent(getBlock('sales', HIDDEN), 'disappear');
+
+    await navigateTo('Tabs');
+    expect(getBlock('sales')).not.toHaveTextContent(/€/);
+    fireEvent(getBlock('sales'), 'appear');
+
+    expect(getBlock('sales')).toHaveTextContent(/€/);
+  });
+
   test('the sales block keeps its height', async () => {
     await renderSheet();
     const layout = { height: 480 };

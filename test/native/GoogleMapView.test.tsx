@@ -1,4 +1,4 @@
-import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { createRef } from 'react';
 
 import { GoogleMapView } from '../../src/adapters/map/GoogleMapView';
@@ -12,10 +12,12 @@ const CAMERA = { center: BORDEAUX, zoom: 18 };
 const NATIVE_CAMERA = { center: { longitude: -0.5792, latitude: 44.8378 }, zoom: 18 };
 const parcel = createSquareParcel('33063000AB0123');
 
-function renderMap(overrides: Partial<MapViewProps> = {}) {
+function mountMap(overrides: Partial<MapViewProps> = {}) {
   const props = {
     initialCamera: CAMERA,
     bottomPadding: 50,
+    coveredHeight: 0,
+    hasCadastreTiles: false,
     baseLayer: 'street' as const,
     isOffline: false,
     parcels: [],
@@ -30,6 +32,13 @@ function renderMap(overrides: Partial<MapViewProps> = {}) {
 }
 
 const getMap = () => screen.getByTestId('native-map');
+
+function renderMap(overrides: Partial<MapViewProps> = {}) {
+  const props = mountMap(overrides);
+  fireEvent(getMap(), 'mapReady');
+  return props;
+}
+
 const getPolygons = () => screen.getAllByTestId('polygon').map(({ props }) => props);
 const getTemplates = () =>
   screen.getAllByTestId('tile-layer').map(({ props }) => props.urlTemplate);
@@ -91,7 +100,6 @@ describe('camera', () => {
 
   test('animates a move', () => {
     const { ref } = renderMap();
-    fireEvent(getMap(), 'mapReady');
 
     ref.current.moveCamera(CAMERA, 400);
 
@@ -101,7 +109,7 @@ describe('camera', () => {
   });
 
   test('holds a move until the map is ready', () => {
-    const { ref } = renderMap();
+    const { ref } = mountMap();
 
     ref.current.moveCamera(CAMERA, 400);
     expect(nativeMap.animateCamera).not.toHaveBeenCalled();
@@ -111,9 +119,37 @@ describe('camera', () => {
   });
 });
 
+describe("the padding that lifts Google's logo above a sheet", () => {
+  beforeEach(() => jest.useFakeTimers());
+  afterEach(() => jest.useRealTimers());
+
+  test('is also added at the top, which keeps the centre in place', () => {
+    renderMap({ coveredHeight: 200 });
+
+    act(() => jest.runOnlyPendingTimers());
+
+    expect(getMap().props.mapPadding).toMatchObject({ top: 200, bottom: 250 });
+  });
+
+  test('is not applied while the camera moves', () => {
+    renderMap({ coveredHeight: 200 });
+
+    fireEvent(getMap(), 'regionChangeStart');
+    act(() => jest.runOnlyPendingTimers());
+
+    expect(getMap().props.mapPadding).toMatchObject({ top: 0, bottom: 50 });
+  });
+});
+
 describe('tile layers', () => {
+  test("keeps Google's tiles until the map is ready, even offline", () => {
+    mountMap({ isOffline: true });
+
+    expect(getMap()).toHaveProp('mapType', 'standard');
+  });
+
   test("shows Google's streets under IGN's cadastre online", () => {
-    renderMap();
+    renderMap({ hasCadastreTiles: true });
 
     expect(getMap()).toHaveProp('mapType', 'standard');
     expect(getTemplates()).toEqual([expect.stringContaining('LAYER=CADASTRALPARCELS')]);

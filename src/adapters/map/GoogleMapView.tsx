@@ -1,4 +1,4 @@
-import { useImperativeHandle, useRef } from 'react';
+import { useEffect, useImperativeHandle, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import MapView, { Marker, PROVIDER_GOOGLE } from 'react-native-maps';
 
@@ -8,6 +8,7 @@ import { fromLatLng, toLatLng, toNativeCamera } from './coordinates';
 import { ParcelPolygons } from './ParcelPolygons';
 import { TileLayers } from './TileLayers';
 import type { MapViewProps } from './types';
+import { useMapPadding } from './useMapPadding';
 
 // Shop and station icons would take the taps meant for parcels, and Google's own lot lines
 // differ from the cadastre.
@@ -15,11 +16,17 @@ const HIDDEN_FEATURES = ['poi', 'transit.station', 'administrative.land_parcel']
   (featureType) => ({ featureType, elementType: 'all', stylers: [{ visibility: 'off' }] }),
 );
 
+// iOS drops the z-index of a tile layer when it sets it before the template, which leaves it at 0.
+const OUTLINE_Z_INDEX = 1;
+const HIGHLIGHT_Z_INDEX = 2;
+
 export function GoogleMapView({
   ref,
   initialCamera,
   bottomPadding,
+  coveredHeight,
   baseLayer,
+  hasCadastreTiles,
   isOffline,
   parcels,
   candidateParcels,
@@ -30,7 +37,9 @@ export function GoogleMapView({
   onCameraIdle,
 }: MapViewProps) {
   const mapRef = useRef<MapView>(null);
-  const isReady = useRef(false);
+  const [isReady, setIsReady] = useState(false);
+  const [isMoving, setIsMoving] = useState(false);
+  const mapPadding = useMapPadding(bottomPadding, coveredHeight, isMoving);
   /** The native map drops a move that arrives before it is ready, as one from a link can. */
   const pendingCamera = useRef<Camera>(undefined);
 
@@ -38,21 +47,26 @@ export function GoogleMapView({
     ref,
     () => ({
       moveCamera(camera, duration) {
-        if (!isReady.current) pendingCamera.current = camera;
+        if (!isReady) pendingCamera.current = camera;
         else if (duration === 0) mapRef.current?.setCamera(toNativeCamera(camera));
         else mapRef.current?.animateCamera(toNativeCamera(camera), { duration });
       },
     }),
-    [],
+    [isReady],
   );
 
-  function handleMapReady() {
-    isReady.current = true;
-    if (pendingCamera.current) mapRef.current?.setCamera(toNativeCamera(pendingCamera.current));
-    pendingCamera.current = undefined;
+  useEffect(() => {
+    if (isReady && pendingCamera.current)
+      mapRef.current?.setCamera(toNativeCamera(pendingCamera.current));
+  }, [isReady]);
+
+  function handleMoveStart() {
+    setIsMoving(true);
+    onCameraMoveStart();
   }
 
-  async function reportCamera() {
+  async function handleMoveEnd() {
+    setIsMoving(false);
     const camera = await mapRef.current?.getCamera();
     if (camera?.zoom) onCameraIdle({ center: fromLatLng(camera.center), zoom: camera.zoom });
   }
@@ -64,8 +78,9 @@ export function GoogleMapView({
       provider={PROVIDER_GOOGLE}
       style={StyleSheet.absoluteFill}
       initialCamera={toNativeCamera(initialCamera)}
-      mapPadding={{ top: 0, right: 0, bottom: bottomPadding, left: 0 }}
-      mapType={baseLayer === 'street' && !isOffline ? 'standard' : 'none'}
+      mapPadding={mapPadding}
+      // iOS is ready, and mounts the children, only once it has started to draw tiles.
+      mapType={!isReady || (baseLayer === 'street' && !isOffline) ? 'standard' : 'none'}
       customMapStyle={HIDDEN_FEATURES}
       userInterfaceStyle="light"
       minZoomLevel={MIN_ZOOM}
@@ -75,24 +90,34 @@ export function GoogleMapView({
       showsIndoors={false}
       toolbarEnabled={false}
       moveOnMarkerPress={false}
-      onMapReady={handleMapReady}
+      onMapReady={() => setIsReady(true)}
       onPress={({ nativeEvent }) => onPress(fromLatLng(nativeEvent.coordinate))}
-      onRegionChangeStart={onCameraMoveStart}
-      onRegionChangeComplete={reportCamera}
+      onRegionChangeStart={handleMoveStart}
+      onRegionChangeComplete={handleMoveEnd}
     >
-      <TileLayers baseLayer={baseLayer} isOffline={isOffline} />
+      <TileLayers baseLayer={baseLayer} hasCadastreTiles={hasCadastreTiles} isOffline={isOffline} />
       {parcels.map((parcel) => (
-        <ParcelPolygons key={parcel.id} parcel={parcel} polygonStyle={outline} zIndex={0} />
+        <ParcelPolygons
+          key={parcel.id}
+          parcel={parcel}
+          polygonStyle={outline}
+          zIndex={OUTLINE_Z_INDEX}
+        />
       ))}
       {candidateParcels?.map((parcel) => (
-        <ParcelPolygons key={parcel.id} parcel={parcel} polygonStyle={candidate} zIndex={1} />
+        <ParcelPolygons
+          key={parcel.id}
+          parcel={parcel}
+          polygonStyle={candidate}
+          zIndex={HIGHLIGHT_Z_INDEX}
+        />
       ))}
       {selectedParcel && (
         <ParcelPolygons
           key={selectedParcel.id}
           parcel={selectedParcel}
           polygonStyle={selected}
-          zIndex={1}
+          zIndex={HIGHLIGHT_Z_INDEX}
         />
       )}
       {markerPosition && (

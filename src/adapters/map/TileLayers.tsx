@@ -1,6 +1,6 @@
 import { UrlTile } from 'react-native-maps';
 
-import { COMMUNE_ZOOM, MAX_ZOOM, PARCEL_ZOOM } from '../../domain/camera';
+import { MAX_ZOOM } from '../../domain/camera';
 import { FILE_NAME_TEMPLATES, IGN_URL_TEMPLATES } from '../../domain/tiles';
 import { getTileFileTemplate } from './fileTileStore';
 import type { MapViewProps } from './types';
@@ -9,11 +9,13 @@ import type { MapViewProps } from './types';
 const BASE_Z_INDEX = -2;
 const CADASTRE_Z_INDEX = -1;
 
-/** Each layer has its own key, because iOS ignores a change of `urlTemplate`. */
-export function TileLayers({
-  baseLayer,
-  isOffline,
-}: Pick<MapViewProps, 'baseLayer' | 'isOffline'>) {
+type Props = Pick<MapViewProps, 'baseLayer' | 'hasCadastreTiles' | 'isOffline'>;
+
+/**
+ * Each layer has its own key, because iOS ignores a change of `urlTemplate`. It also ignores a
+ * `minimumZ` or `maximumZ` that it happens to set after the template, so no layer relies on them.
+ */
+export function TileLayers({ baseLayer, hasCadastreTiles, isOffline }: Props) {
   if (isOffline) {
     return (
       <UrlTile
@@ -30,13 +32,13 @@ export function TileLayers({
       {baseLayer === 'aerial' && (
         <UrlTile key="aerial" urlTemplate={IGN_URL_TEMPLATES.aerial} zIndex={BASE_Z_INDEX} />
       )}
-      <UrlTile
-        key="cadastre"
-        urlTemplate={IGN_URL_TEMPLATES.cadastre}
-        minimumZ={COMMUNE_ZOOM + 1}
-        maximumZ={PARCEL_ZOOM - 1}
-        zIndex={CADASTRE_Z_INDEX}
-      />
+      {hasCadastreTiles && (
+        <UrlTile
+          key="cadastre"
+          urlTemplate={IGN_URL_TEMPLATES.cadastre}
+          zIndex={CADASTRE_Z_INDEX}
+        />
+      )}
     </>
   );
 }

@@ -14,7 +14,11 @@ export interface MapViewProps {
   initialCamera: Camera;
   /** The height, in dp, that an ad may cover. The camera is centred in the area above it. */
   bottomPadding: number;
+  /** The height, in dp, that an open sheet hides above `bottomPadding`. It moves no camera. */
+  coveredHeight: number;
   baseLayer: BaseLayer;
+  /** Draws IGN's picture of the cadastre over the base layer. */
+  hasCadastreTiles: boolean;
   /** Draws the base layer from the tile store instead of the network. */
   isOffline: boolean;
   parcels: Parcel[];

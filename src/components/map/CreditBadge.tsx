@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet } from 'react-native';
 
 import { useAccount } from '../../services/account';
-import { MIN_TARGET_SIZE } from '../../theme';
+import { maxFontScales, MIN_TARGET_SIZE } from '../../theme';
 import { Icon, Text } from '../ui';
 import { Pill } from './Pill';
 
@@ -19,7 +19,7 @@ export function CreditBadge() {
     >
       <Pill style={styles.badge}>
         <Icon name="ticket-confirmation-outline" size={16} />
-        <Text variant="chip" style={styles.label}>
+        <Text variant="chip" maxFontSizeMultiplier={maxFontScales.fixed} style={styles.label}>
           {count === 0 ? t('noCredit') : t('creditCount', { count })}
         </Text>
       </Pill>

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useMapStore } from '../../stores/map';
-import { spacing } from '../../theme';
+import { maxFontScales, spacing } from '../../theme';
 import { mapColors } from '../../theme/mapStyles';
 import { Text } from '../ui';
 
@@ -13,7 +13,12 @@ export function MapAttribution() {
   const baseLayer = useMapStore((state) => state.baseLayer);
   const source = useIsOnline() && baseLayer === 'street' ? 'cadastre' : baseLayer;
   return (
-    <Text variant="small" color="secondary" maxFontSizeMultiplier={1.3} style={styles.attribution}>
+    <Text
+      variant="small"
+      color="secondary"
+      maxFontSizeMultiplier={maxFontScales.fixed}
+      style={styles.attribution}
+    >
       {t(`attribution.${source}`)}
     </Text>
   );

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
 
 import { useMapStore } from '../../stores/map';
-import { MIN_TARGET_SIZE, palettes, radius, spacing } from '../../theme';
+import { maxFontScales, MIN_TARGET_SIZE, palettes, radius, spacing } from '../../theme';
 import { Icon, Text, Touchable, type IconName } from '../ui';
 import { Pill } from './Pill';
 import type { UserLocation } from './useLocateUser';
@@ -32,7 +32,7 @@ function Control({ icon, label, onPress, isBusy = false, isIconOnly = false }: C
         <Icon name={icon} size={ICON_SIZE} />
       )}
       {!isIconOnly && (
-        <Text variant="label" style={styles.label}>
+        <Text variant="label" maxFontSizeMultiplier={maxFontScales.fixed} style={styles.label}>
           {label}
         </Text>
       )}

@@ -5,7 +5,7 @@ import { ActivityIndicator } from 'react-native-paper';
 import { isParcelZoom } from '../../domain/camera';
 import type { ParcelTiles } from '../../services/tiles';
 import { useRecentParcelsStore } from '../../stores/recentParcels';
-import { colors, radius, shadows, spacing } from '../../theme';
+import { colors, maxFontScales, radius, shadows, spacing } from '../../theme';
 import { Icon, Text, type IconName } from '../ui';
 
 type Props = { tiles: ParcelTiles; zoom: number; isLookingUp: boolean };
@@ -15,7 +15,7 @@ function Hint({ message, icon }: { message: string; icon?: IconName }) {
   return (
     <View aria-live="polite" style={styles.hint}>
       {icon ? <Icon name={icon} size={18} /> : <ActivityIndicator size={16} />}
-      <Text variant="caption" style={styles.message}>
+      <Text variant="caption" maxFontSizeMultiplier={maxFontScales.fixed} style={styles.message}>
         {message}
       </Text>
     </View>

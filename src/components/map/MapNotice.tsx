@@ -1,6 +1,6 @@
 import type { ComponentProps, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { useAdapters } from '../../adapters';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
@@ -9,7 +9,7 @@ import { useIsOnline } from '../../hooks/useIsOnline';
 import { ApiError } from '../../services/errors';
 import type { ParcelTiles } from '../../services/tiles';
 import { clearSelection } from '../../stores/mapSelection';
-import { shadows, spacing } from '../../theme';
+import { radius, shadows, spacing } from '../../theme';
 import { Button, Notice, type IconName } from '../ui';
 import type { UserLocation } from './useLocateUser';
 import type { ParcelLookup } from './useParcelLookup';
@@ -17,10 +17,13 @@ import type { ParcelLookup } from './useParcelLookup';
 function FloatingNotice(props: { icon: IconName; message: string; children?: ReactNode }) {
   const { icon, message, children } = props;
   useAnnouncement(message);
+  // With large text, a notice can be taller than the space between the map's controls.
   return (
-    <Notice tone="warning" icon={icon} message={message} style={styles.notice}>
-      {children ? <View style={styles.actions}>{children}</View> : null}
-    </Notice>
+    <ScrollView alwaysBounceVertical={false} style={styles.notice}>
+      <Notice tone="warning" icon={icon} message={message}>
+        {children ? <View style={styles.actions}>{children}</View> : null}
+      </Notice>
+    </ScrollView>
   );
 }
 
@@ -74,7 +77,7 @@ export function MapNotice({ tiles, lookup, location }: Props) {
 }
 
 const styles = StyleSheet.create({
-  notice: { boxShadow: shadows.floating },
+  notice: { flexGrow: 0, borderRadius: radius.control, boxShadow: shadows.floating },
   // The buttons' own height already pads the bottom of the notice.
   actions: {
     flexDirection: 'row',

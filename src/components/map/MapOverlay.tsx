@@ -30,9 +30,7 @@ export function MapOverlay({ tiles, zoom, coveredHeight }: Props) {
 
   return (
     <>
-      <View
-        style={[styles.overlay, { bottom: AD_SLOT_HEIGHT + (isSheetOpen ? coveredHeight : 0) }]}
-      >
+      <View style={[styles.overlay, { bottom: AD_SLOT_HEIGHT + coveredHeight }]}>
         <View style={styles.top}>
           {hasControls && (
             <>

@@ -1,4 +1,4 @@
-import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -7,22 +7,19 @@ import type { Parcel } from '../../domain/api.gen';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useFormat } from '../../hooks/useFormat';
 import type { ChoiceReason } from '../../stores/mapSelection';
-import { PaletteProvider, spacing } from '../../theme';
-import { darkSheetStyles } from '../../theme/sheetStyles';
+import { maxFontScales, spacing } from '../../theme';
+import { DarkSheet } from '../parcel/DarkSheet';
 import { ParcelRow } from '../parcel/ParcelRow';
-import { RowsCard } from '../search/RowsCard';
-import { IconButton, Text } from '../ui';
+import { IconButton, RowsCard, Text } from '../ui';
 
 type Props = {
   parcels: Parcel[];
   reason: ChoiceReason;
-  /** The height at which the sheet opens. */
-  height: number;
   onChoose: (parcel: Parcel) => void;
   onClose: () => void;
 };
 
-export function ParcelChooser({ parcels, reason, height, onChoose, onClose }: Props) {
+export function ParcelChooser({ parcels, reason, onChoose, onClose }: Props) {
   const { t } = useTranslation(['map', 'common']);
   const { formatArea } = useFormat();
   const insets = useSafeAreaInsets();
@@ -35,48 +32,41 @@ export function ParcelChooser({ parcels, reason, height, onChoose, onClose }: Pr
   }
 
   return (
-    <PaletteProvider name="dark">
-      <BottomSheet
-        accessible={false}
-        snapPoints={[height, '90%']}
-        topInset={insets.top}
-        enableDynamicSizing={false}
-        enablePanDownToClose
-        onClose={onClose}
-        {...darkSheetStyles}
+    <DarkSheet onClose={onClose}>
+      <BottomSheetScrollView
+        contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}
       >
-        <BottomSheetScrollView
-          contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}
-        >
-          <View style={styles.heading}>
-            <View style={styles.texts}>
-              <Text variant="header" role="heading">
-                {t('choice.title')}
-              </Text>
-              <Text variant="caption" color="secondary">
-                {message}
-              </Text>
-            </View>
-            <IconButton icon="close" label={t('common:close')} onPress={onClose} />
-          </View>
-          <RowsCard>
-            {parcels.map((parcel) => (
-              <ParcelRow
-                key={parcel.id}
-                parcel={parcel}
-                subtitle={describeParcel(parcel)}
-                onPress={() => onChoose(parcel)}
-              />
-            ))}
-          </RowsCard>
-        </BottomSheetScrollView>
-      </BottomSheet>
-    </PaletteProvider>
+        <View style={styles.heading}>
+          <Text
+            variant="header"
+            role="heading"
+            maxFontSizeMultiplier={maxFontScales.fixed}
+            style={styles.title}
+          >
+            {t('choice.title')}
+          </Text>
+          <IconButton icon="close" label={t('common:close')} onPress={onClose} />
+        </View>
+        <Text variant="caption" color="secondary" maxFontSizeMultiplier={maxFontScales.fixed}>
+          {message}
+        </Text>
+        <RowsCard>
+          {parcels.map((parcel) => (
+            <ParcelRow
+              key={parcel.id}
+              parcel={parcel}
+              subtitle={describeParcel(parcel)}
+              onPress={() => onChoose(parcel)}
+            />
+          ))}
+        </RowsCard>
+      </BottomSheetScrollView>
+    </DarkSheet>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
-  heading: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md },
-  texts: { flex: 1, gap: spacing.xs },
+  content: { gap: spacing.sm, paddingHorizontal: spacing.lg },
+  heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  title: { flex: 1 },
 });

@@ -4,7 +4,7 @@ import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { useAdapters } from '../../adapters';
 import type { Position } from '../../domain/api.gen';
-import { isParcelZoom, zoomTowardParcels } from '../../domain/camera';
+import { isCadastreTileZoom, isParcelZoom, zoomTowardParcels } from '../../domain/camera';
 import { findParcelsAt, indexParcel, mergeTiles } from '../../domain/parcelIndex';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useSelectParcel } from '../../hooks/useSelectParcel';
@@ -18,15 +18,16 @@ import {
   useMapSelectionStore,
 } from '../../stores/mapSelection';
 import { palettes } from '../../theme';
+import { useLowSheetHeight } from '../parcel/useLowSheetHeight';
 import { AD_SLOT_HEIGHT, MapOverlay } from './MapOverlay';
 import { ParcelLabels } from './ParcelLabels';
 import { useCameraRequests } from './useCameraRequests';
 
-/** `sheetHeight` is how far an open sheet reaches from the bottom of the screen. */
-export function ParcelMap({ sheetHeight }: { sheetHeight: number }) {
+export function ParcelMap() {
   const { MapView, tileStore, initialCamera } = useAdapters().map;
   const isOnline = useIsOnline();
   const screenHeight = useSafeAreaFrame().height;
+  const sheetHeight = useLowSheetHeight();
   const { camera: savedCamera, baseLayer, saveCamera } = useMapStore();
   const selection = useMapSelectionStore((state) => state.selection);
   const markerPosition = useMapSelectionStore((state) => state.markerPosition);
@@ -42,7 +43,8 @@ export function ParcelMap({ sheetHeight }: { sheetHeight: number }) {
     [camera, layout],
   );
   const viewportBottom = (layout?.y ?? 0) + (viewport?.height ?? 0);
-  const coveredHeight = Math.max(viewportBottom - (screenHeight - sheetHeight), 0);
+  const sheetOverlap = Math.max(viewportBottom - (screenHeight - sheetHeight), 0);
+  const coveredHeight = isSheetOpen ? sheetOverlap : 0;
   const mapRef = useCameraRequests(viewport, coveredHeight);
 
   const cache = useMemo(() => createTileCache(tileStore), [tileStore]);
@@ -79,7 +81,9 @@ export function ParcelMap({ sheetHeight }: { sheetHeight: number }) {
         ref={mapRef}
         initialCamera={launchCamera}
         bottomPadding={AD_SLOT_HEIGHT}
+        coveredHeight={coveredHeight}
         baseLayer={baseLayer}
+        hasCadastreTiles={isCadastreTileZoom(camera.zoom)}
         isOffline={!isOnline}
         parcels={tiles.parcels}
         candidateParcels={choice?.parcels}

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { colors, radius, shadows, spacing } from '../../theme';
+import { colors, maxFontScales, radius, shadows, spacing } from '../../theme';
 import { Icon, Text, Touchable } from '../ui';
 
 /** Looks like the search field, and opens the screen that holds it. */
@@ -16,7 +16,12 @@ export function SearchButton() {
       style={styles.button}
     >
       <Icon name="magnify" size={24} />
-      <Text variant="input" color="muted" style={styles.label}>
+      <Text
+        variant="input"
+        color="muted"
+        maxFontSizeMultiplier={maxFontScales.fixed}
+        style={styles.label}
+      >
         {t('placeholder')}
       </Text>
     </Touchable>

@@ -5,10 +5,14 @@ import BottomSheet, {
   type BottomSheetProps,
 } from '@gorhom/bottom-sheet';
 import type { Ref } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { PaletteProvider } from '../../theme';
-import { darkSheetStyles } from '../../theme/sheetStyles';
+import { colors, PaletteProvider, palettes, radius, spacing } from '../../theme';
+import { useLowSheetHeight } from './useLowSheetHeight';
+
+export const LOW_SNAP_INDEX = 0;
+export const FULL_SNAP_INDEX = 1;
 
 function Handle(props: BottomSheetHandleProps) {
   return (
@@ -27,19 +31,38 @@ function Background({ style, pointerEvents }: BottomSheetBackgroundProps) {
  * names to a screen reader, so they are silenced: the content must have its own buttons.
  */
 export function DarkSheet(props: BottomSheetProps & { ref?: Ref<BottomSheet> }) {
+  const insets = useSafeAreaInsets();
+  const lowHeight = useLowSheetHeight();
   return (
     <PaletteProvider name="dark">
       <BottomSheet
         accessible={false}
         accessibilityRole={null}
         accessibilityLabel={null}
+        snapPoints={[lowHeight, '100%']}
+        topInset={insets.top + spacing.sm}
         enableDynamicSizing={false}
         enablePanDownToClose
         handleComponent={Handle}
         backgroundComponent={Background}
-        {...darkSheetStyles}
+        backgroundStyle={styles.background}
+        handleStyle={styles.handle}
+        handleIndicatorStyle={styles.handleIndicator}
         {...props}
       />
     </PaletteProvider>
   );
 }
+
+const styles = StyleSheet.create({
+  background: {
+    borderRadius: 0,
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+    borderTopWidth: 4,
+    borderColor: colors.accentLine,
+    backgroundColor: colors.navy,
+  },
+  handle: { paddingTop: spacing.md, paddingBottom: spacing.xs },
+  handleIndicator: { width: 42, backgroundColor: palettes.dark.strongBorder },
+});

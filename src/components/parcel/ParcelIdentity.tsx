@@ -5,12 +5,10 @@ import type { Parcel } from '../../domain/api.gen';
 import { formatParcelTitle } from '../../domain/parcelId';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useNearestAddress } from '../../services/parcelData';
-import { spacing } from '../../theme';
+import { maxFontScales, spacing } from '../../theme';
 import { IconButton, Text } from '../ui';
 
-/** The identity does not scroll, so it must leave room for the content at any text size. */
-const MAX_FONT_SCALE = 1.4;
-/** A longer commune name takes a smaller font, for the same reason. */
+/** The identity does not scroll, so a longer commune name takes a smaller font. */
 const MAX_LARGE_NAME_LENGTH = 18;
 
 type Props = { parcel: Parcel; isExpanded: boolean; onToggle: () => void; onClose: () => void };
@@ -29,7 +27,12 @@ export function ParcelIdentity({ parcel, isExpanded, onToggle, onClose }: Props)
 
   return (
     <View testID="parcel-identity" style={styles.identity}>
-      <Text variant="overline" color="secondary" maxFontSizeMultiplier={MAX_FONT_SCALE} selectable>
+      <Text
+        variant="overline"
+        color="secondary"
+        maxFontSizeMultiplier={maxFontScales.fixed}
+        selectable
+      >
         {parcel.departmentName} · {parcel.id}
       </Text>
       <View style={styles.row}>
@@ -37,7 +40,7 @@ export function ParcelIdentity({ parcel, isExpanded, onToggle, onClose }: Props)
           <Text
             variant={parcel.communeName.length > MAX_LARGE_NAME_LENGTH ? 'heading' : 'title'}
             role="heading"
-            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            maxFontSizeMultiplier={maxFontScales.fixed}
           >
             {parcel.communeName}
           </Text>
@@ -46,7 +49,7 @@ export function ParcelIdentity({ parcel, isExpanded, onToggle, onClose }: Props)
             variant="caption"
             color="secondary"
             numberOfLines={isExpanded ? undefined : 1}
-            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            maxFontSizeMultiplier={maxFontScales.fixed}
           >
             {describeAddress()}
           </Text>

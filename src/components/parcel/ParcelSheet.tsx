@@ -5,11 +5,10 @@ import BottomSheet, {
 } from '@gorhom/bottom-sheet';
 import { useCallback, useEffect, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { Parcel } from '../../domain/api.gen';
 import { spacing } from '../../theme';
-import { DarkSheet } from './DarkSheet';
+import { DarkSheet, FULL_SNAP_INDEX, LOW_SNAP_INDEX } from './DarkSheet';
 import { Glossary } from './Glossary';
 import { ParcelActions } from './ParcelActions';
 import { ParcelIdentity } from './ParcelIdentity';
@@ -19,18 +18,12 @@ import { RisksBlock } from './RisksBlock';
 import { SalesBlock } from './sales/SalesBlock';
 import { ZoningBlock } from './ZoningBlock';
 
-/** The height of the low snap point, without the bottom safe-area inset. */
-export const PARCEL_SHEET_LOW_HEIGHT = 332;
-
-const LOW_INDEX = 0;
-const FULL_INDEX = 1;
 /** Only a vertical drag moves the sheet, which leaves horizontal drags to the chart. */
 const DRAG_OFFSET = 8;
 
 type Props = { parcel: Parcel; onClose: () => void };
 
 export function ParcelSheet({ parcel, onClose }: Props) {
-  const insets = useSafeAreaInsets();
   const sheet = useRef<BottomSheet>(null);
   const scrollView = useRef<BottomSheetScrollViewMethods>(null);
   const [isExpanded, setIsExpanded] = useState(false);
@@ -39,12 +32,12 @@ export function ParcelSheet({ parcel, onClose }: Props) {
   useEffect(() => {
     if (shownParcelId.current === parcel.id) return;
     shownParcelId.current = parcel.id;
-    sheet.current?.snapToIndex(LOW_INDEX);
+    sheet.current?.snapToIndex(LOW_SNAP_INDEX);
   }, [parcel.id]);
 
   function handleSnap(index: number) {
-    setIsExpanded(index === FULL_INDEX);
-    if (index === LOW_INDEX) scrollView.current?.scrollTo({ y: 0 });
+    setIsExpanded(index === FULL_SNAP_INDEX);
+    if (index === LOW_SNAP_INDEX) scrollView.current?.scrollTo({ y: 0 });
   }
 
   const renderFooter = useCallback(
@@ -55,8 +48,6 @@ export function ParcelSheet({ parcel, onClose }: Props) {
   return (
     <DarkSheet
       ref={sheet}
-      snapPoints={[PARCEL_SHEET_LOW_HEIGHT + insets.bottom, '100%']}
-      topInset={insets.top + spacing.sm}
       activeOffsetY={[-DRAG_OFFSET, DRAG_OFFSET]}
       onChange={handleSnap}
       onClose={onClose}
@@ -65,7 +56,7 @@ export function ParcelSheet({ parcel, onClose }: Props) {
       <ParcelIdentity
         parcel={parcel}
         isExpanded={isExpanded}
-        onToggle={() => sheet.current?.snapToIndex(isExpanded ? LOW_INDEX : FULL_INDEX)}
+        onToggle={() => sheet.current?.snapToIndex(isExpanded ? LOW_SNAP_INDEX : FULL_SNAP_INDEX)}
         onClose={onClose}
       />
       {/* The key resets the scroll offset and the state of each block for another parcel. */}

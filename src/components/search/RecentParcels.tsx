@@ -5,8 +5,7 @@ import { formatParcelTitle } from '../../domain/parcelId';
 import { useFormat } from '../../hooks/useFormat';
 import { useRecentParcelsStore } from '../../stores/recentParcels';
 import { ParcelRow } from '../parcel/ParcelRow';
-import { IconButton, ListRow, SectionTitle } from '../ui';
-import { RowsCard } from './RowsCard';
+import { IconButton, ListRow, RowsCard, SectionTitle } from '../ui';
 
 const EXAMPLES = [
   { name: 'address', icon: 'map-marker-outline' },

@@ -4,8 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Commune } from '../../domain/api.gen';
 import { MAX_SEARCH_LENGTH } from '../../services/search';
 import { colors, radius, shadows, spacing } from '../../theme';
-import { Button, ErrorNotice, FormTextField, ListRow, Notice } from '../ui';
-import { RowsCard } from './RowsCard';
+import { Button, ErrorNotice, FormTextField, ListRow, Notice, RowsCard } from '../ui';
 import type { ReferenceFormState } from './useReferenceForm';
 
 const MAX_CODE_LENGTH = 20;

@@ -3,7 +3,15 @@ import { StyleSheet, TextInput, View } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
 
 import { MAX_SEARCH_LENGTH } from '../../services/search';
-import { colors, fontFamilies, PaletteProvider, palettes, radius, spacing } from '../../theme';
+import {
+  colors,
+  fontFamilies,
+  maxFontScales,
+  PaletteProvider,
+  palettes,
+  radius,
+  spacing,
+} from '../../theme';
 import { Icon, IconButton } from '../ui';
 
 const ICON_SIZE = 24;
@@ -30,6 +38,7 @@ export function SearchField({ text, isSearching, onChangeText, onSubmit }: Props
           placeholder={t('placeholder')}
           placeholderTextColor={palettes.light.muted}
           cursorColor={colors.primary}
+          maxFontSizeMultiplier={maxFontScales.fixed}
           value={text}
           onChangeText={onChangeText}
           onSubmitEditing={onSubmit}

@@ -12,9 +12,9 @@ import {
   ErrorState,
   ListRow,
   ListSkeleton,
+  RowsCard,
   type IconName,
 } from '../ui';
-import { RowsCard } from './RowsCard';
 
 const ICONS: Record<SearchResult['kind'], IconName> = {
   parcel: 'vector-polygon',

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { colors, MIN_TARGET_SIZE, PaletteProvider, spacing } from '../../theme';
+import { colors, maxFontScales, MIN_TARGET_SIZE, PaletteProvider, spacing } from '../../theme';
 import { Text } from './Text';
 
 type Props = {
@@ -24,7 +24,7 @@ export function Header({ title, left, right, children }: Props) {
             variant="header"
             role="heading"
             isCentered
-            maxFontSizeMultiplier={1.5}
+            maxFontSizeMultiplier={maxFontScales.fixed}
             style={styles.title}
           >
             {title}

@@ -5,14 +5,16 @@ import { spacing } from '../../theme';
 import { Card } from './Card';
 import { Skeleton } from './Skeleton';
 
+type Props = { rowCount?: number; hasThumbnails?: boolean };
+
 /** Stands for a list of cards, with the height of a parcel row. */
-export function ListSkeleton({ rowCount = 3 }: { rowCount?: number }) {
+export function ListSkeleton({ rowCount = 3, hasThumbnails = true }: Props) {
   const { t } = useTranslation();
   return (
     <View accessible role="progressbar" aria-label={t('loading')} style={styles.list}>
       {Array.from({ length: rowCount }, (_, index) => (
         <Card key={index} style={styles.row}>
-          <Skeleton width={52} height={52} />
+          {hasThumbnails && <Skeleton width={52} height={52} />}
           <View style={styles.texts}>
             <Skeleton width="70%" />
             <Skeleton width="45%" height={12} />

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
+import { useAdapters } from '../../adapters';
 import { colors, MIN_TARGET_SIZE, radius, spacing, usePalette } from '../../theme';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -19,6 +20,7 @@ export function SegmentedControl<Value extends string>({
   onChange,
 }: Props<Value>) {
   const palette = usePalette();
+  const { haptics } = useAdapters();
   return (
     <View
       role="radiogroup"
@@ -32,7 +34,10 @@ export function SegmentedControl<Value extends string>({
             key={option.value}
             role="radio"
             aria-checked={isSelected}
-            onPress={() => onChange(option.value)}
+            onPress={() => {
+              haptics.playSelection();
+              onChange(option.value);
+            }}
             style={[
               styles.segment,
               isSelected && { backgroundColor: palette.card, borderColor: palette.icon },

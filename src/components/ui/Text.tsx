@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
 import { customText } from 'react-native-paper';
 
-import { fontFamilies, usePalette, type TextVariant } from '../../theme';
+import { fontFamilies, maxFontScales, usePalette, type TextVariant } from '../../theme';
 
 const PaperText = customText<TextVariant>();
 
@@ -20,6 +20,7 @@ export function Text({ variant = 'body', color = 'text', isCentered, style, ...p
   const palette = usePalette();
   return (
     <PaperText
+      maxFontSizeMultiplier={maxFontScales.scrolling}
       {...props}
       variant={variant}
       style={[

@@ -9,7 +9,7 @@ import {
 } from 'react-native';
 
 import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { radius, spacing, typography, usePalette } from '../../theme';
+import { maxFontScales, radius, spacing, typography, usePalette } from '../../theme';
 import { Text } from './Text';
 
 export type TextFieldProps = Omit<TextInputProps, 'style'> & {
@@ -38,6 +38,7 @@ export function TextField({ label, hint, error, counter, style, ...inputProps }:
         accessibilityHint={message}
         placeholderTextColor={palette.muted}
         cursorColor={palette.icon}
+        maxFontSizeMultiplier={maxFontScales.scrolling}
         {...inputProps}
         onFocus={(event) => {
           setIsFocused(true);

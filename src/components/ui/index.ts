@@ -21,6 +21,7 @@ export * from './Meter';
 export * from './Notice';
 export * from './OfflineNotice';
 export * from './PageDots';
+export * from './RowsCard';
 export * from './Screen';
 export * from './SectionTitle';
 export * from './SegmentedControl';

@@ -16,7 +16,7 @@ import { PriceSummary } from './PriceSummary';
 import { SaleRow } from './SaleRow';
 import { useSalesTexts } from './useSalesTexts';
 
-const PREVIEW_SALE_COUNT = 3;
+const PREVIEW_SALE_COUNT = 2;
 
 function SalesContent({ parcelId, page }: { parcelId: string; page: SalesPage }) {
   const { t } = useTranslation('sales');

@@ -46,7 +46,7 @@ export function SalesList({ parcelId, type, savedSales, header }: Props) {
         </View>
       );
     }
-    if (!data || hasNextPage) return <ListSkeleton rowCount={2} />;
+    if (!data || hasNextPage) return <ListSkeleton rowCount={2} hasThumbnails={false} />;
     return (
       <Text variant="small" color="secondary" isCentered>
         {t('sourceNote')}

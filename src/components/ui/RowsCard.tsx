@@ -1,6 +1,7 @@
 import { Children, type ReactNode } from 'react';
 
-import { Card, Divider } from '../ui';
+import { Card } from './Card';
+import { Divider } from './Divider';
 
 /** A card with a divider between its rows. */
 export function RowsCard({ children }: { children: ReactNode }) {
