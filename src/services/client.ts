@@ -55,16 +55,22 @@ export function createApi({
 
 type SuccessData<Result> = Result extends { data: infer Data } ? Data : never;
 
+/** On Android, expo/fetch resolves with the bytes received so far when the connection breaks. */
+function isTruncated(data: unknown, response: Response): boolean {
+  const expectedByteCount = Number(response.headers.get('Content-Length'));
+  return data instanceof ArrayBuffer && data.byteLength < expectedByteCount;
+}
+
 /** Resolves to the response body of a call: `unwrap(api.GET('/me'))`. */
-export async function unwrap<Result extends { data?: unknown }>(
+export async function unwrap<Result extends { data?: unknown; response: Response }>(
   call: Promise<Result>,
 ): Promise<SuccessData<Result>> {
-  try {
-    // The client throws on a refusal, so the result is always the success variant.
-    return (await call).data as SuccessData<Result>;
-  } catch (error) {
+  const { data, response } = await call.catch((error: unknown) => {
     if (error instanceof ApiError || error instanceof ConnectionError) throw error;
-    // The connection broke while the body was being read.
+    // The body could not be read or parsed.
     throw new ConnectionError({ cause: error });
-  }
+  });
+  if (isTruncated(data, response)) throw new ConnectionError();
+  // The client throws on a refusal, so the result is always the success variant.
+  return data as SuccessData<Result>;
 }

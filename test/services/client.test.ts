@@ -14,7 +14,7 @@ function createTestApi() {
     signal: session.signal,
     onUnauthorized: () => {},
   });
-  return { server, session, getAccount: () => unwrap(api.GET('/me')) };
+  return { server, session, api, getAccount: () => unwrap(api.GET('/me')) };
 }
 
 const neverAnswer = () => new Promise<never>(() => {});
@@ -39,6 +39,16 @@ test.each([
   server.on('GET /me', new Response('<html></html>', { status }));
 
   await expect(getAccount()).rejects.toBeInstanceOf(ConnectionError);
+});
+
+test('a PDF shorter than its Content-Length is a ConnectionError', async () => {
+  const { server, api } = createTestApi();
+  const headers = { 'Content-Length': '1000' };
+  server.on('GET /requests/{id}/pdf', new Response(new Uint8Array(400), { headers }));
+  const params = { path: { id: 'request-id' } };
+  const call = unwrap(api.GET('/requests/{id}/pdf', { params, parseAs: 'arrayBuffer' }));
+
+  await expect(call).rejects.toBeInstanceOf(ConnectionError);
 });
 
 test('a call times out after 15 seconds', async () => {
