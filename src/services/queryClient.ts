@@ -7,6 +7,8 @@ import { ApiError, ConnectionError } from './errors';
 
 /** Makes stale queries refetch when the network or the foreground returns. */
 export function connectQueryManagers() {
+  // Only `isConnected` is read. By default, iOS would also poll a Google server every minute.
+  NetInfo.configure({ reachabilityShouldRun: () => false });
   onlineManager.setEventListener((setOnline) =>
     NetInfo.addEventListener((state) => setOnline(state.isConnected !== false)),
   );
