@@ -1,10 +1,10 @@
 import { noop, useMutation, useQuery } from '@tanstack/react-query';
 
 import { useAdapters } from '../adapters';
-import { clearSession, saveSession } from '../stores/session';
+import { leaveSession, saveSession } from '../stores/session';
 import { unwrap } from './client';
-import { revokeLeftoverToken, revokeToken } from './revocation';
-import { useApi, useSessionScope, useUserId } from './SessionProvider';
+import { revokeLeftoverToken } from './revocation';
+import { useApi, useUserId } from './SessionProvider';
 
 export function useSendCode() {
   const api = useApi();
@@ -26,24 +26,18 @@ export function useVerifyCode() {
   });
 }
 
-/**
- * Returns a function that signs out, offline too. Drafts and photos stay on the phone. When the
- * server was not reached, the token is kept without a session, for `usePendingRevocation`.
- */
+/** Returns a function that signs out at once, offline too. Drafts and photos stay on the phone. */
 export function useSignOut() {
-  const { session } = useSessionScope();
   const userId = useUserId();
-  const { apiUrl, tokenStore, documents } = useAdapters();
+  const { tokenStore, documents } = useAdapters();
   return async () => {
-    if (!session) return;
-    const isRevoked = await revokeToken(apiUrl, session.token);
-    await clearSession(tokenStore);
-    if (!isRevoked) await tokenStore.setToken(session.token).catch(noop);
+    await leaveSession(tokenStore);
+    // The PDFs are a cache that only this account reads, so one that remains is harmless.
     await documents.eraseAccount(userId).catch(noop);
   };
 }
 
-/** Finishes an offline sign-out at launch, and when the network or the foreground returns. */
+/** Revokes the token of a sign-out, and retries when the network or the foreground returns. */
 export function usePendingRevocation() {
   const adapters = useAdapters();
   useQuery({

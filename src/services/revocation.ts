@@ -6,7 +6,7 @@ import { createApi } from './client';
 import { ApiError } from './errors';
 
 /** Ends the session of `token`, and with it its notifications. Returns false when it may remain. */
-export async function revokeToken(apiUrl: string, token: string): Promise<boolean> {
+async function revokeToken(apiUrl: string, token: string): Promise<boolean> {
   const api = createApi({
     baseUrl: apiUrl,
     token,
@@ -23,8 +23,8 @@ export async function revokeToken(apiUrl: string, token: string): Promise<boolea
 }
 
 /**
- * Revokes a token that has no session: one left by an offline sign-out, or by the iOS keychain
- * after a reinstall. Call it only while signed out. Returns false when that token may remain valid.
+ * Revokes a token that has no session: one left by a sign-out, or by the iOS keychain after a
+ * reinstall. Call it only while signed out. Returns false when that token may remain valid.
  */
 export async function revokeLeftoverToken({ apiUrl, tokenStore }: Adapters): Promise<boolean> {
   const token = await tokenStore.getToken().catch(() => null);

@@ -28,11 +28,20 @@ export async function loadSession(tokenStore: TokenStore) {
 }
 
 export async function saveSession(tokenStore: TokenStore, session: Session) {
+  // If the app is killed midway, the new token must not be paired with an earlier user's ID.
+  await AsyncStorage.removeItem(USER_ID_KEY);
   await tokenStore.setToken(session.token);
   await AsyncStorage.setItem(USER_ID_KEY, session.userId);
   useSessionStore.setState({ session, hasExpired: false });
 }
 
+/** Signs out and keeps the token, which the signed-out screens revoke on the server. */
+export async function leaveSession(tokenStore: TokenStore) {
+  await AsyncStorage.removeItem(USER_ID_KEY).catch(() => tokenStore.deleteToken());
+  useSessionStore.setState({ session: null, hasExpired: false });
+}
+
+/** Signs out and deletes a token that the server has already revoked. */
 export async function clearSession(tokenStore: TokenStore, { hasExpired = false } = {}) {
   useSessionStore.setState({ session: null, hasExpired });
   // Either removal is enough for the next launch to start signed out.

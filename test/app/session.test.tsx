@@ -86,9 +86,16 @@ test('an account that failed to load is loaded when the network returns', async 
 test('signing out revokes the session', async () => {
   const { server } = await renderApp({ account: buildAccount({ acceptedTermsAt: undefined }) });
   await pressButton('Se déconnecter');
-  await waitFor(() => expect(getCurrentRoute()?.name).toBe('Onboarding'));
 
-  expect(server.getCalls('POST /auth/logout')).toHaveLength(1);
+  await waitFor(() => expect(server.getCalls('POST /auth/logout')).toHaveLength(1));
+});
+
+test('signing out does not wait for the server', async () => {
+  const { server } = await renderApp({ account: buildAccount({ acceptedTermsAt: undefined }) });
+  server.on('POST /auth/logout', () => new Promise<never>(() => {}));
+  await pressButton('Se déconnecter');
+
+  await waitFor(() => expect(getCurrentRoute()?.name).toBe('Onboarding'));
 });
 
 async function signOutOffline() {
