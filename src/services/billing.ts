@@ -9,7 +9,7 @@ import { usePendingGrantStore, type Grant } from '../stores/pendingGrants';
 import { ACCOUNT_QUERY_KEY, useAccount } from './account';
 import { unwrap } from './client';
 import { restoreReceipts, submitGrant, type GrantOutcome } from './grants';
-import { useApi } from './SessionProvider';
+import { useApi, useSessionScope } from './SessionProvider';
 import { WATCHES_QUERY_KEY } from './watches';
 
 const PURCHASES_QUERY_KEY = ['purchases'];
@@ -42,7 +42,8 @@ export function usePurchaseHistory() {
 
 /** The balance and the subscription on screen change only when the server is read again. */
 function useGrants() {
-  const context = { api: useApi(), billing: useAdapters().billing };
+  const { api, signal } = useSessionScope();
+  const context = { api, signal, billing: useAdapters().billing };
   const queryClient = useQueryClient();
 
   async function refreshAccount() {

@@ -6,7 +6,8 @@ import { ApiError } from './errors';
 
 const RECEIPT_REFUSAL_CODES = ['receipt_rejected', 'receipt_already_used'];
 
-export type GrantContext = { api: Api; billing: Billing };
+/** `signal` aborts at the end of the session that `api` belongs to. */
+type GrantContext = { api: Api; billing: Billing; signal: AbortSignal };
 
 /** `pending`: the outcome is unknown, and the grant stays on the phone for another attempt. */
 export type GrantOutcome = 'granted' | 'pending' | 'failed';
@@ -34,6 +35,8 @@ function isReceiptRefusal(error: unknown): boolean {
 
 /** Saves `grant` on the phone until the server answers. Rejects when it refuses the receipt. */
 export async function submitGrant(context: GrantContext, grant: Grant): Promise<GrantOutcome> {
+  // The pending grants may be another account's by now. An unacknowledged receipt can be restored.
+  if (context.signal.aborted) return 'pending';
   const { addGrant, removeGrant } = usePendingGrantStore.getState();
   addGrant(grant);
   try {

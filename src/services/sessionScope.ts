@@ -17,6 +17,8 @@ export type SessionScope = {
   session: Session | null;
   api: Api;
   queryClient: QueryClient;
+  /** Aborts when the scope is closed. */
+  signal: AbortSignal;
   /** Resolves when the account's data on the phone is loaded. */
   loading: Promise<unknown>;
   /** Aborts the calls in flight, stops persistence and empties the memory. */
@@ -51,5 +53,5 @@ export function openSessionScope(adapters: Adapters, session: Session | null): S
     queryClient.clear();
   }
 
-  return { session, api, queryClient, loading, close };
+  return { session, api, queryClient, signal, loading, close };
 }

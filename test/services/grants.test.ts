@@ -19,13 +19,14 @@ function createContext(receipts = ['first']) {
   const server = createFakeServer();
   const { apiUrl, billing } = createFakeAdapters({ receipts });
   globalThis.fetch = server.fetch;
+  const session = new AbortController();
   const api = createApi({
     baseUrl: apiUrl,
     getLanguage: () => 'fr',
-    signal: new AbortController().signal,
+    signal: session.signal,
     onUnauthorized: jest.fn(),
   });
-  return { server, api, billing };
+  return { server, session, api, billing, signal: session.signal };
 }
 
 beforeEach(() => usePendingGrantStore.setState({ grants: [] }));
@@ -35,6 +36,14 @@ test('a granted receipt is not kept', async () => {
   context.server.on('POST /purchases', PURCHASE);
 
   expect(await submitGrant(context, RECEIPT)).toBe('granted');
+  expect(listPendingGrants()).toEqual([]);
+});
+
+test('a purchase that ends after its session is not left for the next account', async () => {
+  const context = createContext();
+  context.session.abort();
+  await submitGrant(context, RECEIPT);
+
   expect(listPendingGrants()).toEqual([]);
 });
 
