@@ -1,4 +1,4 @@
-import { useMutation } from '@tanstack/react-query';
+import { focusManager, useMutation } from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
 
 import { useAdapters } from '../adapters';
@@ -15,11 +15,15 @@ import { useApi, useSessionScope, useUserId } from './SessionProvider';
 function useEraseLocalAccount() {
   const scope = useSessionScope();
   const userId = useUserId();
-  const { tokenStore, documents } = useAdapters();
+  const { tokenStore, documents, map } = useAdapters();
   const eraseReplyPhotos = useEraseReplyPhotos();
   return async () => {
     // The account is gone, so a file that cannot be deleted must not keep the user signed in.
-    await Promise.allSettled([eraseReplyPhotos(), documents.eraseAccount(userId)]);
+    await Promise.allSettled([
+      eraseReplyPhotos(),
+      documents.eraseAccount(userId),
+      map.tileStore.deleteAllFiles(),
+    ]);
     // Closing first prevents a pending write from recreating a key.
     scope.close();
     await Promise.all([clearSession(tokenStore), eraseAccountStorage(userId)]);
@@ -30,13 +34,16 @@ function useEraseLocalAccount() {
 export function useDeleteAccount() {
   const api = useApi();
   const eraseLocalAccount = useEraseLocalAccount();
+  const recordAttempt = useDeletionAttemptStore((state) => state.recordAttempt);
   return useMutation({
     mutationFn: async () => {
-      await unwrap(api.DELETE('/me'));
+      // An app that leaves the foreground may be killed before the answer.
+      const unsubscribe = focusManager.subscribe(recordAttempt);
+      await unwrap(api.DELETE('/me')).finally(unsubscribe);
       await eraseLocalAccount();
     },
     onError: (error) => {
-      if (error instanceof ConnectionError) useDeletionAttemptStore.getState().recordAttempt();
+      if (error instanceof ConnectionError) recordAttempt();
     },
   });
 }
@@ -51,9 +58,9 @@ export function useDeletionRecovery() {
 
   const finishDeletion = useEffectEvent(() => {
     const { attemptedAt } = useDeletionAttemptStore.getState();
-    // Without a cached account, nothing shows that it was not read since.
-    if (attemptedAt !== null && dataUpdatedAt > 0 && attemptedAt > dataUpdatedAt)
-      void eraseLocalAccount();
+    // Without a cached account, the time of its last read is unknown.
+    if (attemptedAt === null || dataUpdatedAt === 0) return;
+    if (attemptedAt > dataUpdatedAt) void eraseLocalAccount();
   });
 
   // The listener runs before the session's stores, which list the photos, are emptied.

@@ -1,3 +1,4 @@
+import { focusManager } from '@tanstack/react-query';
 import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { useReplyPhotoStore } from '../../src/stores/replyPhotos';
@@ -55,6 +56,16 @@ test('deletion erases the photos and the PDFs', async () => {
   expect(countFiles()).toEqual({ photos: 0, pdfs: 0 });
 });
 
+test('deletion erases the map tiles, which show the areas viewed', async () => {
+  const { adapters, server } = await renderApp();
+  await adapters.map.tileStore.writeText('tile.json', '{}');
+  server.on('DELETE /me', undefined);
+  await confirmAccountDeletion();
+  await waitFor(() => expect(getCurrentRoute()?.name).toBe('Onboarding'));
+
+  expect(await adapters.map.tileStore.listFiles()).toEqual([]);
+});
+
 test('a deletion that the server refuses erases nothing', async () => {
   const { server, countFiles } = await launchWithFiles();
   server.on('DELETE /me', createRefusal(500, { code: 'internal', message: 'Service en panne.' }));
@@ -72,6 +83,21 @@ test('a deletion whose answer was lost erases the files once the server refuses 
   await pressButton('Supprimer les photos et le compte');
   await screen.findByText(/injoignable/);
   server.on('GET /me', UNAUTHORIZED);
+  await notifyApp(adapters);
+
+  await waitFor(() => expect(countFiles()).toEqual({ photos: 0, pdfs: 0 }));
+});
+
+test('a deletion during which the app was killed erases the files at the next launch', async () => {
+  const { server, adapters, restartApp, countFiles } = await launchWithFiles();
+  server.on('DELETE /me', () => new Promise<never>(() => {}));
+  await confirmAccountDeletion();
+  await pressButton('Supprimer les photos et le compte');
+  await waitFor(() => expect(server.getCalls('DELETE /me')).toHaveLength(1));
+  await act(async () => focusManager.setFocused(false));
+  server.on('GET /me', UNAUTHORIZED);
+  await restartApp();
+  await act(async () => focusManager.setFocused(true));
   await notifyApp(adapters);
 
   await waitFor(() => expect(countFiles()).toEqual({ photos: 0, pdfs: 0 }));
