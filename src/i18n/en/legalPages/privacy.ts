@@ -20,21 +20,22 @@ export const privacy = {
       title: 'What stays on your phone',
       paragraphs: [
         'Reply photos never leave the phone and are excluded from its backups. A draft is transmitted only to preview it and to send it.',
-        'Your location is used to centre the map and is not attached to your account. The area on screen and your searches are transmitted to load the map and the results.',
+        'Your location is used only to centre the map. Lopin’s server receives the area on screen, the parcels that you open and your searches, and does not save them in your account.',
       ],
     },
     {
       title: 'Who receives data',
       paragraphs: [
         'The tax office receives your signed form and your email, in order to reply to you.',
-        'The server’s host and the email provider process your data on the operator’s behalf. Expo, then Apple or Google, carry notifications. Google Maps and IGN, which supply the base maps, receive your IP address and the area on screen. Expo, Apple and Google may process this data in the United States.',
+        'The server’s host and the email provider process your data on the operator’s behalf. Expo, then Apple or Google, carry notifications, which may name a parcel. Google Maps and IGN, which supply the base maps, receive your IP address and the area on screen. Expo, Apple and Google may process this data in the United States.',
+        'The server passes the text of your searches and the centre of the map, rounded to about 1 km, to IGN, and the parcels that you open to the public portals. It tells them nothing about you.',
         'Your app store handles payments: Lopin does not see your bank card. When an ad is shown, Lopin gives the ad network neither your profile nor your requests.',
       ],
     },
     {
       title: 'For how long',
       paragraphs: [
-        'Your data is kept for as long as your account exists. Deleting it erases the data at once, with two exceptions.',
+        'Your data is kept for as long as your account exists. Deleting it erases the data from the server at once, and from its backups when they are replaced, with two exceptions.',
         'The numbers of purchase receipts are kept with no link to you, so that a receipt cannot be used twice.',
         'For 31 days, a cryptographic fingerprint of your email is kept with the dates of your latest requests and of your free request, so that signing up again does not reset the limits.',
       ],

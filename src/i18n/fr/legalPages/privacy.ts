@@ -20,21 +20,22 @@ export const privacy = {
       title: 'Ce qui reste sur votre téléphone',
       paragraphs: [
         'Les photos des réponses ne quittent jamais le téléphone et sont exclues de ses sauvegardes. Un brouillon n’est transmis que pour son aperçu et son envoi.',
-        'Votre position sert à centrer la carte et n’est pas rattachée à votre compte. La zone affichée et vos recherches sont transmises pour charger la carte et les résultats.',
+        'Votre position sert seulement à centrer la carte. Le serveur de Lopin reçoit la zone affichée, les parcelles consultées et vos recherches, sans les enregistrer dans votre compte.',
       ],
     },
     {
       title: 'Qui reçoit des données',
       paragraphs: [
         'Le service des impôts reçoit votre formulaire signé et votre e-mail, pour vous répondre.',
-        'L’hébergeur du serveur et le prestataire d’envoi d’e-mails traitent vos données pour le compte de l’éditeur. Expo, puis Apple ou Google, acheminent les notifications. Google Maps et l’IGN, qui fournissent les fonds de carte, reçoivent votre adresse IP et la zone affichée. Expo, Apple et Google peuvent traiter ces données aux États-Unis.',
+        'L’hébergeur du serveur et le prestataire d’envoi d’e-mails traitent vos données pour le compte de l’éditeur. Expo, puis Apple ou Google, acheminent les notifications, qui peuvent citer une parcelle. Google Maps et l’IGN, qui fournissent les fonds de carte, reçoivent votre adresse IP et la zone affichée. Expo, Apple et Google peuvent traiter ces données aux États-Unis.',
+        'Le serveur transmet à l’IGN le texte de vos recherches et le centre de la carte, arrondi à 1 km environ, et aux portails publics les parcelles consultées. Il ne leur dit rien de vous.',
         'Votre boutique d’applications traite les paiements : Lopin ne voit pas votre carte bancaire. Lorsqu’une publicité s’affiche, Lopin ne communique à la régie ni votre profil ni vos demandes.',
       ],
     },
     {
       title: 'Combien de temps',
       paragraphs: [
-        'Vos données sont conservées tant que votre compte existe. Sa suppression les efface aussitôt, à deux exceptions près.',
+        'Vos données sont conservées tant que votre compte existe. Sa suppression les efface aussitôt du serveur, puis de ses sauvegardes à leur remplacement, à deux exceptions près.',
         'Les numéros des reçus d’achat sont conservés sans lien avec vous, pour qu’un reçu ne serve pas deux fois.',
         'Pendant 31 jours, une empreinte cryptographique de votre e-mail est conservée avec les dates de vos dernières demandes et de votre demande offerte, pour qu’une réinscription ne remette pas les limites à zéro.',
       ],
