@@ -48,6 +48,14 @@ test('check 11: Zoning change alert', async ({ page, user, dev }) => {
   await expectSelectedParcel(page, 'AB 150');
 });
 
+test('a tap on an alert that launches the app opens its parcel', async ({ page, user: _user }) => {
+  const url = `lopin://parcels/${PARCEL_ID}`;
+  await page.addInitScript((launchUrl) => localStorage.setItem('dev.launchUrl', launchUrl), url);
+  await page.goto('/');
+
+  await expectSelectedParcel(page, 'AB 150');
+});
+
 test('a cancelled or failed subscription grants nothing', async ({ page, user }) => {
   await openWatchlist(page);
   await tapButton(page, 'S’abonner');

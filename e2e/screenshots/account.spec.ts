@@ -7,6 +7,7 @@ import {
 } from '../support/account';
 import { goOffline, openTab, tapButton } from '../support/actions';
 import { test } from '../support/fixtures';
+import { enableLargeText } from '../support/largeText';
 import { SMALL_VIEWPORT } from '../support/screenshots';
 import { createStateSaver, SIZES } from '../support/states';
 import { API_URL } from '../support/urls';
@@ -102,6 +103,37 @@ test('legal limit', async ({ page, user, dev }) => {
   await tapButton(page, 'Retour');
   await openTab(page, 'Compte');
   await saveState('account-limit', /Prochaine demande possible/);
+});
+
+test('without a billing or ad vendor', async ({ page, user: _user }) => {
+  const saveState = createStateSaver(page, '-unavailable');
+  await page.addInitScript(() => localStorage.setItem('dev.commerce', 'unavailable'));
+  await openCredits(page);
+  await saveState('credits', /Achats et vidéos indisponibles/);
+  await tapButton(page, 'Retour');
+  await tapButton(page, /Achats et abonnement/);
+  await saveState('purchases', 'Aucun achat pour le moment');
+  await tapButton(page, 'Retour');
+  await openTab(page, 'Veille');
+  await saveState('paywall', /restent gratuites/);
+});
+
+test('large text', async ({ page, user: _user }) => {
+  const saveState = createStateSaver(page, '-large-text');
+  await enableLargeText(page);
+  await openAccount(page);
+  await saveState('account', /^Offerte/);
+  await tapButton(page, 'Ajouter une demande');
+  await saveState('credits', 'Regarder une vidéo');
+  await tapButton(page, 'Retour');
+  await tapButton(page, /^Modifier mon profil/);
+  await saveState('account-profile', 'Code postal');
+  await tapButton(page, 'Retour');
+  await tapButton(page, /Réglages/);
+  await saveState('account-settings', 'Désactivées');
+  await tapButton(page, 'Retour');
+  await openTab(page, 'Veille');
+  await saveState('paywall', 'par mois');
 });
 
 test('legal pages', async ({ page, user: _user }) => {

@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { dropCalls } from '../support/account';
 import { tapButton } from '../support/actions';
 import { test } from '../support/fixtures';
+import { enableLargeText } from '../support/largeText';
 import { createStateSaver, SIZES } from '../support/states';
 
 for (const { suffix, viewport } of SIZES) {
@@ -44,3 +45,14 @@ for (const { suffix, viewport } of SIZES) {
     });
   });
 }
+
+test('large text', async ({ page }) => {
+  const saveState = createStateSaver(page, '-large-text');
+  await enableLargeText(page);
+  await page.goto('/');
+  await tapButton(page, 'Passer');
+  await page.getByRole('checkbox').click();
+  await saveState('onboarding-rules', 'Quatre règles');
+  await tapButton(page, 'Continuer');
+  await saveState('signIn-email', 'Bienvenue sur Lopin');
+});

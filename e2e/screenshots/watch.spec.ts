@@ -8,6 +8,7 @@ import {
 } from '../support/account';
 import { goOffline, openTab, tapButton } from '../support/actions';
 import { test } from '../support/fixtures';
+import { enableLargeText } from '../support/largeText';
 import { SMALL_VIEWPORT } from '../support/screenshots';
 import { createStateSaver, SIZES } from '../support/states';
 
@@ -94,6 +95,13 @@ test('loading and failure', async ({ page, user, dev }) => {
   await saveState('watchlist-error', 'Pas de connexion');
   await tapButton(page, 'Alertes');
   await saveState('alerts-error', 'Pas de connexion');
+});
+
+test('large text', async ({ page, user, dev }) => {
+  await createAlerts(dev, user);
+  await enableLargeText(page);
+  await openWatchlist(page);
+  await createStateSaver(page, '-large-text')('watchlist', /^Parcelles surveillées/);
 });
 
 test.describe('English', () => {

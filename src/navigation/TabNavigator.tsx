@@ -76,6 +76,7 @@ export function TabNavigator() {
 const styles = StyleSheet.create({
   label: { fontFamily: fontFamilies.semiBold, fontSize: 12, lineHeight: 16 },
   badge: {
+    end: -10,
     fontFamily: fontFamilies.bold,
     fontSize: 11,
     color: colors.midnight,

@@ -47,7 +47,7 @@ export function DeleteAccountScreen() {
 
   return (
     <Screen
-      header={<Header title={t('deletion.title')} left={<BackButton />} />}
+      header={<Header title={t('deletion.header')} left={<BackButton />} />}
       footer={
         <View style={styles.footer}>
           <OfflineNotice message={t('deletion.offline')} />

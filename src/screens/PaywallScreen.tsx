@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -11,6 +12,7 @@ import { useSubscriptionState } from '../services/account';
 export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>) {
   const { t } = useTranslation();
   const isSubscribed = useSubscriptionState() === 'active';
+  const isFocused = useIsFocused();
   const watchParcel = useWatchParcel();
 
   function closePaywall() {
@@ -22,9 +24,10 @@ export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>) {
     closePaywall();
   });
 
+  // A late confirmation can arrive while a legal page covers the paywall.
   useEffect(() => {
-    if (isSubscribed) void finishPurchase();
-  }, [isSubscribed]);
+    if (isSubscribed && isFocused) void finishPurchase();
+  }, [isSubscribed, isFocused]);
 
   return (
     <Paywall

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { LegalLinks } from '../components/account/LegalLinks';
 import { FormIntroduction } from '../components/auth/FormIntroduction';
-import { LegalLinks } from '../components/auth/LegalLinks';
 import { ProfileFields } from '../components/auth/ProfileFields';
 import { useProfileForm } from '../components/auth/useProfileForm';
 import { Button, Header, IconButton, Screen, Text } from '../components/ui';

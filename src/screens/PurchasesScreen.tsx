@@ -54,7 +54,7 @@ export function PurchasesScreen({ navigation }: ScreenProps<'Purchases'>) {
   }
 
   return (
-    <Screen header={<Header title={t('history.title')} left={<BackButton />} />}>
+    <Screen header={<Header title={t('history.header')} left={<BackButton />} />}>
       <OfflineNotice />
       {hasPendingReceipt && <PendingGrantNotice kind="receipt" />}
       <Card isPadded={false}>

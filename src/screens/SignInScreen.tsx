@@ -3,13 +3,14 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
+import { LegalLinks } from '../components/account/LegalLinks';
 import { FormIntroduction } from '../components/auth/FormIntroduction';
-import { LegalLinks } from '../components/auth/LegalLinks';
 import { Button, FormTextField, Header, Notice, Screen } from '../components/ui';
 import { useDescribeError } from '../hooks/useDescribeError';
 import { usePendingAction } from '../hooks/usePendingAction';
 import type { ScreenProps } from '../navigation/types';
 import { useSendCode } from '../services/auth';
+import { ApiError } from '../services/errors';
 import { useSessionStore } from '../stores/session';
 
 export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
@@ -23,7 +24,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
     .trim()
     .toLowerCase()
     .regex(/^[^\s@]+@[^\s@]+\.[^\s@]+$/, t('signIn.invalidEmail'));
-  const { control, handleSubmit, setError } = useForm({
+  const { control, formState, handleSubmit, setError } = useForm({
     resolver: zodResolver(z.object({ email: emailSchema })),
     defaultValues: { email: '' },
   });
@@ -34,10 +35,12 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
         await sendCode.mutateAsync(email);
         navigation.navigate('SignInCode', { email });
       } catch (error) {
-        setError('email', { message: describeError(error) });
+        const isEmailRefused = error instanceof ApiError && error.field === 'email';
+        setError(isEmailRefused ? 'email' : 'root', { message: describeError(error) });
       }
     }),
   );
+  const failure = formState.errors.root?.message;
 
   return (
     <Screen
@@ -60,6 +63,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
         returnKeyType="send"
         onSubmitEditing={submitEmail}
       />
+      {failure ? <Notice tone="danger" message={failure} /> : null}
       <LegalLinks />
     </Screen>
   );

@@ -27,7 +27,7 @@ async function readData<Data>(key: string, definition: StoreDefinition<Data, unk
   if (text === null) return definition.initialData;
   try {
     const { version, data } = envelopeSchema.parse(JSON.parse(text));
-    z.number().max(definition.version).parse(version);
+    if (version > definition.version) throw new Error(`${key} has the later version ${version}.`);
     const { migrate } = definition;
     return definition.schema.parse(
       migrate && version < definition.version ? migrate(data, version) : data,

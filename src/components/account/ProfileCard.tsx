@@ -6,6 +6,9 @@ import { getInitials } from '../../domain/initials';
 import { colors, radius } from '../../theme';
 import { Card, ListRow, Text } from '../ui';
 
+/** Lets a long address wrap before the "@" rather than inside a word. */
+const ZERO_WIDTH_SPACE = '\u200b';
+
 export function ProfileCard({ account, onPress }: { account: Account; onPress: () => void }) {
   const { t } = useTranslation('account');
   const { fullName, email } = account;
@@ -13,7 +16,7 @@ export function ProfileCard({ account, onPress }: { account: Account; onPress: (
     <Card isPadded={false}>
       <ListRow
         title={fullName}
-        subtitle={email}
+        subtitle={email.replace('@', `${ZERO_WIDTH_SPACE}@`)}
         accessibilityLabel={t('profile.editLabel', { name: fullName, email })}
         leading={
           <View style={styles.avatar}>

@@ -6,6 +6,7 @@ import { useIsOnline } from '../../hooks/useIsOnline';
 import { useProduct, usePurchase } from '../../services/billing';
 import { showSnackbar } from '../../stores/snackbar';
 import { spacing } from '../../theme';
+import { LegalLinks } from '../account/LegalLinks';
 import {
   Button,
   FeatureList,
@@ -16,7 +17,6 @@ import {
   WelcomeLayout,
   WelcomePage,
 } from '../ui';
-import { PaywallLinks } from './PaywallLinks';
 import { PendingGrantNotice } from './PendingGrantNotice';
 import { RestoreButton } from './RestoreButton';
 import { StoreErrorNotice } from './StoreErrorNotice';
@@ -51,7 +51,9 @@ export function Paywall({ action, isFinishing = false }: Props) {
   }
 
   const footer = isUnavailable ? (
-    <Notice title={t('paywall.unavailableTitle')} message={t('paywall.unavailable')} />
+    <View style={styles.unavailable}>
+      <Notice title={t('paywall.unavailableTitle')} message={t('paywall.unavailable')} />
+    </View>
   ) : (
     <>
       <View style={styles.offer}>
@@ -77,8 +79,9 @@ export function Paywall({ action, isFinishing = false }: Props) {
           onPress={buySubscription}
         />
       </View>
-      <RestoreButton isDisabled={!isOnline || isRunning || isFinishing} />
-      <PaywallLinks />
+      <LegalLinks style={styles.links}>
+        <RestoreButton isCompact isDisabled={!isOnline || isRunning || isFinishing} />
+      </LegalLinks>
     </>
   );
 
@@ -102,6 +105,9 @@ export function Paywall({ action, isFinishing = false }: Props) {
 }
 
 const styles = StyleSheet.create({
+  unavailable: { marginBottom: spacing.md },
   offer: { gap: spacing.sm },
   centered: { alignSelf: 'center' },
+  // The negative margin keeps the three links on one line at 320 dp.
+  links: { justifyContent: 'space-evenly', marginHorizontal: -spacing.lg },
 });

@@ -6,7 +6,9 @@ import { useRestorePurchases } from '../../services/billing';
 import { showSnackbar } from '../../stores/snackbar';
 import { Button } from '../ui';
 
-export function RestoreButton({ isDisabled }: { isDisabled?: boolean }) {
+type Props = { isDisabled?: boolean; isCompact?: boolean };
+
+export function RestoreButton({ isDisabled, isCompact }: Props) {
   const { t } = useTranslation('billing');
   const describeError = useDescribeError();
   const { mutateAsync } = useRestorePurchases();
@@ -24,7 +26,9 @@ export function RestoreButton({ isDisabled }: { isDisabled?: boolean }) {
 
   return (
     <Button
-      label={t('restore.action')}
+      label={t(isCompact ? 'restore.shortAction' : 'restore.action')}
+      accessibilityLabel={t('restore.action')}
+      isCompact={isCompact}
       variant="text"
       isDisabled={isDisabled}
       onPress={restorePurchases}

@@ -50,6 +50,7 @@ export const account: typeof french = {
   },
   deletion: {
     title: 'Delete my account',
+    header: 'Account deletion',
     warningTitle: 'Deletion is permanent.',
     warning: 'Requests already sent are not withdrawn: the office will reply to you directly.',
     erased: 'What will be deleted',

@@ -10,8 +10,6 @@ export const auth: typeof french = {
     invalidEmail: 'Enter a full address, such as you@example.com.',
     submit: 'Send my code',
     sessionExpired: 'Your session has expired. Sign in again: your drafts are kept.',
-    terms: 'Terms of use',
-    privacy: 'Privacy',
   },
   code: {
     title: 'Enter your code',

@@ -31,7 +31,7 @@ export const billing: typeof french = {
     confirmed: 'Confirmation received: your account is up to date.',
   },
   credits: {
-    title: 'Available requests',
+    title: 'My balance',
     offers: 'Add a request',
     limits:
       'The law limits everyone to {{weekLimit}} requests in 7 days and {{monthLimit}} a month, whatever their balance.',
@@ -47,8 +47,6 @@ export const billing: typeof french = {
     period: 'per month',
     terms:
       'Renews automatically each month. Cancel at any time in your app store, up to 24 hours before renewal.',
-    termsLink: 'Terms',
-    privacyLink: 'Privacy',
     subscribe: 'Subscribe',
     subscribed: 'Your Watch subscription is active.',
     unavailableTitle: 'The subscription is not available right now.',
@@ -56,6 +54,7 @@ export const billing: typeof french = {
   },
   restore: {
     action: 'Restore purchases',
+    shortAction: 'Restore',
     empty: 'No purchase to restore.',
     noSubscription: 'Your purchases are up to date. There is no current subscription.',
   },
@@ -71,6 +70,7 @@ export const billing: typeof french = {
   },
   history: {
     title: 'Purchases and subscription',
+    header: 'My purchases',
     section: 'History',
     empty: 'No purchase yet',
     showMore: 'Show more',

@@ -9,6 +9,7 @@ export const legal: typeof french = {
   title: 'Legal notices and sources',
   header: 'Legal notices',
   subtitle: 'Lopin is not the administration',
+  links: { terms: 'Terms', privacy: 'Privacy' },
   operator: {
     title: 'Operator',
     name: 'Name',

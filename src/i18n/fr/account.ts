@@ -10,7 +10,7 @@ export const account = {
     addLabel: 'Ajouter une demande',
   },
   quota: {
-    week: '7 derniers jours',
+    week: 'Sur 7 jours',
     month: 'Ce mois-ci',
     label_one: '{{title}} : {{count}} demande sur {{limit}}',
     label_other: '{{title}} : {{count}} demandes sur {{limit}}',
@@ -48,6 +48,7 @@ export const account = {
   },
   deletion: {
     title: 'Supprimer mon compte',
+    header: 'Suppression',
     warningTitle: 'La suppression est définitive.',
     warning:
       'Les demandes déjà envoyées ne sont pas annulées : le service vous répondra directement.',

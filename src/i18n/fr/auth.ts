@@ -9,8 +9,6 @@ export const auth = {
     invalidEmail: 'Saisissez une adresse complète, comme vous@exemple.fr.',
     submit: 'Recevoir mon code',
     sessionExpired: 'Votre session a expiré. Reconnectez-vous : vos brouillons sont conservés.',
-    terms: 'Conditions d’utilisation',
-    privacy: 'Confidentialité',
   },
   code: {
     title: 'Saisissez votre code',

@@ -29,7 +29,7 @@ export const billing = {
     confirmed: 'Confirmation reçue : votre compte est à jour.',
   },
   credits: {
-    title: 'Demandes disponibles',
+    title: 'Mon solde',
     offers: 'Ajouter une demande',
     limits:
       'La loi limite chacun à {{weekLimit}} demandes sur 7 jours et {{monthLimit}} par mois, quel que soit son solde.',
@@ -49,8 +49,6 @@ export const billing = {
     period: 'par mois',
     terms:
       'Renouvelé automatiquement chaque mois. Résiliable à tout moment dans votre boutique, jusqu’à 24 h avant l’échéance.',
-    termsLink: 'Conditions',
-    privacyLink: 'Confidentialité',
     subscribe: 'S’abonner',
     subscribed: 'Votre abonnement Veille est actif.',
     unavailableTitle: 'L’abonnement n’est pas disponible pour le moment.',
@@ -58,6 +56,7 @@ export const billing = {
   },
   restore: {
     action: 'Restaurer mes achats',
+    shortAction: 'Restaurer',
     empty: 'Aucun achat à restaurer.',
     noSubscription: 'Vos achats sont à jour. Aucun abonnement n’est en cours.',
   },
@@ -73,6 +72,7 @@ export const billing = {
   },
   history: {
     title: 'Achats et abonnement',
+    header: 'Mes achats',
     section: 'Historique',
     empty: 'Aucun achat pour le moment',
     showMore: 'Voir plus',

@@ -8,6 +8,7 @@ export const legal = {
   title: 'Mentions légales et sources',
   header: 'Mentions légales',
   subtitle: 'Lopin n’est pas l’administration',
+  links: { terms: 'Conditions', privacy: 'Confidentialité' },
   operator: {
     title: 'Éditeur',
     name: 'Nom',

@@ -42,7 +42,7 @@ export const onboarding = {
     },
     canvassing: { title: 'Aucun démarchage', description: 'Ni prospection, ni publipostage.' },
     freeRoute: {
-      title: 'Gratuit si vous le faites vous-même',
+      title: 'Gratuit par vous-même',
       description: 'Vous payez du temps, pas le document.',
     },
     independence: {
