@@ -1,4 +1,3 @@
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ParcelRow } from '../components/parcel/ParcelRow';
@@ -17,25 +16,11 @@ import {
   Screen,
 } from '../components/ui';
 import { hasBeenSent } from '../domain/requestTracking';
+import { useParcelRequest } from '../hooks/useParcelRequest';
 import { useStartRequest } from '../hooks/useStartRequest';
 import type { ScreenProps } from '../navigation/types';
 import { useParcel } from '../services/parcels';
-import { useRequestList } from '../services/requests';
 import { useReplyPhotoStore } from '../stores/replyPhotos';
-
-/** Loads pages until one has a request for the parcel, and prefers a request that was sent. */
-function useParcelRequest(parcelId: string) {
-  const { data, error, refetch, hasNextPage, isFetching, fetchNextPage } = useRequestList();
-  const requests = data?.requests.filter((request) => request.parcelId === parcelId) ?? [];
-  const request = requests.find(hasBeenSent) ?? requests[0];
-  const isSearching = !request && !error && (!data || hasNextPage);
-
-  useEffect(() => {
-    if (isSearching && hasNextPage && !isFetching) void fetchNextPage();
-  }, [isSearching, hasNextPage, isFetching, fetchNextPage, data]);
-
-  return { request, isSearching, error, refetch };
-}
 
 export function RepliesScreen({ route }: ScreenProps<'Replies'>) {
   const { parcelId } = route.params;

@@ -1,5 +1,6 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
+import { navigationRef } from '../../src/navigation/RootNavigator';
 import { useReplyPhotoStore } from '../../src/stores/replyPhotos';
 import { createFakeAdapters } from '../support/fakeAdapters';
 import { buildRequest, PARCEL_ID, REQUEST_ID } from '../support/fixtures';
@@ -39,6 +40,14 @@ test('a photo that cannot be stored is reported, and the others are kept', async
 
   expect(screen.getByText(/^Une photo n’a pas pu être enregistrée/)).toBeOnTheScreen();
   expect(getPhotos()).toHaveLength(1);
+});
+
+test('a screen with a photo closes without sliding over the prices below it', async () => {
+  await openReplies({ libraryUris: LIBRARY_URIS });
+
+  await pressButton('Choisir dans la galerie');
+
+  expect(navigationRef.getCurrentOptions()).toMatchObject({ animation: 'none' });
 });
 
 test('the camera opens when a denied permission is granted', async () => {

@@ -38,19 +38,21 @@ export function PdfActions({ request, document = 'form' }: Props) {
     <View style={styles.container}>
       <ErrorNotice error={error} />
       <View style={styles.row}>
-        <Button
-          label={t('pdf.print')}
-          icon={hasIcons ? 'printer-outline' : undefined}
-          onPress={() => runWithFile(documents.print)}
-          style={styles.button}
-        />
-        <Button
-          label={t('pdf.share')}
-          icon={hasIcons ? 'share-variant-outline' : undefined}
-          variant="secondary"
-          onPress={() => runWithFile(documents.share)}
-          style={styles.button}
-        />
+        <View style={styles.buttons}>
+          <Button
+            label={t('pdf.print')}
+            icon={hasIcons ? 'printer-outline' : undefined}
+            onPress={() => runWithFile(documents.print)}
+            style={styles.button}
+          />
+          <Button
+            label={t('pdf.share')}
+            icon={hasIcons ? 'share-variant-outline' : undefined}
+            variant="secondary"
+            onPress={() => runWithFile(documents.share)}
+            style={styles.button}
+          />
+        </View>
         <IconButton
           label={t('pdf.save')}
           icon="tray-arrow-down"
@@ -64,6 +66,7 @@ export function PdfActions({ request, document = 'form' }: Props) {
 
 const styles = StyleSheet.create({
   container: { gap: spacing.sm },
-  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  buttons: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   button: { flexGrow: 1 },
 });

@@ -83,7 +83,7 @@ export const requests = {
   deadline: {
     due: 'Réponse attendue d’ici le {{date}}.',
     estimatedDue: 'Réponse attendue vers le {{date}} (estimation).',
-    advice: 'Sans nouvelles, nous vous indiquerons quoi faire.',
+    advice: 'Sans nouvelles, nous vous guiderons.',
   },
   push: {
     enable: 'Activer les notifications',

@@ -58,7 +58,9 @@ export function Wizard({ draft, onClose }: { draft: Draft; onClose: () => void }
   return (
     <View style={styles.fill}>
       <WizardHeader step={draft.step} onBack={previousStep && openPreviousStep} onClose={onClose} />
+      {/* Otherwise `pointerEvents` toggles view flattening, and the reparented field loses focus. */}
       <View
+        collapsable={false}
         testID="wizard-step"
         pointerEvents={isChangingStep ? 'none' : 'auto'}
         style={styles.fill}
