@@ -38,3 +38,13 @@ require('@tanstack/react-query').timeoutManager.setTimeoutProvider({
   setInterval: (callback, delay) => setInterval(callback, delay),
   clearInterval: (timer) => clearInterval(timer),
 });
+
+// These library components update from timers of their own, which a test cannot wrap in `act`.
+const TIMER_COMPONENT_PATTERN =
+  /^(Badge|BottomSheetScrollView|BottomTabView|LogBoxStateSubscription|Modal|VirtualizedList)$/;
+const logError = console.error;
+console.error = (...args) => {
+  const [message, componentName] = args;
+  const isActWarning = typeof message === 'string' && message.includes('not wrapped in act');
+  if (!isActWarning || !TIMER_COMPONENT_PATTERN.test(componentName)) logError(...args);
+};
