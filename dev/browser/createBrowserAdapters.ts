@@ -1,4 +1,5 @@
 import type { Adapters } from '../../src/adapters';
+import { unavailableCommerce } from '../../src/adapters/commerce/unavailableCommerce';
 import { createCommerceFakes } from '../fakes/createCommerceFakes';
 import { browserCamera } from './browserCamera';
 import { browserDocuments } from './browserDocuments';
@@ -12,6 +13,7 @@ import { browserMapAdapter } from './map/browserMapAdapter';
 const TOKEN_KEY = 'dev.token';
 
 export function createBrowserAdapters(urls: { apiUrl: string; devUrl: string }): Adapters {
+  const hasVendors = localStorage.getItem('dev.commerce') !== 'unavailable';
   return {
     apiUrl: urls.apiUrl,
     tokenStore: {
@@ -28,6 +30,6 @@ export function createBrowserAdapters(urls: { apiUrl: string; devUrl: string }):
     camera: browserCamera,
     notifications: createBrowserNotifications(urls.devUrl),
     openSettings,
-    ...createCommerceFakes(urls.devUrl),
+    ...(hasVendors ? createCommerceFakes(urls.devUrl) : unavailableCommerce),
   };
 }
