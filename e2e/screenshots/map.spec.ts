@@ -11,6 +11,7 @@ import {
   typeSearch,
 } from '../support/map';
 import { saveScreenshot, SMALL_VIEWPORT } from '../support/screenshots';
+import { createStateSaver } from '../support/states';
 
 const TILE_URLS = '**/tiles/parcels/**';
 const LAYOUTS = [
@@ -24,73 +25,71 @@ for (const { title, suffix, viewport, hasLargeText } of LAYOUTS) {
     if (viewport) test.use({ viewport });
     if (hasLargeText) test.beforeEach(({ page }) => enableLargeText(page));
 
-    async function saveState(page, name, text) {
-      await expect(page.getByText(text).first()).toBeInViewport();
-      await saveScreenshot(page, name + suffix);
-    }
-
     test('map', async ({ page, user: _user }) => {
+      const saveState = createStateSaver(page, suffix);
       await openMap(page);
-      await saveState(page, 'map-street', 'Touchez une parcelle');
+      await saveState('map-street', 'Touchez une parcelle');
       await tapButton(page, 'Vue aérienne');
-      await saveState(page, 'map-aerial', 'Vue plan');
+      await saveState('map-aerial', 'Vue plan');
       await getParcel(page, '33063000AB0123').click();
       await expectSelectedParcel(page, 'AB 123');
       await saveScreenshot(page, `map-aerial-selected${suffix}`);
       await tapButton(page, 'Vue plan');
-      await saveState(page, 'map-selected', 'AB 123');
+      await saveState('map-selected', getButton(page, 'Vue aérienne'));
 
       await goOffline(page);
       await page.reload();
-      await saveState(page, 'map-offline', /^Hors ligne/);
+      await saveState('map-offline', /^Hors ligne/);
       await openSearch(page);
-      await saveState(page, 'search-recent-offline', 'Bordeaux · AB 123');
+      await saveState('search-recent-offline', 'Bordeaux · AB 123');
       await typeSearch(page, 'bordeaux');
-      await saveState(page, 'search-offline', 'Pas de connexion');
+      await saveState('search-offline', 'Pas de connexion');
     });
 
     test('map failures', async ({ page, user: _user }) => {
+      const saveState = createStateSaver(page, suffix);
       await page.route(TILE_URLS, (route) => route.abort());
       await page.goto('/');
-      await saveState(page, 'map-tiles-failed', /n’ont pas pu être chargées/);
+      await saveState('map-tiles-failed', /n’ont pas pu être chargées/);
       await page.route(TILE_URLS, () => {});
       await tapButton(page, 'Réessayer');
-      await saveState(page, 'map-loading', 'Chargement des parcelles');
+      await saveState('map-loading', 'Chargement des parcelles');
       await tapButton(page, 'Me situer');
-      await saveState(page, 'map-location-denied', 'Zoomez pour voir les parcelles');
+      await saveState('map-location-denied', 'Zoomez pour voir les parcelles');
       await page.goto('/parcels/33063000ZZ9999');
       await expect(getButton(page, 'Fermer')).toBeVisible();
       await saveScreenshot(page, `map-parcel-not-found${suffix}`);
     });
 
     test('search', async ({ page, user: _user }) => {
+      const saveState = createStateSaver(page, suffix);
       await openMap(page);
       await openSearch(page);
-      await saveState(page, 'search-examples', 'Vous pouvez chercher');
+      await saveState('search-examples', 'Vous pouvez chercher');
       await typeSearch(page, 'zzzzzz');
-      await saveState(page, 'search-empty', 'Aucun résultat');
+      await saveState('search-empty', 'Aucun résultat');
       await typeSearch(page, '20004');
-      await saveState(page, 'search-refused', /2A/);
+      await saveState('search-refused', /2A/);
       await typeSearch(page, '13100 BI 78');
-      await saveState(page, 'search-parcels', 'Saint-Rémy-de-Provence · BI 78');
+      await saveState('search-parcels', 'Saint-Rémy-de-Provence · BI 78');
       await typeSearch(page, '14 rue des tilleuls');
-      await saveState(page, 'search-addresses', '14 Rue des Tilleuls');
+      await saveState('search-addresses', '14 Rue des Tilleuls');
       await tapButton(page, /^14 Rue des Tilleuls.*Bordeaux/);
-      await saveState(page, 'map-choice-nearest', /placée sur la voie/);
+      await saveState('map-choice-nearest', /placée sur la voie/);
       await tapButton(page, 'Fermer');
 
       await openSearch(page);
       await openReferenceForm(page);
-      await saveState(page, 'search-reference', 'Trouver la parcelle');
+      await saveState('search-reference', 'Trouver la parcelle');
       await submitReference(page, '13100', 'BI', '78');
-      await page.getByText('Aix-en-Provence').scrollIntoViewIfNeeded();
-      await saveState(page, 'search-reference-ambiguous', /Plusieurs communes/);
+      await expect(page.getByText('Aix-en-Provence')).toBeVisible();
+      await saveState('search-reference-ambiguous', /Plusieurs communes/);
       await submitReference(page, '49228', 'ZZ', '9');
       await expect(getParcel(page, '33063000AB0123')).toBeHidden();
-      await saveState(page, 'search-reference-not-found', /n’a pas de parcelle/);
+      await saveState('search-reference-not-found', /n’a pas de parcelle/);
       await submitReference(page, '49228', 'AL', '104');
       await expect(page.getByText('073 AL 104', { exact: true })).toBeInViewport();
-      await saveState(page, 'map-choice-prefix', /existe plusieurs fois/);
+      await saveState('map-choice-prefix', /existe plusieurs fois/);
     });
   });
 }

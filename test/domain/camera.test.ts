@@ -1,5 +1,6 @@
 import {
   frameBounds,
+  isCadastreTileZoom,
   revealBounds,
   toPosition,
   toScreenPoint,
@@ -29,6 +30,14 @@ test('toScreenPoint reverses toPosition', () => {
   const point = toScreenPoint(toPosition({ x: 12, y: 500 }, viewport), viewport);
 
   expect(point).toEqual({ x: expect.closeTo(12), y: expect.closeTo(500) });
+});
+
+test.each([
+  [14, false],
+  [16.6, true],
+  [17, false],
+])('at zoom %d, the need for cadastre tiles is %s', (zoom, expected) => {
+  expect(isCadastreTileZoom(zoom)).toBe(expected);
 });
 
 describe('revealBounds', () => {

@@ -26,7 +26,7 @@ type Result<R> =
     ? Content<All[keyof All & (200 | 201 | 204)]>
     : never;
 
-export type Call<R = Route> = {
+type Call<R = Route> = {
   route: R;
   params: Record<string, string>;
   query: Record<string, string>;

@@ -8,7 +8,7 @@ export interface Product {
   price: string;
 }
 
-export type PurchaseResult =
+type PurchaseResult =
   { status: 'purchased'; receipt: string } | { status: 'cancelled' | 'failed' | 'unavailable' };
 
 /** The app store. It grants nothing: only the server does, from a receipt. */

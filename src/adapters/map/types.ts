@@ -32,7 +32,7 @@ export interface MapViewProps {
   onCameraIdle(camera: Camera): void;
 }
 
-export interface TileFile {
+interface TileFile {
   name: string;
   byteCount: number;
   /** Milliseconds since the epoch. */

@@ -78,12 +78,5 @@ export function MapNotice({ tiles, lookup, location }: Props) {
 
 const styles = StyleSheet.create({
   notice: { flexGrow: 0, borderRadius: radius.control, boxShadow: shadows.floating },
-  // The buttons' own height already pads the bottom of the notice.
-  actions: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    columnGap: spacing.xl,
-    marginTop: -spacing.sm,
-    marginBottom: -spacing.md,
-  },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.xl },
 });

@@ -9,14 +9,11 @@ import { useWatchToggle } from '../../hooks/useWatchToggle';
 import { showSnackbar } from '../../stores/snackbar';
 import { MIN_TARGET_SIZE, palettes, spacing } from '../../theme';
 import { Button, IconButton } from '../ui';
-import { useHasButtonIcons } from './useHasButtonIcons';
 
 export function ParcelActions({ parcel }: { parcel: Parcel }) {
   const { t } = useTranslation('parcel');
   const navigation = useNavigation();
   const { isWatched, isPending, toggleWatch } = useWatchToggle(parcel);
-  const hasIcons = useHasButtonIcons();
-  const watchIcon = isWatched ? 'eye-check' : 'eye-outline';
 
   async function shareParcel() {
     const title = formatParcelTitle(parcel.id, parcel.communeName);
@@ -32,7 +29,7 @@ export function ParcelActions({ parcel }: { parcel: Parcel }) {
     <View style={styles.actions}>
       <Button
         variant="secondary"
-        icon={hasIcons ? watchIcon : undefined}
+        icon={isWatched ? 'eye-check' : 'eye-outline'}
         label={t(isWatched ? 'watched' : 'watch')}
         accessibilityLabel={t(isWatched ? 'unwatch' : 'watch')}
         isLoading={isPending}
@@ -41,7 +38,7 @@ export function ParcelActions({ parcel }: { parcel: Parcel }) {
       />
       <Button
         variant="secondary"
-        icon={hasIcons ? 'image-outline' : undefined}
+        icon="image-outline"
         label={t('replies')}
         onPress={() => navigation.navigate('Replies', { parcelId: parcel.id })}
         style={styles.button}

@@ -7,7 +7,6 @@ import type { Parcel } from '../../domain/api.gen';
 import { useStartRequest } from '../../hooks/useStartRequest';
 import { colors, palettes, spacing } from '../../theme';
 import { Button } from '../ui';
-import { useHasButtonIcons } from './useHasButtonIcons';
 
 type Props = BottomSheetFooterProps & { parcel: Parcel };
 
@@ -16,15 +15,10 @@ export function RequestFooter({ parcel, ...footerProps }: Props) {
   const { t } = useTranslation('parcel');
   const insets = useSafeAreaInsets();
   const startRequest = useStartRequest();
-  const hasIcon = useHasButtonIcons();
   return (
     <BottomSheetFooter {...footerProps}>
       <View style={[styles.footer, { paddingBottom: insets.bottom + 10 }]}>
-        <Button
-          label={t('request')}
-          icon={hasIcon ? 'file-sign' : undefined}
-          onPress={() => startRequest(parcel)}
-        />
+        <Button label={t('request')} icon="file-sign" onPress={() => startRequest(parcel)} />
       </View>
     </BottomSheetFooter>
   );

@@ -1,9 +1,8 @@
-import * as Linking from 'expo-linking';
 import { useTranslation } from 'react-i18next';
 
 import type { Zone, Zoning } from '../../domain/api.gen';
+import { useOpenLink } from '../../hooks/useOpenLink';
 import { useZoning } from '../../services/parcelData';
-import { showSnackbar } from '../../stores/snackbar';
 import { Button, Notice, Skeleton, Text } from '../ui';
 import { BlockMessage } from './BlockMessage';
 import { DataBlock } from './DataBlock';
@@ -12,6 +11,7 @@ import { ZoneRow } from './ZoneRow';
 /** One link for each document: the zones of a plan usually share their regulation. */
 function RegulationLinks({ zones }: { zones: Zone[] }) {
   const { t } = useTranslation('zoning');
+  const openLink = useOpenLink();
   const urls = [...new Set(zones.flatMap((zone) => zone.regulationUrl ?? []))];
 
   function getLabel(url: string): string {
@@ -27,7 +27,7 @@ function RegulationLinks({ zones }: { zones: Zone[] }) {
       isCompact
       icon="open-in-new"
       label={getLabel(url)}
-      onPress={() => Linking.openURL(url).catch(() => showSnackbar(t('regulation.failure')))}
+      onPress={() => openLink(url)}
     />
   ));
 }

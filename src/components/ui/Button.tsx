@@ -1,6 +1,7 @@
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
 
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { usePendingAction } from '../../hooks/usePendingAction';
 import {
   colors,
@@ -67,6 +68,8 @@ export function Button({
   const palette = usePalette();
   const { isPending, runAction } = usePendingAction(onPress);
   const { fill, border, text } = getAppearance(variant, palette);
+  // On a narrow screen, the icon would make the label wrap and end up far from it.
+  const hasRoomForIcon = !useIsNarrow() || isCompact;
   const isBusy = isLoading || isPending;
   const isText = variant === 'text' || variant === 'destructiveText';
 
@@ -89,7 +92,7 @@ export function Button({
       ]}
     >
       <View style={[styles.content, isBusy && styles.hidden]}>
-        {icon && <Icon name={icon} size={20} color={text} />}
+        {icon && hasRoomForIcon && <Icon name={icon} size={20} color={text} />}
         <Text
           variant={isText ? 'label' : 'button'}
           isCentered

@@ -20,7 +20,7 @@ type Props = {
   title?: string;
   tone?: Tone;
   icon?: IconName;
-  /** Drawn below the text, typically a compact text button. */
+  /** Controls without a border, such as a compact text button, drawn below the text. */
   children?: ReactNode;
   style?: StyleProp<ViewStyle>;
   testID?: string;
@@ -41,7 +41,7 @@ export function Notice({ message, title, tone = 'info', icon, children, style, t
           {title ? <Bold>{title} </Bold> : null}
           {message}
         </Text>
-        {children}
+        {children ? <View style={styles.actions}>{children}</View> : null}
       </View>
     </View>
   );
@@ -56,5 +56,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.control,
     borderWidth: 1,
   },
-  body: { flex: 1, gap: spacing.xs },
+  body: { flex: 1 },
+  // The 44 dp height of a control already leaves space around its label.
+  actions: { marginTop: -2, marginBottom: -10 },
 });

@@ -51,6 +51,5 @@ export const zoning: typeof french = {
   regulation: {
     open: 'Read the regulation',
     openFor: 'Read the regulation ({{codes}})',
-    failure: 'The regulation could not be opened. Try again.',
   },
 };

@@ -52,6 +52,5 @@ export const zoning = {
   regulation: {
     open: 'Lire le règlement',
     openFor: 'Lire le règlement ({{codes}})',
-    failure: 'Le règlement n’a pas pu s’ouvrir. Réessayez.',
   },
 };
