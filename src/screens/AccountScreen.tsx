@@ -5,7 +5,7 @@ import { BalanceCard } from '../components/account/BalanceCard';
 import { ProfileCard } from '../components/account/ProfileCard';
 import { LimitNotice } from '../components/billing/LimitNotice';
 import { useSubscriptionSummary } from '../components/billing/useSubscriptionSummary';
-import { Button, Card, Divider, Header, ListRow, OfflineNotice, Screen } from '../components/ui';
+import { Button, Header, ListRow, OfflineNotice, RowsCard, Screen } from '../components/ui';
 import { useRefresh } from '../hooks/useRefresh';
 import type { TabScreenProps } from '../navigation/types';
 import { ACCOUNT_QUERY_KEY, useAccount } from '../services/account';
@@ -34,28 +34,26 @@ export function AccountScreen({ navigation }: TabScreenProps<'Account'>) {
         onAdd={reachedLimit ? undefined : () => navigation.navigate('Credits')}
       />
       {reachedLimit ? <LimitNotice limit={reachedLimit} /> : null}
-      <Card isPadded={false}>
+      <RowsCard>
         <ListRow
           icon="receipt-text-outline"
           title={t('billing:history.title')}
           subtitle={subscriptionSummary}
           onPress={() => navigation.navigate('Purchases')}
         />
-        <Divider isInset />
         <ListRow
           icon="cog-outline"
           title={t('settings.title')}
           subtitle={t('settings.subtitle')}
           onPress={() => navigation.navigate('Settings')}
         />
-        <Divider isInset />
         <ListRow
           icon="scale-balance"
           title={t('legal:title')}
           subtitle={t('legal:subtitle')}
           onPress={() => navigation.navigate('Legal')}
         />
-      </Card>
+      </RowsCard>
       <Button label={t('common:signOut')} variant="secondary" onPress={signOut} />
       <Button
         label={t('deletion.title')}

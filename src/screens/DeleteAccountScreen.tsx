@@ -1,19 +1,18 @@
 import { noop } from '@tanstack/react-query';
-import { Fragment, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import {
   BackButton,
   Button,
-  Card,
   ConfirmDialog,
-  Divider,
   ErrorNotice,
   Header,
   ListRow,
   Notice,
   OfflineNotice,
+  RowsCard,
   Screen,
   SectionTitle,
   Text,
@@ -64,18 +63,16 @@ export function DeleteAccountScreen() {
     >
       <Notice tone="warning" title={t('deletion.warningTitle')} message={t('deletion.warning')} />
       <SectionTitle title={t('deletion.erased')} />
-      <Card isPadded={false}>
-        {ERASED_ITEMS.map(([name, icon], index) => (
-          <Fragment key={name}>
-            {index > 0 && <Divider isInset />}
-            <ListRow
-              icon={icon}
-              title={t(`deletion.${name}.title`)}
-              subtitle={t(`deletion.${name}.description`)}
-            />
-          </Fragment>
+      <RowsCard>
+        {ERASED_ITEMS.map(([name, icon]) => (
+          <ListRow
+            key={name}
+            icon={icon}
+            title={t(`deletion.${name}.title`)}
+            subtitle={t(`deletion.${name}.description`)}
+          />
         ))}
-      </Card>
+      </RowsCard>
       <Notice title={t('deletion.subscriptionTitle')} message={t('deletion.subscription')} />
       <Text variant="caption" color="secondary">
         {t('deletion.retained')}

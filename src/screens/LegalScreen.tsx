@@ -1,8 +1,7 @@
-import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { OperatorCard } from '../components/account/OperatorCard';
-import { BackButton, Card, Divider, Header, ListRow, Screen } from '../components/ui';
+import { BackButton, Header, ListRow, RowsCard, Screen } from '../components/ui';
 import type { ScreenProps } from '../navigation/types';
 
 const PAGES = [
@@ -17,19 +16,17 @@ export function LegalScreen({ navigation }: ScreenProps<'Legal'>) {
   const { t } = useTranslation('legal');
   return (
     <Screen header={<Header title={t('header')} left={<BackButton />} />}>
-      <Card isPadded={false}>
-        {PAGES.map(([page, icon], index) => (
-          <Fragment key={page}>
-            {index > 0 && <Divider isInset />}
-            <ListRow
-              icon={icon}
-              title={t(`${page}.title`)}
-              subtitle={t(`${page}.summary`)}
-              onPress={() => navigation.navigate('LegalPage', { page })}
-            />
-          </Fragment>
+      <RowsCard>
+        {PAGES.map(([page, icon]) => (
+          <ListRow
+            key={page}
+            icon={icon}
+            title={t(`${page}.title`)}
+            subtitle={t(`${page}.summary`)}
+            onPress={() => navigation.navigate('LegalPage', { page })}
+          />
         ))}
-      </Card>
+      </RowsCard>
       <OperatorCard />
     </Screen>
   );

@@ -1,9 +1,8 @@
-import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useFormat } from '../../hooks/useFormat';
 import { usePurchaseHistory } from '../../services/billing';
-import { Button, Card, Divider, ErrorNotice, ErrorState, ListRow, ListSkeleton } from '../ui';
+import { Button, Card, ErrorNotice, ErrorState, ListRow, ListSkeleton, RowsCard } from '../ui';
 
 const ICONS = {
   single_request: 'ticket-confirmation-outline',
@@ -32,25 +31,23 @@ export function PurchaseHistory() {
 
   return (
     <>
-      <Card isPadded={false}>
-        {purchases.map(({ id, productId, purchasedAt, expiresAt }, index) => (
-          <Fragment key={id}>
-            {index > 0 && <Divider isInset />}
-            <ListRow
-              icon={ICONS[productId]}
-              title={t(`history.${productId}`)}
-              subtitle={
-                expiresAt
-                  ? t('history.period', {
-                      start: formatDay(purchasedAt),
-                      end: formatDate(expiresAt),
-                    })
-                  : formatDate(purchasedAt)
-              }
-            />
-          </Fragment>
+      <RowsCard>
+        {purchases.map(({ id, productId, purchasedAt, expiresAt }) => (
+          <ListRow
+            key={id}
+            icon={ICONS[productId]}
+            title={t(`history.${productId}`)}
+            subtitle={
+              expiresAt
+                ? t('history.period', {
+                    start: formatDay(purchasedAt),
+                    end: formatDate(expiresAt),
+                  })
+                : formatDate(purchasedAt)
+            }
+          />
         ))}
-      </Card>
+      </RowsCard>
       {query.isFetchNextPageError && <ErrorNotice error={error} />}
       {query.hasNextPage && (
         <Button

@@ -35,9 +35,10 @@ export const privacy = {
     {
       title: 'For how long',
       paragraphs: [
-        'Your data is kept for as long as your account exists. Deleting it erases the data from the server at once, and from its backups when they are replaced, with two exceptions.',
+        'Your data is kept for as long as your account exists. Deleting it erases the data from the server at once, and from its backups when they are replaced, with three exceptions.',
         'The numbers of purchase receipts are kept with no link to you, so that a receipt cannot be used twice.',
         'For 31 days, a cryptographic fingerprint of your email is kept with the dates of your latest requests and of your free request, so that signing up again does not reset the limits.',
+        'For 24 hours at most, sign-in attempts stay counted under a fingerprint of your email and of your IP address, to prevent abuse.',
       ],
     },
     {

@@ -35,9 +35,10 @@ export const privacy = {
     {
       title: 'Combien de temps',
       paragraphs: [
-        'Vos données sont conservées tant que votre compte existe. Sa suppression les efface aussitôt du serveur, puis de ses sauvegardes à leur remplacement, à deux exceptions près.',
+        'Vos données sont conservées tant que votre compte existe. Sa suppression les efface aussitôt du serveur, puis de ses sauvegardes à leur remplacement, à trois exceptions près.',
         'Les numéros des reçus d’achat sont conservés sans lien avec vous, pour qu’un reçu ne serve pas deux fois.',
         'Pendant 31 jours, une empreinte cryptographique de votre e-mail est conservée avec les dates de vos dernières demandes et de votre demande offerte, pour qu’une réinscription ne remette pas les limites à zéro.',
+        'Pendant 24 heures au plus, les tentatives de connexion restent comptées sous une empreinte de votre e-mail et de votre adresse IP, contre les abus.',
       ],
     },
     {
