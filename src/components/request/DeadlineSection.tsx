@@ -5,7 +5,7 @@ import type { Request } from '../../domain/api.gen';
 import { canAppeal } from '../../domain/requestTracking';
 import { useFormat } from '../../hooks/useFormat';
 import { useOpenLink } from '../../hooks/useOpenLink';
-import { Card, Divider, Icon, ListRow, Notice, SectionTitle } from '../ui';
+import { Icon, ListRow, Notice, RowsCard, SectionTitle } from '../ui';
 import { PushOffer } from './PushOffer';
 
 const TAX_PORTAL_URL = 'https://www.impots.gouv.fr';
@@ -45,7 +45,7 @@ export function DeadlineSection({ request }: { request: Request }) {
         message={t('overdue.message')}
       />
       <SectionTitle title={t('overdue.options')} />
-      <Card isPadded={false}>
+      <RowsCard>
         <ListRow
           icon="email-edit-outline"
           title={t('overdue.followUp')}
@@ -54,13 +54,11 @@ export function DeadlineSection({ request }: { request: Request }) {
             navigation.navigate('RequestPdf', { requestId: request.id, document: 'followUp' })
           }
         />
-        <Divider isInset />
         <ListRow
           icon="town-hall"
           title={t('overdue.townHall')}
           subtitle={t('overdue.townHallHint')}
         />
-        <Divider isInset />
         <ListRow
           icon="message-lock-outline"
           title={t('overdue.messaging')}
@@ -68,7 +66,6 @@ export function DeadlineSection({ request }: { request: Request }) {
           trailing={externalIcon}
           onPress={() => openLink(TAX_PORTAL_URL)}
         />
-        <Divider isInset />
         <ListRow
           icon="scale-balance"
           title={t(`overdue.${appealKey}`, { date: formatDay(appealDueOn) })}
@@ -76,7 +73,7 @@ export function DeadlineSection({ request }: { request: Request }) {
           trailing={externalIcon}
           onPress={() => openLink(CADA_URL)}
         />
-      </Card>
+      </RowsCard>
     </>
   );
 }

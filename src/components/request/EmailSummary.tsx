@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { Request } from '../../domain/api.gen';
 import { useAccount } from '../../services/account';
 import { ParcelRow } from '../parcel/ParcelRow';
-import { Card, Divider, ListRow } from '../ui';
+import { Card, ListRow, RowsCard } from '../ui';
 import { PushOffer } from './PushOffer';
 
 /** The cards below the outcome of an emailed request. */
@@ -18,16 +18,13 @@ export function EmailSummary({ request }: { request: Request }) {
       <Card isPadded={false}>
         <ParcelRow parcel={request.parcel} subtitle={request.office?.name} />
       </Card>
-      <Card isPadded={false}>
+      <RowsCard>
         {isReplyExpected && (
-          <>
-            <ListRow
-              icon="inbox-arrow-down-outline"
-              title={t('submitted.replyTitle')}
-              subtitle={t('submitted.replyMessage', { email })}
-            />
-            <Divider isInset />
-          </>
+          <ListRow
+            icon="inbox-arrow-down-outline"
+            title={t('submitted.replyTitle')}
+            subtitle={t('submitted.replyMessage', { email })}
+          />
         )}
         <ListRow
           icon="file-pdf-box"
@@ -36,7 +33,7 @@ export function EmailSummary({ request }: { request: Request }) {
             navigation.navigate('RequestPdf', { requestId: request.id, document: 'form' })
           }
         />
-      </Card>
+      </RowsCard>
       {isReplyExpected && <PushOffer benefit="delivery" />}
     </>
   );

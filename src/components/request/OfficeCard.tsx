@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { Request } from '../../domain/api.gen';
 import { formatInlineAddress } from '../../domain/formatAddress';
 import { useOpenLink } from '../../hooks/useOpenLink';
-import { Card, Divider, ListRow } from '../ui';
+import { ListRow, RowsCard } from '../ui';
 
 export function OfficeCard({ request: { office, channel } }: { request: Request }) {
   const { t } = useTranslation('requests');
@@ -11,22 +11,19 @@ export function OfficeCard({ request: { office, channel } }: { request: Request 
   const phone = office?.phone;
   const lines = [t(`office.${channel}`), office && formatInlineAddress(office.postalAddress)];
   return (
-    <Card isPadded={false}>
+    <RowsCard>
       <ListRow
         icon="bank-outline"
         title={office?.name ?? t('office.unknown')}
         subtitle={lines.filter(Boolean).join('\n')}
       />
       {phone ? (
-        <>
-          <Divider isInset />
-          <ListRow
-            icon="phone-outline"
-            title={t('office.call', { phone })}
-            onPress={() => openLink(`tel:${phone.replace(/[^\d+]/g, '')}`)}
-          />
-        </>
+        <ListRow
+          icon="phone-outline"
+          title={t('office.call', { phone })}
+          onPress={() => openLink(`tel:${phone.replace(/[^\d+]/g, '')}`)}
+        />
       ) : null}
-    </Card>
+    </RowsCard>
   );
 }

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import type { Request } from '../../domain/api.gen';
-import { Card, Divider, ListRow, Notice } from '../ui';
+import { ListRow, Notice, RowsCard } from '../ui';
 import { EnvelopeCard } from './EnvelopeCard';
 
 /** Two sibling cards: how to post the form, and where. */
@@ -9,17 +9,15 @@ export function PostalInstructions({ request }: { request: Request }) {
   const { t } = useTranslation('requests');
   return (
     <>
-      <Card isPadded={false}>
+      <RowsCard>
         <ListRow
           icon="printer-outline"
           title={t('postal.print')}
           subtitle={t('postal.printHint')}
         />
-        <Divider isInset />
         <ListRow icon="draw" title={t('postal.sign')} subtitle={t('postal.signHint')} />
-        <Divider isInset />
         <ListRow icon="email-outline" title={t('postal.post')} subtitle={t('postal.postHint')} />
-      </Card>
+      </RowsCard>
       {request.office ? (
         <EnvelopeCard office={request.office} />
       ) : (

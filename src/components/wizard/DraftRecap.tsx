@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { Account, Office } from '../../domain/api.gen';
 import { selectOffice, type Draft, type Step } from '../../domain/draft';
 import { ParcelRow } from '../parcel/ParcelRow';
-import { Card, Divider, ListRow } from '../ui';
+import { Card, ListRow, RowsCard } from '../ui';
 import { OfficeRow } from './OfficeRow';
 import { REASON_ICONS } from './ReasonTiles';
 
@@ -35,7 +35,7 @@ export function DraftRecap({ draft, account, offices, onEditStep }: Props) {
           onPress={isLocked ? undefined : () => onEditStep('parcel')}
         />
       </Card>
-      <Card isPadded={false}>
+      <RowsCard>
         {reason && (
           <ListRow
             icon={REASON_ICONS[reason]}
@@ -44,15 +44,11 @@ export function DraftRecap({ draft, account, offices, onEditStep }: Props) {
             onPress={isLocked ? undefined : () => onEditStep('reason')}
           />
         )}
-        <Divider isInset />
         {offices && (
-          <>
-            <OfficeRow
-              office={office}
-              onPress={isLocked || offices.length < 2 ? undefined : () => onEditStep('parcel')}
-            />
-            <Divider isInset />
-          </>
+          <OfficeRow
+            office={office}
+            onPress={isLocked || offices.length < 2 ? undefined : () => onEditStep('parcel')}
+          />
         )}
         <ListRow
           icon="account-outline"
@@ -60,7 +56,7 @@ export function DraftRecap({ draft, account, offices, onEditStep }: Props) {
           subtitle={offices ? t('submit.replyTo', { address: replyAddress }) : postalAddress}
           onPress={isLocked ? undefined : () => navigation.navigate('EditProfile')}
         />
-      </Card>
+      </RowsCard>
     </>
   );
 }

@@ -1,4 +1,3 @@
-import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -6,7 +5,7 @@ import { useAdapters } from '../../adapters';
 import type { Office } from '../../domain/api.gen';
 import { formatInlineAddress } from '../../domain/formatAddress';
 import { spacing, usePalette } from '../../theme';
-import { Card, CARD_PADDING, Divider, Icon, Notice, Text, Touchable } from '../ui';
+import { Card, CARD_PADDING, Icon, Notice, RowsCard, Text, Touchable } from '../ui';
 import { OfficeRow } from './OfficeRow';
 
 type Props = {
@@ -36,18 +35,16 @@ export function OfficePicker({ offices, selected, onSelect }: Props) {
         {t('office.severalHint')}
       </Text>
       <View role="radiogroup" aria-label={t('office.title')}>
-        <Card isPadded={false}>
-          {offices.map((office, index) => (
-            <Fragment key={office.id}>
-              {index > 0 && <Divider isInset />}
-              <OfficeOption
-                office={office}
-                isSelected={office === selected}
-                onPress={() => onSelect(office.id)}
-              />
-            </Fragment>
+        <RowsCard>
+          {offices.map((office) => (
+            <OfficeOption
+              key={office.id}
+              office={office}
+              isSelected={office === selected}
+              onPress={() => onSelect(office.id)}
+            />
           ))}
-        </Card>
+        </RowsCard>
       </View>
     </>
   );

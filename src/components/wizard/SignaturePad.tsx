@@ -13,7 +13,7 @@ import {
   PAD_ASPECT_RATIO,
   type Stroke,
 } from '../../domain/signature';
-import { colors, radius, spacing, usePalette } from '../../theme';
+import { colors, maxFontScales, radius, spacing, usePalette } from '../../theme';
 import { Text } from '../ui';
 
 type Props = {
@@ -95,7 +95,7 @@ export function SignaturePad({ signature, hasError, onStrokeStart, onStrokeEnd }
             color="muted"
             isCentered
             selectable={false}
-            maxFontSizeMultiplier={1.5}
+            maxFontSizeMultiplier={maxFontScales.fixed}
             style={styles.caption}
           >
             {t('mandate.padCaption')}

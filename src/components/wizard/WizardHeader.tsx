@@ -4,7 +4,7 @@ import Animated, { FadeIn } from 'react-native-reanimated';
 
 import { getStepNumber, STEPS, type Step } from '../../domain/draft';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { durations, palettes, radius, spacing } from '../../theme';
+import { durations, maxFontScales, palettes, radius, spacing } from '../../theme';
 import { Header, IconButton, Text } from '../ui';
 
 type Props = {
@@ -36,7 +36,7 @@ export function WizardHeader({ step, onBack, onClose }: Props) {
             </View>
           ))}
         </View>
-        <Text variant="small" color="secondary" maxFontSizeMultiplier={1.5}>
+        <Text variant="small" color="secondary" maxFontSizeMultiplier={maxFontScales.fixed}>
           {progress}
         </Text>
       </View>

@@ -12,7 +12,7 @@ import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useDescribeError } from '../../hooks/useDescribeError';
 import { ApiError, ConnectionError } from '../../services/errors';
 import { usePreviewPdf } from '../../services/requestPdf';
-import { spacing } from '../../theme';
+import { maxFontScales, spacing } from '../../theme';
 import type { StepProps } from './stepProps';
 
 export function PreviewStep({ draft, onContinue, onEditStep }: StepProps) {
@@ -71,10 +71,10 @@ export function PreviewStep({ draft, onContinue, onEditStep }: StepProps) {
       footer={<Button label={t('common:continue')} onPress={onContinue} />}
     >
       <View style={styles.introduction}>
-        <Text variant="title" role="heading" maxFontSizeMultiplier={1.3}>
+        <Text variant="title" role="heading" maxFontSizeMultiplier={maxFontScales.fixed}>
           {t('preview.title')}
         </Text>
-        <Text variant="caption" color="secondary" maxFontSizeMultiplier={1.3}>
+        <Text variant="caption" color="secondary" maxFontSizeMultiplier={maxFontScales.fixed}>
           {t('preview.caption')}
         </Text>
       </View>
