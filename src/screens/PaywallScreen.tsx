@@ -4,20 +4,18 @@ import { useTranslation } from 'react-i18next';
 
 import { Paywall } from '../components/billing/Paywall';
 import { IconButton } from '../components/ui';
+import { useCloseScreen } from '../hooks/useCloseScreen';
 import { useWatchParcel } from '../hooks/useWatchParcel';
 import type { ScreenProps } from '../navigation/types';
 import { useSubscriptionState } from '../services/account';
 
 /** Closes once the server reports a subscription: bought, restored or confirmed late. */
-export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>) {
+export function PaywallScreen({ route }: ScreenProps<'Paywall'>) {
   const { t } = useTranslation();
   const isSubscribed = useSubscriptionState() === 'active';
   const isFocused = useIsFocused();
+  const closePaywall = useCloseScreen();
   const watchParcel = useWatchParcel();
-
-  function closePaywall() {
-    if (navigation.isFocused()) navigation.goBack();
-  }
 
   const finishPurchase = useEffectEvent(async () => {
     if (route.params?.parcelId) await watchParcel(route.params.parcelId);

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { Account } from '../../domain/api.gen';
 import { getLastValidDay } from '../../domain/credit';
@@ -8,9 +8,13 @@ import { spacing } from '../../theme';
 import { Button, Card, Divider, Text } from '../ui';
 import { QuotaMeters } from './QuotaMeters';
 
+/** At the default text size. With larger text, the button wraps below the balance. */
+const MIN_BALANCE_WIDTH = 170;
+
 export function BalanceCard({ account, onAdd }: { account: Account; onAdd?: () => void }) {
   const { t } = useTranslation('account');
   const { formatDay } = useFormat();
+  const { fontScale } = useWindowDimensions();
   const { creditCount: count, monthlyCreditExpiresAt, quota } = account;
   const expiry = monthlyCreditExpiresAt
     ? t('balance.free', { count, date: formatDay(getLastValidDay(monthlyCreditExpiresAt)) })
@@ -18,8 +22,12 @@ export function BalanceCard({ account, onAdd }: { account: Account; onAdd?: () =
 
   return (
     <Card style={styles.card}>
-      <View style={styles.row}>
-        <View accessible style={[styles.row, styles.fill]} testID="balance">
+      <View style={[styles.row, styles.wrap]}>
+        <View
+          accessible
+          style={[styles.row, styles.balance, { flexBasis: MIN_BALANCE_WIDTH * fontScale }]}
+          testID="balance"
+        >
           <Text variant="display">{count}</Text>
           <View style={styles.fill}>
             <Text variant="strong">{t('balance.available', { count })}</Text>
@@ -48,6 +56,8 @@ export function BalanceCard({ account, onAdd }: { account: Account; onAdd?: () =
 const styles = StyleSheet.create({
   card: { gap: spacing.md },
   row: { flexDirection: 'row', alignItems: 'center', gap: 10 },
+  wrap: { flexWrap: 'wrap', rowGap: 0 },
+  balance: { flexGrow: 1, flexShrink: 1 },
   fill: { flex: 1 },
   add: { alignSelf: 'center' },
 });

@@ -35,5 +35,5 @@ export function LegalLinks({ children, style }: Props) {
 }
 
 const styles = StyleSheet.create({
-  links: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.lg },
+  links: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.xl },
 });

@@ -1,13 +1,17 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { spacing } from '../../theme';
 import { FormTextField, Notice } from '../ui';
 import type { ProfileForm } from './useProfileForm';
 
+/** Above this text scale, the postcode's label does not fit beside the city. */
+const MAX_FONT_SCALE_FOR_ROW = 1.2;
+
 export function ProfileFields({ form }: { form: ProfileForm }) {
   const { t } = useTranslation('auth');
   const { control, setFocus, errorMessage, saveProfile } = form;
+  const isRow = useWindowDimensions().fontScale <= MAX_FONT_SCALE_FOR_ROW;
   const sharedProps = {
     control,
     autoCorrect: false,
@@ -32,7 +36,7 @@ export function ProfileFields({ form }: { form: ProfileForm }) {
         autoComplete="street-address"
         onSubmitEditing={() => setFocus('postcode')}
       />
-      <View style={styles.row}>
+      <View style={isRow ? styles.row : styles.fields}>
         <FormTextField
           {...sharedProps}
           name="postcode"
@@ -40,7 +44,7 @@ export function ProfileFields({ form }: { form: ProfileForm }) {
           autoComplete="postal-code"
           inputMode="numeric"
           onSubmitEditing={() => setFocus('city')}
-          style={styles.postcode}
+          style={isRow && styles.postcode}
         />
         <FormTextField
           {...sharedProps}
@@ -51,7 +55,7 @@ export function ProfileFields({ form }: { form: ProfileForm }) {
           returnKeyType="done"
           submitBehavior="blurAndSubmit"
           onSubmitEditing={saveProfile}
-          style={styles.city}
+          style={isRow && styles.city}
         />
       </View>
       {errorMessage && <Notice tone="danger" message={errorMessage} />}

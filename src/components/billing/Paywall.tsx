@@ -109,5 +109,5 @@ const styles = StyleSheet.create({
   offer: { gap: spacing.sm },
   centered: { alignSelf: 'center' },
   // The negative margin keeps the three links on one line at 320 dp.
-  links: { justifyContent: 'space-evenly', marginHorizontal: -spacing.lg },
+  links: { justifyContent: 'center', marginHorizontal: -spacing.lg },
 });

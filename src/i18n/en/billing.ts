@@ -41,12 +41,11 @@ export const billing: typeof french = {
   paywall: {
     headline: 'Keep an eye',
     accentHeadline: 'on your parcels',
-    sales: { title: 'New sales', description: 'As soon as they are published, twice a year.' },
+    sales: { title: 'New sales', description: 'Published twice a year.' },
     zoning: { title: 'Zoning changes', description: 'Checked every day.' },
     alerts: { title: 'An alert on your phone', description: 'No need to open the app.' },
     period: 'per month',
-    terms:
-      'Renews automatically each month. Cancel at any time in your app store, up to 24 hours before renewal.',
+    terms: 'Renews automatically. Cancel at any time in your app store.',
     subscribe: 'Subscribe',
     subscribed: 'Your Watch subscription is active.',
     unavailableTitle: 'The subscription is not available right now.',

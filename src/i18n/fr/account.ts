@@ -28,7 +28,7 @@ export const account = {
   },
   settings: {
     title: 'Réglages',
-    subtitle: 'Notifications, langue, mes données',
+    subtitle: 'Notifications, langue, données',
     notifications: 'Notifications',
     enabled: 'Activées',
     disabled: 'Désactivées',

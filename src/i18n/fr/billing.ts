@@ -40,15 +40,14 @@ export const billing = {
   paywall: {
     headline: 'Gardez un œil',
     accentHeadline: 'sur vos parcelles',
-    sales: { title: 'Nouvelles ventes', description: 'Dès leur publication, deux fois par an.' },
+    sales: { title: 'Nouvelles ventes', description: 'Publiées deux fois par an.' },
     zoning: { title: 'Changements de zonage', description: 'Vérifiés chaque jour.' },
     alerts: {
       title: 'Alerte sur votre téléphone',
       description: 'Sans avoir à ouvrir l’application.',
     },
     period: 'par mois',
-    terms:
-      'Renouvelé automatiquement chaque mois. Résiliable à tout moment dans votre boutique, jusqu’à 24 h avant l’échéance.',
+    terms: 'Renouvellement automatique, résiliable à tout moment dans votre boutique.',
     subscribe: 'S’abonner',
     subscribed: 'Votre abonnement Veille est actif.',
     unavailableTitle: 'L’abonnement n’est pas disponible pour le moment.',
