@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 
 import { useAdapters } from '../../adapters';
 import type { Request } from '../../domain/api.gen';
-import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { useRequestPdf, type RequestDocument } from '../../services/requestPdf';
 import { showSnackbar } from '../../stores/snackbar';
 import { spacing } from '../../theme';
@@ -18,7 +17,6 @@ export function PdfActions({ request, document = 'form' }: Props) {
   const { documents } = useAdapters();
   const pdf = useRequestPdf(request, document);
   const [error, setError] = useState<unknown>();
-  const hasIcons = !useIsNarrow();
 
   async function runWithFile(action: (uri: string) => Promise<void>) {
     setError(undefined);
@@ -41,13 +39,13 @@ export function PdfActions({ request, document = 'form' }: Props) {
         <View style={styles.buttons}>
           <Button
             label={t('pdf.print')}
-            icon={hasIcons ? 'printer-outline' : undefined}
+            icon="printer-outline"
             onPress={() => runWithFile(documents.print)}
             style={styles.button}
           />
           <Button
             label={t('pdf.share')}
-            icon={hasIcons ? 'share-variant-outline' : undefined}
+            icon="share-variant-outline"
             variant="secondary"
             onPress={() => runWithFile(documents.share)}
             style={styles.button}
