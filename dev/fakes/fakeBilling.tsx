@@ -60,6 +60,6 @@ export function createFakeBilling(devUrl: string): Billing {
 
     restore: readReceipts,
 
-    validate: async (receipt) => (await readReceipts()).includes(receipt),
+    validate: async () => {},
   };
 }

@@ -12,10 +12,11 @@ type GrantContext = { api: Api; billing: Billing; signal: AbortSignal };
 /** `pending`: the outcome is unknown, and the grant stays on the phone for another attempt. */
 export type GrantOutcome = 'granted' | 'pending' | 'failed';
 
-/** Returns null when the store does not know `receipt`. */
+/** The store keeps an unacknowledged purchase, even across a reinstall, so the server goes first. */
 async function redeemReceipt({ api, billing }: GrantContext, receipt: string) {
-  if (!(await billing.validate(receipt))) return null;
-  return unwrap(api.POST('/purchases', { body: { receipt } }));
+  const purchase = await unwrap(api.POST('/purchases', { body: { receipt } }));
+  await billing.validate(receipt);
+  return purchase;
 }
 
 /** Returns false once the ID has expired. Until then the ad provider may still confirm the video. */
@@ -40,10 +41,8 @@ export async function submitGrant(context: GrantContext, grant: Grant): Promise<
   const { addGrant, removeGrant } = usePendingGrantStore.getState();
   addGrant(grant);
   try {
-    const isGranted =
-      grant.kind === 'receipt'
-        ? (await redeemReceipt(context, grant.proof)) !== null
-        : await claimReward(context, grant.proof);
+    if (grant.kind === 'receipt') await redeemReceipt(context, grant.proof);
+    const isGranted = grant.kind === 'receipt' || (await claimReward(context, grant.proof));
     removeGrant(grant);
     return isGranted ? 'granted' : 'failed';
   } catch (error) {
@@ -59,8 +58,7 @@ export async function restoreReceipts(context: GrantContext) {
   const refusals: unknown[] = [];
   for (const receipt of await context.billing.restore()) {
     try {
-      const purchase = await redeemReceipt(context, receipt);
-      if (purchase) purchases.push(purchase);
+      purchases.push(await redeemReceipt(context, receipt));
     } catch (error) {
       if (!isReceiptRefusal(error)) throw error;
       refusals.push(error);

@@ -122,7 +122,7 @@ function createBilling(state: State) {
       return { status: state.purchaseOutcome, receipt };
     }),
     restore: jest.fn(async () => [...state.receipts]),
-    validate: jest.fn(async (receipt: string) => state.receipts.includes(receipt)),
+    validate: jest.fn(async () => {}),
   };
 }
 

@@ -16,13 +16,10 @@ export interface Billing {
   /** Returns an empty list when purchases are unavailable. */
   getProducts(): Promise<Product[]>;
   purchase(id: ProductId): Promise<PurchaseResult>;
-  /** Returns the receipts that the store holds for this user. */
+  /** Returns the receipts that the store holds. It runs unattended, so it must never prompt. */
   restore(): Promise<string[]>;
-  /**
-   * Checks the transaction with the store and acknowledges it. Returns false when the store does
-   * not know `receipt`. Safe to repeat.
-   */
-  validate(receipt: string): Promise<boolean>;
+  /** Acknowledges the transaction to the store, once the server has granted it. Safe to repeat. */
+  validate(receipt: string): Promise<void>;
 }
 
 export type RewardResult = 'completed' | 'dismissed' | 'failed' | 'unavailable';

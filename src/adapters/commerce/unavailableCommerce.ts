@@ -6,7 +6,7 @@ export const unavailableCommerce: Pick<Adapters, 'billing' | 'rewards' | 'AdBann
     getProducts: async () => [],
     purchase: async () => ({ status: 'unavailable' }),
     restore: async () => [],
-    validate: async () => false,
+    validate: async () => {},
   },
   rewards: { isAvailable: false, showRewarded: async () => 'unavailable' },
   AdBanner: () => null,
