@@ -77,7 +77,7 @@ export const requests: typeof french = {
   },
   bounce: {
     title: 'The email did not arrive.',
-    message: 'Your credit is back. You can post the same form without using it.',
+    message: 'Your credit is back. You can post the same form without using a credit.',
   },
   deadline: {
     due: 'Reply due by {{date}}.',

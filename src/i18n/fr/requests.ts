@@ -78,7 +78,7 @@ export const requests = {
   bounce: {
     title: 'L’e-mail n’est pas arrivé.',
     message:
-      'Votre crédit vous a été rendu. Vous pouvez poster le même formulaire sans l’utiliser.',
+      'Votre crédit vous a été rendu. Vous pouvez poster le même formulaire sans utiliser de crédit.',
   },
   deadline: {
     due: 'Réponse attendue d’ici le {{date}}.',
