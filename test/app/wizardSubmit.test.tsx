@@ -16,9 +16,14 @@ import {
 
 const SUBMIT_LABEL = 'Valider la demande';
 
-async function submitDraft(server: ReturnType<typeof createWizardServer>) {
+async function openSubmitStep(server: ReturnType<typeof createWizardServer>) {
   const app = await openWizard({}, { server });
   await waitFor(() => expect(getButton(SUBMIT_LABEL)).toBeEnabled());
+  return app;
+}
+
+async function submitDraft(server: ReturnType<typeof createWizardServer>) {
+  const app = await openSubmitStep(server);
   await pressButton(SUBMIT_LABEL);
   return app;
 }
@@ -26,8 +31,7 @@ async function submitDraft(server: ReturnType<typeof createWizardServer>) {
 test('a double tap submits once', async () => {
   const server = createWizardServer();
   server.on('POST /requests', buildRequest());
-  await openWizard({}, { server });
-  await waitFor(() => expect(getButton(SUBMIT_LABEL)).toBeEnabled());
+  await openSubmitStep(server);
   const button = getButton(SUBMIT_LABEL);
 
   await act(async () => {
@@ -76,8 +80,9 @@ test.each([
   const server = createWizardServer();
   server.on('POST /requests', reply);
   server.on('GET /requests/{id}', buildRequest());
+  await openSubmitStep(server);
 
-  await submitDraft(server);
+  fireEvent.press(getButton(SUBMIT_LABEL));
 
   await waitForRoute('RequestSubmitted');
   expect(getDraft()).toBeUndefined();
@@ -113,7 +118,9 @@ test('a submit that completes below another screen leaves that screen open', asy
 test('a draft whose submit met an expired session is back after sign-in', async () => {
   const server = createWizardServer();
   server.on('POST /requests', createRefusal(401, { code: 'unauthorized', message: 'Expirée.' }));
-  await submitDraft(server);
+  await openSubmitStep(server);
+  fireEvent.press(getButton(SUBMIT_LABEL));
+  await waitForRoute('Onboarding');
 
   await signIn(server);
 
