@@ -116,7 +116,11 @@ paths:
               required: [token]
               properties:
                 token:
-                  { type: string, maxLength: 200, pattern: '^Expo(nent)?PushToken\[[A-Za-z0-9_+/=:.-]+\]$' }
+                  {
+                    type: string,
+                    maxLength: 200,
+                    pattern: '^Expo(nent)?PushToken\[[A-Za-z0-9_+/=:.-]+\]$',
+                  }
       responses:
         '204': { description: The token is stored. }
         default: { $ref: '#/components/responses/Failure' }
