@@ -17,7 +17,9 @@ function createProject(platform, testMatch) {
 }
 
 module.exports = {
-  testTimeout: 30_000,
+  // The first test of a file also loads the whole app.
+  testTimeout: 60_000,
+  maxWorkers: '100%',
   projects: [
     createProject('ios', ['<rootDir>/test/**/*.test.{ts,tsx}']),
     createProject('android', ['<rootDir>/test/native/**/*.test.{ts,tsx}']),

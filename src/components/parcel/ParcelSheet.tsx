@@ -57,7 +57,7 @@ export function ParcelSheet({ parcel, onClose }: Props) {
         parcel={parcel}
         isExpanded={isExpanded}
         onToggle={() => sheet.current?.snapToIndex(isExpanded ? LOW_SNAP_INDEX : FULL_SNAP_INDEX)}
-        onClose={onClose}
+        onClose={() => sheet.current?.close()}
       />
       {/* The key resets the scroll offset and the state of each block for another parcel. */}
       <BottomSheetScrollView
