@@ -3,7 +3,7 @@ import BottomSheet, {
   type BottomSheetFooterProps,
   type BottomSheetScrollViewMethods,
 } from '@gorhom/bottom-sheet';
-import { useCallback, useEffect, useRef, useState } from 'react';
+import { useCallback, useDeferredValue, useEffect, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { Parcel } from '../../domain/api.gen';
@@ -20,6 +20,20 @@ import { ZoningBlock } from './ZoningBlock';
 
 /** Only a vertical drag moves the sheet, which leaves horizontal drags to the chart. */
 const DRAG_OFFSET = 8;
+
+/** These lie below the low snap point, so they render after the frame that answers the tap. */
+function DataBlocks({ parcelId }: { parcelId: string }) {
+  const isMounted = useDeferredValue(true, false);
+  if (!isMounted) return null;
+  return (
+    <>
+      <SalesBlock parcelId={parcelId} />
+      <ZoningBlock parcelId={parcelId} />
+      <RisksBlock parcelId={parcelId} />
+      <Glossary />
+    </>
+  );
+}
 
 type Props = { parcel: Parcel; onClose: () => void };
 
@@ -68,10 +82,7 @@ export function ParcelSheet({ parcel, onClose }: Props) {
       >
         <ParcelTiles parcel={parcel} />
         <ParcelActions parcel={parcel} />
-        <SalesBlock parcelId={parcel.id} />
-        <ZoningBlock parcelId={parcel.id} />
-        <RisksBlock parcelId={parcel.id} />
-        <Glossary />
+        <DataBlocks parcelId={parcel.id} />
       </BottomSheetScrollView>
     </DarkSheet>
   );
