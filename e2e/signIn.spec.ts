@@ -7,6 +7,7 @@ test('a new user goes from onboarding to the map with an emailed code', async ({
   const email = `${randomUUID()}@lopin.example`;
   await page.goto('/');
   await tapButton(page, 'Suivant');
+  await expect(page.getByRole('heading', { name: /^Vous signez/ })).toBeInViewport({ ratio: 1 });
   await tapButton(page, 'Suivant');
   await page.getByRole('checkbox').click();
   await tapButton(page, 'Continuer');
