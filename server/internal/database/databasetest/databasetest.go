@@ -41,10 +41,15 @@ func Open(t testing.TB, databaseURL string) *gorm.DB {
 	return db
 }
 
-// NewURL creates a database on the server at TEST_DATABASE_URL and returns its URL.
+// GetServerURL returns TEST_DATABASE_URL, or the URL of a local server.
+func GetServerURL() string {
+	return cmp.Or(os.Getenv("TEST_DATABASE_URL"), defaultURL)
+}
+
+// NewURL creates a database on the server at GetServerURL and returns its URL.
 func NewURL(t testing.TB) string {
 	t.Helper()
-	server, err := url.Parse(cmp.Or(os.Getenv("TEST_DATABASE_URL"), defaultURL))
+	server, err := url.Parse(GetServerURL())
 	require.NoError(t, err, "TEST_DATABASE_URL is not a URL")
 	password, _ := server.User.Password()
 	return pgtestdb.Custom(t, pgtestdb.Config{
