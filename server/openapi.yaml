@@ -140,9 +140,12 @@ paths:
             application/json:
               schema:
                 type: object
-                required: [results]
+                required: [results, isPartial]
                 properties:
                   results: { type: array, items: { $ref: '#/components/schemas/SearchResult' } }
+                  isPartial:
+                    description: A provider failed, so results may be missing. A failure with no result at all is a 503.
+                    type: boolean
         default: { $ref: '#/components/responses/Failure' }
   /communes:
     get:

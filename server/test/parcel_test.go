@@ -13,6 +13,7 @@ import (
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
+	"lopin/dev/standin"
 	"lopin/internal/api"
 	"lopin/internal/parcel"
 	"lopin/internal/provider/providertest"
@@ -66,8 +67,19 @@ func TestFormerCorsicanCodeIsExplained(t *testing.T) {
 
 func TestEmptySearchGivesEmptyLists(t *testing.T) {
 	client := startMapUser(t)
-	assert.JSONEq(t, `{"results":[]}`, string(client.Get("/search?q=").Body))
+	assert.JSONEq(t, `{"results":[],"isPartial":false}`, string(client.Get("/search?q=").Body))
 	assert.JSONEq(t, `{"communes":[]}`, string(client.Get("/communes?q=").Body))
+}
+
+func TestSearchIsPartialOnlyWhileAProviderIsDown(t *testing.T) {
+	t.Parallel()
+	server := apptest.Start(t)
+	client := server.CreateUser("map@lopin.example")
+	require.False(t, apptest.Decode[api.SearchLocations200JSONResponse](client.Get("/search?q=Bordeaux")).IsPartial)
+
+	require.NoError(t, server.StandIns.SetFailure("geocoder", standin.Garbage))
+
+	assert.True(t, apptest.Decode[api.SearchLocations200JSONResponse](client.Get("/search?q=Bordeaux")).IsPartial)
 }
 
 func TestTileIsTheSameWithAndWithoutCompression(t *testing.T) {

@@ -13,11 +13,11 @@ type SearchHandlers struct {
 }
 
 func (h SearchHandlers) SearchLocations(ctx context.Context, input SearchLocationsRequestObject) (SearchLocationsResponseObject, error) {
-	results, err := h.Search.Search(ctx, input.Params.Q, toOptionalPoint(input.Params.Lon, input.Params.Lat))
+	response, err := h.Search.Search(ctx, input.Params.Q, toOptionalPoint(input.Params.Lon, input.Params.Lat))
 	if err != nil {
 		return nil, err
 	}
-	return SearchLocations200JSONResponse{Results: convertAll(results, toSearchResult)}, nil
+	return SearchLocations200JSONResponse{Results: convertAll(response.Results, toSearchResult), IsPartial: response.IsPartial}, nil
 }
 
 func (h SearchHandlers) SearchCommunes(ctx context.Context, input SearchCommunesRequestObject) (SearchCommunesResponseObject, error) {

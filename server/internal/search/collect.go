@@ -22,14 +22,6 @@ func runInParallel[T any](lookups ...func() ([]T, error)) ([]T, error) {
 	return collectInParallel(lookups, func(lookup func() ([]T, error)) ([]T, error) { return lookup() })
 }
 
-// requireResults keeps err only when there are no results, which would otherwise read as "nothing matches".
-func requireResults[T any](results []T, err error) ([]T, error) {
-	if len(results) == 0 {
-		return nil, err
-	}
-	return results, nil
-}
-
 // removeDuplicates keeps the first item for each key.
 func removeDuplicates[T any](items []T, getKey func(T) string) []T {
 	isSeen := map[string]bool{}

@@ -54,8 +54,9 @@ func (s *Service) FindCommunes(ctx context.Context, text string) ([]commune.Comm
 		return nil, err
 	}
 	communes, err := s.findCommunes(ctx, query)
-	if err != nil {
-		return requireResults(communes, err)
+	// Without communes, a failure would read as "nothing matches".
+	if len(communes) == 0 {
+		return nil, err
 	}
 	return s.replaceCities(ctx, communes)
 }

@@ -3,12 +3,14 @@ package search
 
 import (
 	"context"
+	"errors"
 	"log/slog"
 	"slices"
 
 	"github.com/paulmach/orb"
 
 	"lopin/internal/parcel"
+	"lopin/internal/provider"
 	"lopin/internal/provider/commune"
 	"lopin/internal/provider/geocoder"
 )
@@ -22,9 +24,15 @@ type Service struct {
 	Geocoder *geocoder.Client
 }
 
+type Response struct {
+	Results []Result
+	// IsPartial means that a provider failed while another found results.
+	IsPartial bool
+}
+
 // Search returns parcels, then communes, then addresses, favouring those around near when it is set.
 // A provider's failure is an error only when the others found nothing.
-func (s *Service) Search(ctx context.Context, text string, near *orb.Point) ([]Result, error) {
+func (s *Service) Search(ctx context.Context, text string, near *orb.Point) (Response, error) {
 	reference, isReference := parseReference(text)
 	communeText := text
 	if isReference {
@@ -32,7 +40,7 @@ func (s *Service) Search(ctx context.Context, text string, near *orb.Point) ([]R
 	}
 	query, err := parseCommuneQuery(communeText)
 	if err != nil {
-		return nil, err
+		return Response{}, err
 	}
 
 	results, err := runInParallel(
@@ -47,10 +55,16 @@ func (s *Service) Search(ctx context.Context, text string, near *orb.Point) ([]R
 			return convertAll(addresses, newAddressResult), err
 		},
 	)
-	if err != nil && len(results) > 0 && ctx.Err() == nil {
+	if len(results) == 0 {
+		return Response{}, err
+	}
+	if err != nil && ctx.Err() == nil {
 		slog.WarnContext(ctx, "search results are partial", "error", err)
 	}
-	return requireResults(removeDuplicates(results, func(result Result) string { return result.ID }), err)
+	return Response{
+		Results:   removeDuplicates(results, func(result Result) string { return result.ID }),
+		IsPartial: errors.Is(err, provider.ErrUnavailable),
+	}, nil
 }
 
 func (s *Service) suggestCommunes(ctx context.Context, query communeQuery) ([]Result, error) {

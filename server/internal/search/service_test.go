@@ -19,10 +19,10 @@ func newFixture(t *testing.T) *parceltest.Fixture {
 }
 
 func searchTitles(t *testing.T, fixture *parceltest.Fixture, text string, near *orb.Point) []string {
-	results, err := fixture.Search.Search(t.Context(), text, near)
+	response, err := fixture.Search.Search(t.Context(), text, near)
 	require.NoError(t, err, text)
 	var titles []string
-	for _, result := range results {
+	for _, result := range response.Results {
 		titles = append(titles, result.Title)
 	}
 	return titles
@@ -121,9 +121,10 @@ func TestAddressThatLooksLikeAReferenceIsFound(t *testing.T) {
 
 func TestAddressesNearTheMapComeFirst(t *testing.T) {
 	laon := orb.Point{3.6244, 49.5641}
-	results, err := newFixture(t).Search.Search(t.Context(), "12 rue des tilleuls", &laon)
+	response, err := newFixture(t).Search.Search(t.Context(), "12 rue des tilleuls", &laon)
 	require.NoError(t, err)
-	assert.Equal(t, search.Result{Kind: search.KindAddress, ID: results[0].ID, Title: "12 Rue des Tilleuls", Subtitle: "02000 Laon", Center: laon}, results[0])
+	first := response.Results[0]
+	assert.Equal(t, search.Result{Kind: search.KindAddress, ID: first.ID, Title: "12 Rue des Tilleuls", Subtitle: "02000 Laon", Center: laon}, first)
 }
 
 func TestCommuneComesFirstAndOnce(t *testing.T) {
