@@ -21,12 +21,18 @@ function writeCacheFile(name, content) {
 
 const createCapture = () => writeCacheFile('capture.jpg', 'pixels and GPS tags');
 
-beforeEach(() => {
-  saveAsync.mockImplementation(async () => ({ uri: writeCacheFile('encoded.jpg', 'pixels').uri }));
+function mockImageSize(size) {
   ImageManipulator.manipulate.mockReturnValue({
-    renderAsync: async () => ({ saveAsync, release() {} }),
+    resize: (newSize) => (size = newSize),
+    renderAsync: async () => ({ ...size, saveAsync, release() {} }),
     release() {},
   });
+}
+
+beforeEach(() => {
+  saveAsync.mockReset();
+  saveAsync.mockImplementation(async () => ({ uri: writeCacheFile('encoded.jpg', 'pixels').uri }));
+  mockImageSize({ width: 3024, height: 4032 });
 });
 
 test('stores the re-encoded image instead of the original with its EXIF tags', async () => {
@@ -36,6 +42,23 @@ test('stores the re-encoded image instead of the original with its EXIF tags', a
 
   expect(ImageManipulator.manipulate).toHaveBeenLastCalledWith(capture.uri);
   expect(await new File(nativePhotos.getUri(fileName)).text()).toBe('pixels');
+});
+
+test.each([
+  [{ width: 6144, height: 8192 }, { height: 4096 }],
+  [{ width: 8192, height: 6144 }, { width: 4096 }],
+])('reduces the longer side of a photo of %j to %j', async (size, expectedSize) => {
+  mockImageSize(size);
+
+  await nativePhotos.store(createCapture().uri);
+
+  expect(saveAsync.mock.contexts).toMatchObject([expectedSize]);
+});
+
+test('keeps the size of a 12-megapixel photo', async () => {
+  await nativePhotos.store(createCapture().uri);
+
+  expect(saveAsync.mock.contexts).toMatchObject([{ width: 3024, height: 4032 }]);
 });
 
 test('stores a photo in the directory that backups exclude', async () => {

@@ -1,11 +1,13 @@
 import { randomUUID } from 'expo-crypto';
 import { Directory, File, Paths } from 'expo-file-system';
-import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import { ImageManipulator, SaveFormat, type ImageManipulatorContext } from 'expo-image-manipulator';
 import { launchImageLibraryAsync } from 'expo-image-picker';
 
 import type { Photos } from './types';
 
 const JPEG_QUALITY = 0.85;
+/** The viewer decodes every pixel, and Android crashes when it draws a bitmap of over 100 MB. */
+const MAX_SIDE_PX = 4096;
 
 // plugins/withPhotoBackupExclusion.js flags this directory at launch. Never delete the directory:
 // a recreated one would be backed up until the next launch.
@@ -13,10 +15,19 @@ function getPhotoDirectory(): Directory {
   return new Directory(Paths.document, 'reply-photos');
 }
 
+async function renderWithinMaxSide(context: ImageManipulatorContext) {
+  const image = await context.renderAsync();
+  const { width, height } = image;
+  if (Math.max(width, height) <= MAX_SIDE_PX) return image;
+  image.release();
+  context.resize(width > height ? { width: MAX_SIDE_PX } : { height: MAX_SIDE_PX });
+  return context.renderAsync();
+}
+
 /** Writes the pixels of `uri` to a new cache file, which has no EXIF tag and so no GPS position. */
 async function encodeWithoutMetadata(uri: string): Promise<File> {
   const context = ImageManipulator.manipulate(uri);
-  const image = await context.renderAsync();
+  const image = await renderWithinMaxSide(context);
   try {
     const result = await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
     return new File(result.uri);
