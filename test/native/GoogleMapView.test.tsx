@@ -88,6 +88,16 @@ test('reports a tap as longitude, then latitude', () => {
   expect(onPress).toHaveBeenCalledWith(BORDEAUX);
 });
 
+test('reports a tap on the marker once, although it bubbles to the map', () => {
+  const { onPress } = renderMap({ markerPosition: BORDEAUX });
+  const event = { nativeEvent: { coordinate: NATIVE_CAMERA.center } };
+
+  screen.getByTestId('marker').props.onPress?.(event);
+  fireEvent.press(getMap(), event);
+
+  expect(onPress.mock.calls).toEqual([[BORDEAUX]]);
+});
+
 describe('camera', () => {
   test('reports the camera when the map stops', async () => {
     const { onCameraIdle } = renderMap();
@@ -116,6 +126,25 @@ describe('camera', () => {
     fireEvent(getMap(), 'mapReady');
 
     expect(nativeMap.setCamera).toHaveBeenCalledWith(expect.objectContaining(NATIVE_CAMERA));
+  });
+
+  test('repeats an unfinished move when the native map is recreated', () => {
+    const { ref } = renderMap();
+    ref.current.moveCamera(CAMERA, 400);
+
+    fireEvent(getMap(), 'mapReady');
+
+    expect(nativeMap.setCamera).toHaveBeenCalledWith(expect.objectContaining(NATIVE_CAMERA));
+  });
+
+  test('does not repeat a finished move when the native map is recreated', () => {
+    const { ref } = renderMap();
+    ref.current.moveCamera(CAMERA, 400);
+    fireEvent(getMap(), 'regionChangeComplete');
+
+    fireEvent(getMap(), 'mapReady');
+
+    expect(nativeMap.setCamera).not.toHaveBeenCalled();
   });
 });
 

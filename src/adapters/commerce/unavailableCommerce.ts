@@ -1,6 +1,6 @@
 import type { Adapters } from '../types';
 
-/** Stands where a billing and an ad vendor would: nothing is for sale and no ad is shown. */
+/** The adapters of a build with no billing or ad vendor: no product, no video and no banner. */
 export const unavailableCommerce: Pick<Adapters, 'billing' | 'rewards' | 'AdBanner'> = {
   billing: {
     getProducts: async () => [],

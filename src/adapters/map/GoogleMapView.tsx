@@ -1,4 +1,4 @@
-import { useEffect, useImperativeHandle, useRef, useState } from 'react';
+import { useImperativeHandle, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import MapView, { Marker, PROVIDER_GOOGLE } from 'react-native-maps';
 
@@ -40,25 +40,25 @@ export function GoogleMapView({
   const [isReady, setIsReady] = useState(false);
   const [isMoving, setIsMoving] = useState(false);
   const mapPadding = useMapPadding(bottomPadding, coveredHeight, isMoving);
-  /** The native map drops a move that arrives before it is ready, as one from a link can. */
+  /**
+   * The target of the move that has not ended. The native map drops a move before it is ready,
+   * and Android recreates it, at its earlier camera, each time that its screen is shown again.
+   */
   const pendingCamera = useRef<Camera>(undefined);
 
-  useImperativeHandle(
-    ref,
-    () => ({
-      moveCamera(camera, duration) {
-        if (!isReady) pendingCamera.current = camera;
-        else if (duration === 0) mapRef.current?.setCamera(toNativeCamera(camera));
-        else mapRef.current?.animateCamera(toNativeCamera(camera), { duration });
-      },
-    }),
-    [isReady],
-  );
+  useImperativeHandle(ref, () => ({
+    moveCamera(camera, durationMs) {
+      pendingCamera.current = camera;
+      if (!isReady) return;
+      if (durationMs === 0) mapRef.current?.setCamera(toNativeCamera(camera));
+      else mapRef.current?.animateCamera(toNativeCamera(camera), { duration: durationMs });
+    },
+  }));
 
-  useEffect(() => {
-    if (isReady && pendingCamera.current)
-      mapRef.current?.setCamera(toNativeCamera(pendingCamera.current));
-  }, [isReady]);
+  function handleReady() {
+    setIsReady(true);
+    if (pendingCamera.current) mapRef.current?.setCamera(toNativeCamera(pendingCamera.current));
+  }
 
   function handleMoveStart() {
     setIsMoving(true);
@@ -66,6 +66,7 @@ export function GoogleMapView({
   }
 
   async function handleMoveEnd() {
+    if (isReady) pendingCamera.current = undefined;
     setIsMoving(false);
     const camera = await mapRef.current?.getCamera();
     if (camera?.zoom) onCameraIdle({ center: fromLatLng(camera.center), zoom: camera.zoom });
@@ -90,7 +91,7 @@ export function GoogleMapView({
       showsIndoors={false}
       toolbarEnabled={false}
       moveOnMarkerPress={false}
-      onMapReady={() => setIsReady(true)}
+      onMapReady={handleReady}
       onPress={({ nativeEvent }) => onPress(fromLatLng(nativeEvent.coordinate))}
       onRegionChangeStart={handleMoveStart}
       onRegionChangeComplete={handleMoveEnd}
@@ -124,9 +125,8 @@ export function GoogleMapView({
         <Marker
           coordinate={toLatLng(markerPosition)}
           anchor={{ x: 0.5, y: 0.5 }}
-          // iOS passes the tap on to the map. Android cannot, and reports it here.
+          // iOS then reports the tap on the map. On Android, the marker's event bubbles to it.
           tappable={false}
-          onPress={() => onPress(markerPosition)}
         >
           <View style={styles.marker} />
         </Marker>

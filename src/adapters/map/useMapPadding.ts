@@ -6,7 +6,7 @@ const PADDING_DELAY_MS = 300;
 /**
  * Google's terms require its logo to stay visible, and only padding moves it above a sheet.
  * The same padding at the top keeps the camera's centre in place. It changes only while the
- * camera rests, because on Android a change cancels the camera's animation.
+ * camera is idle, because on Android a change cancels the camera's animation.
  */
 export function useMapPadding(bottomPadding: number, coveredHeight: number, isMoving: boolean) {
   const [logoOffset, setLogoOffset] = useState(0);
