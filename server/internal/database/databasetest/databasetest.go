@@ -52,6 +52,9 @@ func NewURL(t testing.TB) string {
 	server, err := url.Parse(GetServerURL())
 	require.NoError(t, err, "TEST_DATABASE_URL is not a URL")
 	password, _ := server.User.Password()
+	options := server.Query()
+	// A test database need not survive a crash, so a commit does not wait for the disk.
+	options.Set("synchronous_commit", "off")
 	return pgtestdb.Custom(t, pgtestdb.Config{
 		DriverName:                "pgx",
 		Host:                      server.Hostname(),
@@ -59,7 +62,7 @@ func NewURL(t testing.TB) string {
 		User:                      server.User.Username(),
 		Password:                  password,
 		Database:                  strings.TrimPrefix(server.Path, "/"),
-		Options:                   server.RawQuery,
+		Options:                   options.Encode(),
 		TestRole:                  &pgtestdb.Role{Username: server.User.Username(), Password: password},
 		ForceTerminateConnections: true,
 	}, migrator{}).URL()
