@@ -10,7 +10,14 @@ import { PushBanner } from './PushBanner';
 const fontScale = localStorage.getItem('dev.fontScale');
 if (fontScale) emulateFontScale(Number(fontScale));
 
-const App = createApp(createBrowserAdapters(getServerUrls(window.location.hostname)));
+// The end-to-end tests share one bundle between several servers.
+const { apiUrl, devUrl } = getServerUrls(window.location.hostname);
+const App = createApp(
+  createBrowserAdapters({
+    apiUrl: localStorage.getItem('dev.apiUrl') ?? apiUrl,
+    devUrl: localStorage.getItem('dev.devUrl') ?? devUrl,
+  }),
+);
 
 registerRootComponent(() => (
   <DevOverlay>

@@ -2,17 +2,25 @@ import { test as base, expect } from '@playwright/test';
 import { randomUUID } from 'node:crypto';
 
 import { createDevControls } from './devControls';
-import { API_URL } from './urls';
+import { presetStorage } from './storage';
+import { API_URL, DEV_URL } from './urls';
 
 // Chromium reports every refused or dropped call, and libraries warn about their own web builds.
 const FOREIGN_MESSAGES = [
   /^Failed to load resource/,
+  // A development bundle looks for Metro, which does not serve it here.
+  /^WebSocket connection to '.+\/(hot|message)' failed/,
   /`useNativeDriver` is not supported/,
   /props\.pointerEvents is deprecated/,
   /"shadow\*" style props are deprecated/,
 ];
 
 export const test = base.extend({
+  page: async ({ page }, provide) => {
+    await presetStorage(page, { 'dev.apiUrl': API_URL, 'dev.devUrl': DEV_URL });
+    await provide(page);
+  },
+
   dev: async ({ request }, provide) => {
     const dev = createDevControls(request);
     await provide(dev);
@@ -20,18 +28,10 @@ export const test = base.extend({
   },
 
   /** A new account with a profile, whose session the page holds from its first load. */
-  user: async ({ dev, context, request }, provide) => {
+  user: async ({ dev, page, request }, provide) => {
     const email = `camille.${randomUUID().slice(0, 6)}@lopin.example`;
     const { token, userId } = await dev.createAccount(email);
-    await context.addInitScript(
-      (session) => {
-        if (window !== window.top || localStorage.getItem('e2e.hasLaunched')) return;
-        localStorage.setItem('e2e.hasLaunched', 'true');
-        localStorage.setItem('dev.token', session.token);
-        localStorage.setItem('session/userId', session.userId);
-      },
-      { token, userId },
-    );
+    await presetStorage(page, { 'dev.token': token, 'session/userId': userId });
     const headers = { Authorization: `Bearer ${token}` };
     await provide({
       email,
