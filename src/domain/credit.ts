@@ -1,4 +1,4 @@
-import { subHours } from 'date-fns';
+import { subHours } from 'date-fns/subHours';
 
 /**
  * A monthly credit expires at midnight in Paris. Returns the date of the day before, without a

@@ -1,4 +1,4 @@
-import { isFuture } from 'date-fns';
+import { isFuture } from 'date-fns/isFuture';
 import { useTranslation } from 'react-i18next';
 
 import { useDescribeError } from '../../hooks/useDescribeError';
