@@ -27,24 +27,5 @@ jest.mock('expo-clipboard', () => ({
 jest.mock('@gorhom/bottom-sheet/src/utilities/findNodeHandle', () => ({ findNodeHandle: () => 1 }));
 jest.mock('expo-crypto', () => ({ randomUUID: () => require('node:crypto').randomUUID() }));
 
-// The garbage collection timers of the query cache must not keep Jest running.
-require('@tanstack/react-query').timeoutManager.setTimeoutProvider({
-  setTimeout: (callback, delay) => {
-    const timer = setTimeout(callback, delay);
-    timer.unref?.();
-    return timer;
-  },
-  clearTimeout: (timer) => clearTimeout(timer),
-  setInterval: (callback, delay) => setInterval(callback, delay),
-  clearInterval: (timer) => clearInterval(timer),
-});
-
-// These library components update from timers of their own, which a test cannot wrap in `act`.
-const TIMER_COMPONENT_PATTERN =
-  /^(Badge|BottomSheetScrollView|BottomTabView|LogBoxStateSubscription|Modal|VirtualizedList)$/;
-const logError = console.error;
-console.error = (...args) => {
-  const [message, componentName] = args;
-  const isActWarning = typeof message === 'string' && message.includes('not wrapped in act');
-  if (!isActWarning || !TIMER_COMPONENT_PATTERN.test(componentName)) logError(...args);
-};
+// React captures a stack for each element, at a cost that grows with Jest's limit of 100 frames.
+Error.stackTraceLimit = 10;

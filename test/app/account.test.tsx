@@ -5,7 +5,7 @@ import { useReplyPhotoStore } from '../../src/stores/replyPhotos';
 import type { FakeAdapters } from '../support/fakeAdapters';
 import { createRefusal, dropConnection } from '../support/fakeServer';
 import { buildAccount, PARCEL_ID, REQUEST_ID, USER_ID } from '../support/fixtures';
-import { getCurrentRoute, navigateTo, renderApp } from '../support/renderApp';
+import { advanceTimers, getCurrentRoute, navigateTo, renderApp } from '../support/renderApp';
 import { pressButton, typeText } from '../support/signIn';
 
 const UNAUTHORIZED = createRefusal(401, { code: 'unauthorized', message: 'Session expirée.' });
@@ -33,6 +33,8 @@ async function launchWithFiles() {
 }
 
 async function confirmAccountDeletion() {
+  // The time of a deletion is compared with that of the account's last read.
+  await advanceTimers(1);
   await navigateTo('DeleteAccount');
   await pressButton('Supprimer mon compte');
   await pressButton('Supprimer définitivement');

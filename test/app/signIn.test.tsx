@@ -3,10 +3,8 @@ import * as Clipboard from 'expo-clipboard';
 
 import { createRefusal, dropConnection } from '../support/fakeServer';
 import { buildAccount } from '../support/fixtures';
-import { getCurrentRoute } from '../support/renderApp';
+import { advanceTimers, getCurrentRoute } from '../support/renderApp';
 import { openCodeScreen, openSignIn, pressButton, typeText } from '../support/signIn';
-
-afterEach(() => jest.useRealTimers());
 
 test('a malformed email address is refused without a call', async () => {
   const { server } = await openSignIn();
@@ -86,12 +84,11 @@ test('a code that got no answer is kept for a retry', async () => {
 });
 
 test('the code can be sent again after 60 seconds, not before', async () => {
-  jest.useFakeTimers();
   const { server } = await openCodeScreen();
-  await act(() => jest.advanceTimersByTimeAsync(55_000));
+  await advanceTimers(55_000);
   expect(screen.queryByRole('button', { name: 'Renvoyer le code' })).toBeNull();
 
-  await act(() => jest.advanceTimersByTimeAsync(5_000));
+  await advanceTimers(5_000);
   await pressButton('Renvoyer le code');
 
   expect(await screen.findByText('Renvoyer le code dans 60 s')).toBeVisible();

@@ -4,6 +4,7 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 
 import { createRefusal } from '../support/fakeServer';
 import { buildOffice } from '../support/fixtures';
+import { advanceTimers } from '../support/renderApp';
 import { pressButton } from '../support/signIn';
 import {
   createWizardServer,
@@ -61,6 +62,8 @@ test('a stroke is saved in pad coordinates', async () => {
   await openWizard({ step: 'mandate', signature: [] });
   const nativeEvent = { layout: { width: 400, height: 200 } };
   await act(async () => fireEvent(screen.getByTestId('signature-pad'), 'layout', { nativeEvent }));
+  // The gesture is enabled from a timer.
+  await advanceTimers(0);
 
   await act(async () =>
     fireGestureHandler(getByGestureTestId('signature'), [

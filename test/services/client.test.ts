@@ -78,11 +78,8 @@ test.each([
 ])('a query refused with %i is sent %i times', async (status, expectedCount) => {
   const { server, getAccount } = createTestApi();
   server.on('GET /me', createRefusal(status, { code: 'refused', message: 'Refusé.' }));
-  await createQueryClient().prefetchQuery({
-    queryKey: ['account'],
-    queryFn: getAccount,
-    retryDelay: 0,
-  });
+  void createQueryClient().prefetchQuery({ queryKey: ['account'], queryFn: getAccount });
+  await jest.runAllTimersAsync();
 
   expect(server.calls).toHaveLength(expectedCount);
 });

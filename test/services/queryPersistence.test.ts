@@ -25,15 +25,9 @@ async function readAfterRestart(key: string, userId?: string) {
   return (await openSession(userId)).getQueryData([key]);
 }
 
-beforeEach(async () => {
-  jest.useFakeTimers();
-  await AsyncStorage.clear();
-});
+beforeEach(() => AsyncStorage.clear());
 
-afterEach(() => {
-  scope?.close();
-  jest.useRealTimers();
-});
+afterEach(() => scope?.close());
 
 test('a query that opts in is restored', async () => {
   await fetchValue(await openSession(), 'a', 'value');

@@ -16,8 +16,8 @@ import { createFakeServer, type FakeServer } from './fakeServer';
 import { buildAccount } from './fixtures';
 
 configure({ asyncUtilTimeout: 10_000 });
-// The query cache notifies components from a timer, which no `act` of a test covers.
-notifyManager.setNotifyFunction((notify) => void act(notify));
+// A response is rendered by the `act` that receives it, without waiting for a timer.
+notifyManager.setScheduler(queueMicrotask);
 
 beforeEach(async () => {
   hideSnackbar();
@@ -36,6 +36,10 @@ type Options = {
   isOnline?: boolean;
   initialUrl?: string;
 };
+
+export async function advanceTimers(durationMs: number) {
+  await act(() => jest.advanceTimersByTimeAsync(durationMs));
+}
 
 async function launchApp(server: FakeServer, adapters: FakeAdapters, options: Options) {
   const { language = 'fr', isOnline = server.state.isReachable, initialUrl = null } = options;
@@ -70,7 +74,7 @@ export async function renderApp(options: Options = {}) {
     /** Kills and launches the app. The phone's storage and the server are kept. */
     async restartApp(changes: Pick<Options, 'language' | 'isOnline' | 'initialUrl'> = {}) {
       // The persister writes in a macrotask after each fetch.
-      await act(() => new Promise((resolve) => setTimeout(resolve)));
+      await advanceTimers(0);
       screen.unmount();
       await launchApp(server, adapters, { language: options.language, ...changes });
     },
