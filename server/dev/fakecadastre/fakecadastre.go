@@ -6,6 +6,7 @@ import (
 	"net/http"
 	"regexp"
 	"strconv"
+	"sync"
 	"sync/atomic"
 
 	"github.com/gin-gonic/gin"
@@ -30,14 +31,21 @@ var filterPatterns = map[string]*regexp.Regexp{
 // Server serves GET /cadastre/parcelle.
 type Server struct {
 	http.Handler
-	features []*geojson.Feature
 	pageSize atomic.Int64
 }
 
-func New(source *town.Town) *Server {
+func New() *Server {
 	router := gin.New()
 	server := &Server{Handler: router}
 	router.GET("/cadastre/parcelle", server.listParcels)
+	return server
+}
+
+// getFeatures shares one read-only list, because building it takes longer than most tests.
+var getFeatures = sync.OnceValue(func() []*geojson.Feature { return buildFeatures(town.New()) })
+
+func buildFeatures(source *town.Town) []*geojson.Feature {
+	var features []*geojson.Feature
 	for _, commune := range source.Communes() {
 		cityCode, arrondissement := commune.InseeCode, "000"
 		if commune.CityCode != "" {
@@ -45,16 +53,16 @@ func New(source *town.Town) *Server {
 		}
 		for _, parcel := range source.Parcels(commune.InseeCode) {
 			feature := geojson.NewFeature(parcel.Geometry)
-			feature.ID = "parcelle." + strconv.Itoa(len(server.features)+1)
+			feature.ID = "parcelle." + strconv.Itoa(len(features)+1)
 			feature.Properties = geojson.Properties{
 				"idu": parcel.ID, "contenance": parcel.AreaM2, "feuille": 1, "nom_com": cmp.Or(commune.CityName, commune.Name),
 				"code_insee": cityCode, "code_dep": cityCode[:2], "code_com": cityCode[2:], "code_arr": arrondissement,
 				"com_abs": parcel.ID.Prefix(), "section": parcel.ID.Section(), "numero": parcel.ID.Number(),
 			}
-			server.features = append(server.features, feature)
+			features = append(features, feature)
 		}
 	}
-	return server
+	return features
 }
 
 // SetPageSize lowers the size at which responses are truncated.
@@ -83,7 +91,7 @@ func (s *Server) listParcels(c *gin.Context) {
 	}
 
 	matches := []*geojson.Feature{}
-	for _, feature := range s.features {
+	for _, feature := range getFeatures() {
 		if matchesFilters(feature, filters) && (bound == nil || intersectsBound(feature, *bound)) {
 			matches = append(matches, feature)
 		}

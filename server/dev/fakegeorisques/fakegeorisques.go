@@ -129,11 +129,9 @@ func (s *Server) listSites(c *gin.Context) {
 // findCommune returns the INSEE code of the commune that has the nearest parcel.
 func (s *Server) findCommune(point orb.Point) string {
 	inseeCode, nearestMetres := "", 1000.0
-	for _, commune := range s.town.Communes() {
-		for _, candidate := range s.town.Parcels(commune.InseeCode) {
-			if distance := geo.Distance(point, candidate.Center); distance < nearestMetres {
-				inseeCode, nearestMetres = commune.InseeCode, distance
-			}
+	for _, candidate := range s.town.ListParcelsInBound(geo.NewBoundAroundPoint(point, nearestMetres)) {
+		if distance := geo.Distance(point, candidate.Center); distance < nearestMetres {
+			inseeCode, nearestMetres = candidate.ID.InseeCode(), distance
 		}
 	}
 	return inseeCode

@@ -3,6 +3,7 @@ package fakegpu
 
 import (
 	"net/http"
+	"slices"
 	"strings"
 	"sync"
 
@@ -18,19 +19,14 @@ import (
 // Server is an http.Handler, with routes relative to the client's base URL.
 type Server struct {
 	http.Handler
-	town                *town.Town
-	centralBlockIndexes map[string]int
+	town *town.Town
 	// changedZones maps a parcel.ID to a zone.
 	changedZones sync.Map
 }
 
 func New(cadastre *town.Town) *Server {
 	router := gin.New()
-	server := &Server{Handler: router, town: cadastre, centralBlockIndexes: map[string]int{}}
-	for _, commune := range cadastre.Communes() {
-		central := server.listParcels(commune.Center)[0]
-		server.centralBlockIndexes[commune.InseeCode] = cadastre.GetBlockIndex(central.ID)
-	}
+	server := &Server{Handler: router, town: cadastre}
 	router.POST("/zone-urba", handleQuery(func(shape orb.Geometry) ([]*geojson.Feature, bool) {
 		return server.listZones(shape, "typezone")
 	}))
@@ -87,16 +83,9 @@ func (s *Server) listMunicipalities(shape orb.Geometry) ([]*geojson.Feature, boo
 }
 
 func (s *Server) listParcels(shape orb.Geometry) []parcel.Parcel {
-	var parcels []parcel.Parcel
-	bound := shape.Bound()
-	for _, commune := range s.town.Communes() {
-		for _, candidate := range s.town.Parcels(commune.InseeCode) {
-			if candidate.Geometry.Bound().Intersects(bound) && intersects(shape, candidate.Geometry) {
-				parcels = append(parcels, candidate)
-			}
-		}
-	}
-	return parcels
+	return slices.DeleteFunc(s.town.ListParcelsInBound(shape.Bound()), func(candidate parcel.Parcel) bool {
+		return !intersects(shape, candidate.Geometry)
+	})
 }
 
 // intersects allows for the rounding of the vertices that neighbours share.

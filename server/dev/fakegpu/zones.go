@@ -85,7 +85,7 @@ func (s *Server) listAreas(target parcel.Parcel) []area {
 	if len(zones) == 0 || len(shape) == 0 {
 		return nil
 	}
-	offset := s.town.GetBlockIndex(target.ID) - s.centralBlockIndexes[inseeCode]
+	offset := s.town.GetBlockIndex(target.ID) - s.town.GetBlockIndex(s.town.GetCentralParcelID(inseeCode))
 	return []area{{zones[max(offset, -offset)%len(zones)], shape}}
 }
 

@@ -63,7 +63,7 @@ func Start(clock clock.Clock, cadastre *town.Town, relayConfig relay.Config) (*S
 		clock:  clock,
 	}
 	s.providers = map[string]provider{
-		"cadastre":  {"APICARTO_URL", fakecadastre.New(cadastre)},
+		"cadastre":  {"APICARTO_URL", fakecadastre.New()},
 		"geocoder":  {"GEOCODER_URL", fakegeocoder.NewAddressHandler()},
 		"communes":  {"COMMUNES_URL", fakegeocoder.NewCommuneHandler(cadastre)},
 		"sales":     {"DATAGOUV_URL", s.Sales},

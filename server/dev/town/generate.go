@@ -40,6 +40,7 @@ func (t *Town) addCommune(spec communeSpec) {
 	houseNumbers := numberHouses(plots, centralIndex)
 
 	t.communes = append(t.communes, spec.Commune)
+	t.bounds[spec.InseeCode] = spec.Center.Bound()
 	for index, current := range plots {
 		id := spec.formatID(index)
 		geometry := shapeSpecialCase(id, orb.MultiPolygon{{current.outline.toRing(project)}})
@@ -56,6 +57,7 @@ func (t *Town) addCommune(spec communeSpec) {
 		added := parcel.New(id, spec.Name, areaM2, geometry)
 		t.parcels[spec.InseeCode] = append(t.parcels[spec.InseeCode], added)
 		t.parcelsByID[id] = added
+		t.bounds[spec.InseeCode] = t.bounds[spec.InseeCode].Union(geometry.Bound())
 		t.blockIndexes[id] = current.blockIndex
 
 		if front := current.outline.findFrontage(); front >= 0 {

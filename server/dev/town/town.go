@@ -3,6 +3,7 @@ package town
 
 import (
 	"context"
+	"slices"
 	"sync"
 
 	"github.com/paulmach/orb"
@@ -34,6 +35,8 @@ type Town struct {
 	addresses    map[string][]Address
 	parcelsByID  map[parcel.ID]parcel.Parcel
 	blockIndexes map[parcel.ID]int
+	// bounds encloses the parcels of each commune.
+	bounds map[string]orb.Bound
 }
 
 var generateOnce = sync.OnceValue(func() *Town {
@@ -42,6 +45,7 @@ var generateOnce = sync.OnceValue(func() *Town {
 		addresses:    map[string][]Address{},
 		parcelsByID:  map[parcel.ID]parcel.Parcel{},
 		blockIndexes: map[parcel.ID]int{},
+		bounds:       map[string]orb.Bound{},
 	}
 	for _, spec := range communeSpecs {
 		town.addCommune(spec)
@@ -57,6 +61,22 @@ func (t *Town) Communes() []Commune { return t.communes }
 // Parcels returns the parcels of a commune, by section and number.
 func (t *Town) Parcels(inseeCode string) []parcel.Parcel { return t.parcels[inseeCode] }
 
+// ListParcelsInBound returns the parcels of any commune whose bounding box intersects bound.
+func (t *Town) ListParcelsInBound(bound orb.Bound) []parcel.Parcel {
+	var parcels []parcel.Parcel
+	for _, commune := range t.communes {
+		if !t.bounds[commune.InseeCode].Intersects(bound) {
+			continue
+		}
+		for _, candidate := range t.parcels[commune.InseeCode] {
+			if candidate.Geometry.Bound().Intersects(bound) {
+				parcels = append(parcels, candidate)
+			}
+		}
+	}
+	return parcels
+}
+
 func (t *Town) Addresses(inseeCode string) []Address { return t.addresses[inseeCode] }
 
 // Get implements parcel.Getter.
@@ -66,6 +86,12 @@ func (t *Town) Get(_ context.Context, id parcel.ID) (parcel.Parcel, error) {
 		return found, apperror.ErrNotFound
 	}
 	return found, nil
+}
+
+// GetCentralParcelID returns the parcel at the Center of a commune.
+func (t *Town) GetCentralParcelID(inseeCode string) parcel.ID {
+	index := slices.IndexFunc(communeSpecs, func(spec communeSpec) bool { return spec.InseeCode == inseeCode })
+	return communeSpecs[index].centralID
 }
 
 // GetBlockIndex is equal for the parcels of one street block, and unique within a commune.

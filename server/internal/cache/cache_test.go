@@ -10,8 +10,8 @@ import (
 
 	"lopin/internal/apperror"
 	"lopin/internal/cache"
+	"lopin/internal/cache/cachetest"
 	"lopin/internal/clock/clocktest"
-	"lopin/internal/database/databasetest"
 	"lopin/internal/provider"
 )
 
@@ -25,7 +25,7 @@ var config = cache.Config[string]{
 func newCacheWithEntry(t *testing.T) (*cache.Cache[string], *clocktest.Clock) {
 	t.Parallel()
 	clock := clocktest.New()
-	entries := cache.New(databasetest.New(t), clock, config)
+	entries := cache.New(cachetest.NewDB(t), clock, config)
 	_, err := entries.Put(t.Context(), "key", "stored")
 	require.NoError(t, err)
 	return entries, clock
@@ -43,7 +43,7 @@ func getEntry(t *testing.T, entries *cache.Cache[string], key string, fetch func
 
 func TestFreshEntryIsSharedBetweenInstances(t *testing.T) {
 	t.Parallel()
-	db, clock := databasetest.New(t), clocktest.New()
+	db, clock := cachetest.NewDB(t), clocktest.New()
 	getEntry(t, cache.New(db, clock, config), "key", stubFetch("first", nil))
 	assert.Equal(t, "first", getEntry(t, cache.New(db, clock, config), "key", stubFetch("second", nil)).Value)
 }

@@ -1,6 +1,7 @@
 package parcel_test
 
 import (
+	"bytes"
 	"encoding/json"
 	"fmt"
 	"maps"
@@ -19,27 +20,23 @@ import (
 
 	"lopin/dev/fakecadastre/parceltest"
 	"lopin/internal/parcel"
+	"lopin/internal/provider/cadastre"
 	"lopin/internal/provider/providertest"
 	"lopin/internal/sampletest"
 )
 
-// readCommuneFile returns the parcels of an Etalab file, with the properties that API Carto would give.
-func readCommuneFile(t testing.TB, inseeCode string) []*geojson.Feature {
+// readCommuneFile returns an Etalab file, with the name that API Carto gives to the ID property.
+func readCommuneFile(t testing.TB, inseeCode string) []byte {
 	content := sampletest.Read(t, fmt.Sprintf("public-data/samples/etalab-cadastre/cadastre-%s-parcelles.json", inseeCode))
-	collection, err := geojson.UnmarshalFeatureCollection(content)
-	require.NoError(t, err)
-	for _, feature := range collection.Features {
-		feature.Properties["idu"] = feature.ID
-	}
-	return collection.Features
+	return bytes.ReplaceAll(content, []byte(`"properties":{"id":`), []byte(`"properties":{"idu":`))
 }
 
-func serveFeatures(t testing.TB, selectFeatures func(orb.Bound) []*geojson.Feature) *parceltest.Fixture {
+func newFixtureWithTiles(t testing.TB, featuresByTile map[maptile.Tile][]*geojson.Feature) *parceltest.Fixture {
 	fixture := parceltest.New(t)
 	fixture.Cadastre = providertest.NewServer(t, http.HandlerFunc(func(w http.ResponseWriter, r *http.Request) {
 		geometry, err := geojson.UnmarshalGeometry([]byte(r.FormValue("geom")))
 		assert.NoError(t, err)
-		features := selectFeatures(geometry.Geometry().Bound())
+		features := featuresByTile[maptile.At(geometry.Geometry().Bound().Center(), parcel.TileZoom)]
 		assert.NoError(t, json.NewEncoder(w).Encode(map[string]any{"features": features, "numberMatched": len(features)}))
 	}))
 	fixture.Restart()
@@ -47,32 +44,38 @@ func serveFeatures(t testing.TB, selectFeatures func(orb.Bound) []*geojson.Featu
 }
 
 func TestEveryRealParcelIsKeptWithAnInteriorCenter(t *testing.T) {
+	t.Parallel()
 	for _, inseeCode := range []string{"75118", "91216"} {
-		recorded := readCommuneFile(t, inseeCode)
-		fixture := serveFeatures(t, func(orb.Bound) []*geojson.Feature { return recorded })
-		features := decodeTile(t, getTile(t, fixture, centralPoint))
-		assert.Equal(t, len(recorded), len(features))
-		for _, feature := range features {
-			center := feature.Properties["center"].([]any)
-			point := orb.Point{center[0].(float64), center[1].(float64)}
-			assert.True(t, planar.MultiPolygonContains(feature.Geometry.(orb.MultiPolygon), point), feature.ID)
-		}
+		t.Run(inseeCode, func(t *testing.T) {
+			t.Parallel()
+			content := readCommuneFile(t, inseeCode)
+			client := cadastre.NewClient(providertest.ServeBody(t, string(content)).URL, nil)
+
+			features, err := client.FindInBound(t.Context(), orb.Bound{})
+
+			require.NoError(t, err)
+			assert.Equal(t, bytes.Count(content, []byte(`"type":"Feature"`)), len(features))
+			for _, feature := range features {
+				found := parcel.New(parcel.ID(feature.ID), feature.CommuneName, feature.AreaM2, feature.Geometry)
+				assert.True(t, planar.MultiPolygonContains(found.Geometry, found.Center), found.ID)
+			}
+		})
 	}
 }
 
 // BenchmarkParisTile reports the tile sizes of the 18th arrondissement, and times its largest tile.
 func BenchmarkParisTile(b *testing.B) {
+	collection, err := geojson.UnmarshalFeatureCollection(readCommuneFile(b, "75118"))
+	require.NoError(b, err)
 	featuresByTile := map[maptile.Tile][]*geojson.Feature{}
-	for _, feature := range readCommuneFile(b, "75118") {
+	for _, feature := range collection.Features {
 		positions, err := tilecover.Geometry(feature.Geometry, parcel.TileZoom)
 		require.NoError(b, err)
 		for position := range positions {
 			featuresByTile[position] = append(featuresByTile[position], feature)
 		}
 	}
-	fixture := serveFeatures(b, func(bound orb.Bound) []*geojson.Feature {
-		return featuresByTile[maptile.At(bound.Center(), parcel.TileZoom)]
-	})
+	fixture := newFixtureWithTiles(b, featuresByTile)
 
 	var plainSizes, gzipSizes, parcelCounts []int
 	for position, features := range featuresByTile {

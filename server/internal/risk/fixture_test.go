@@ -7,10 +7,9 @@ import (
 	"github.com/paulmach/orb"
 	"github.com/paulmach/orb/geojson"
 	"github.com/stretchr/testify/require"
-	"gorm.io/gorm"
 
+	"lopin/internal/cache/cachetest"
 	"lopin/internal/clock/clocktest"
-	"lopin/internal/database/databasetest"
 	"lopin/internal/geometry/geometrytest"
 	"lopin/internal/parcel"
 	"lopin/internal/provider/georisques"
@@ -52,10 +51,6 @@ type fixture struct {
 
 // newFixture has no record outside overrides.
 func newFixture(t testing.TB, overrides routes) fixture {
-	return newFixtureWithDB(t, databasetest.New(t), overrides)
-}
-
-func newFixtureWithDB(t testing.TB, db *gorm.DB, overrides routes) fixture {
 	f := fixture{
 		portal:   providertest.NewServer(t, http.NotFoundHandler()),
 		clock:    clocktest.New(),
@@ -63,7 +58,7 @@ func newFixtureWithDB(t testing.TB, db *gorm.DB, overrides routes) fixture {
 	}
 	f.setRoutes(emptyRoutes)
 	f.setRoutes(overrides)
-	f.service = risk.NewService(db, f.clock, f.cadastre, georisques.NewClient(f.portal.URL, nil))
+	f.service = risk.NewService(cachetest.NewDB(t), f.clock, f.cadastre, georisques.NewClient(f.portal.URL, nil))
 	return f
 }
 

@@ -5,9 +5,7 @@ import (
 	"testing"
 
 	"github.com/stretchr/testify/assert"
-	"github.com/stretchr/testify/require"
 
-	"lopin/internal/database/databasetest"
 	"lopin/internal/geometry/geometrytest"
 	"lopin/internal/parcel"
 	"lopin/internal/provider/providertest"
@@ -20,12 +18,11 @@ type levelCases map[string]struct {
 }
 
 func (cases levelCases) runCases(t *testing.T, selectRisk func(risk.Set) risk.Risk) {
-	db := databasetest.New(t)
 	for name, testCase := range cases {
 		t.Run(name, func(t *testing.T) {
-			require.NoError(t, db.Exec("DELETE FROM cache_entries").Error)
+			t.Parallel()
 
-			assert.Equal(t, testCase.expected, selectRisk(newFixtureWithDB(t, db, testCase.routes).getRisks(t, parcelID)))
+			assert.Equal(t, testCase.expected, selectRisk(newFixture(t, testCase.routes).getRisks(t, parcelID)))
 		})
 	}
 }

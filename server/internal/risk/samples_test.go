@@ -36,6 +36,7 @@ func TestRecordedParcelsHaveTheirFloodAndClayLevels(t *testing.T) {
 		"67482000640001": {"v1-rga-67482.json", risk.Low, outsideMappedZones},
 	} {
 		t.Run(string(id), func(t *testing.T) {
+			t.Parallel()
 			suffix := id.InseeCode() + ".json"
 
 			set := newFixture(t, routes{
@@ -58,6 +59,7 @@ func TestRecordedCoastalPlansRateTheirParcel(t *testing.T) {
 		"17300": newParcelRisk(risk.Unknown, "flood_plan_without_zones"),
 	} {
 		t.Run(inseeCode, func(t *testing.T) {
+			t.Parallel()
 			var bundle struct {
 				Plans struct{ Body json.RawMessage } `json:"v2_pprn_parcelle_formatApp"`
 			}
@@ -76,6 +78,7 @@ func TestRecordedCommunePlansRateOnlyTheCommune(t *testing.T) {
 		"06083": newCommuneRisk(risk.Unknown, "flood_commune_without_map"),
 	} {
 		t.Run(inseeCode, func(t *testing.T) {
+			t.Parallel()
 			communePlans := respondSample(t, "reduced/v1-gaspar-pprn-commune-"+inseeCode+".json")
 			f := newFixture(t, routes{"/gaspar/pprn": respondByParameter("codeInsee", communePlans, respondPlans(nil, nil))})
 
@@ -89,6 +92,7 @@ func TestRecordedSoilSectorRatesParcelsByDistance(t *testing.T) {
 	// The north border of the sector is at latitude 49.1076.
 	for expected, latitude := range map[risk.Level]float64{risk.High: 49.107, risk.Low: 49.108, risk.None: 49.109} {
 		t.Run(string(expected), func(t *testing.T) {
+			t.Parallel()
 			f := newFixture(t, routes{
 				"/ssp/conclusions_sis": respondSample(t, "v1-ssp-conclusions-sis-57463.json"),
 				"/ssp/conclusions_sup": respondSample(t, "v1-ssp-conclusions-sup-57463.json"),

@@ -10,7 +10,7 @@ import (
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
-	"lopin/internal/database/databasetest"
+	"lopin/internal/cache/cachetest"
 	"lopin/internal/geometry/geometrytest"
 	"lopin/internal/parcel"
 	"lopin/internal/provider"
@@ -145,7 +145,7 @@ func TestSecondParcelOfACommuneSkipsTheCommuneCalls(t *testing.T) {
 func BenchmarkUncachedRisks(b *testing.B) {
 	f := newFixture(b, routes{"/ssp/conclusions_sis": respondData(newSite("", geometrytest.NewRectangle(99, 0, 300, 100)))})
 	f.portal.Delay = 400 * time.Millisecond
-	db := databasetest.New(b)
+	db := cachetest.NewDB(b)
 	for index := 0; b.Loop(); index++ {
 		f.service = risk.NewService(db, f.clock, f.cadastre, georisques.NewClient(f.portal.URL, nil))
 		f.getRisks(b, parcel.ID(fmt.Sprintf("77%03d000AB0001", index)))

@@ -9,8 +9,8 @@ import (
 	"github.com/paulmach/orb/geojson"
 	"github.com/stretchr/testify/require"
 
+	"lopin/internal/cache/cachetest"
 	"lopin/internal/clock/clocktest"
-	"lopin/internal/database/databasetest"
 	"lopin/internal/geometry/geometrytest"
 	"lopin/internal/parcel"
 	"lopin/internal/provider/gpu"
@@ -39,7 +39,7 @@ func newFixture(t testing.TB) fixture {
 	for _, path := range []string{"/zone-urba", "/secteur-cc", "/municipality"} {
 		f.portal.Handle(path, respondFeatures())
 	}
-	f.service = zoning.NewService(databasetest.New(t), f.clock, f.cadastre, gpu.NewClient(f.portal.URL, nil))
+	f.service = zoning.NewService(cachetest.NewDB(t), f.clock, f.cadastre, gpu.NewClient(f.portal.URL, nil))
 	return f
 }
 

@@ -22,6 +22,7 @@ func TestRecordedParcelsHaveTheirPublishedZone(t *testing.T) {
 	t.Parallel()
 	for inseeCode, expected := range map[string]string{"33281": "UM6", "31069": "UM7", "48092": "Uc", "67482": "US1"} {
 		t.Run(inseeCode, func(t *testing.T) {
+			t.Parallel()
 			parcels, err := geojson.UnmarshalFeatureCollection(sampletest.Read(t, samplesDirectory+"apicarto-cadastre/parcelle-by-id-"+inseeCode+".json"))
 			require.NoError(t, err)
 			f := newFixture(t)
@@ -61,6 +62,7 @@ func TestRecordedBundlesGiveTheirDocumentAndShares(t *testing.T) {
 		"no-document-48071":   {zoning.NoDocument, map[string]int{}},
 	} {
 		t.Run(name, func(t *testing.T) {
+			t.Parallel()
 			var bundle struct {
 				Parcel struct {
 					Properties struct{ IDU parcel.ID }

@@ -77,6 +77,7 @@ func TestFailedCallIsNeverReadAsNoPlan(t *testing.T) {
 		"municipality route":         {"/municipality", http.NotFound},
 	} {
 		t.Run(name, func(t *testing.T) {
+			t.Parallel()
 			f := newFixture(t)
 			f.portal.Handle(failure.path, failure.handler)
 

@@ -11,8 +11,8 @@ import (
 	"lopin/dev/fakecadastre"
 	"lopin/dev/fakegeocoder"
 	"lopin/dev/town"
+	"lopin/internal/cache/cachetest"
 	"lopin/internal/clock/clocktest"
-	"lopin/internal/database/databasetest"
 	"lopin/internal/parcel"
 	"lopin/internal/provider/cadastre"
 	"lopin/internal/provider/commune"
@@ -36,9 +36,9 @@ type Fixture struct {
 func New(t testing.TB) *Fixture {
 	setGinTestMode()
 	fixture := &Fixture{
-		DB:       databasetest.New(t),
+		DB:       cachetest.NewDB(t),
 		Clock:    clocktest.New(),
-		Cadastre: providertest.NewServer(t, fakecadastre.New(town.New())),
+		Cadastre: providertest.NewServer(t, fakecadastre.New()),
 		Geocoder: providertest.NewServer(t, fakegeocoder.NewAddressHandler()),
 		Communes: providertest.NewServer(t, fakegeocoder.NewCommuneHandler(town.New())),
 	}

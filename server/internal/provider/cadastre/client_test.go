@@ -13,7 +13,6 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"lopin/dev/fakecadastre"
-	"lopin/dev/town"
 	"lopin/internal/provider"
 	"lopin/internal/provider/cadastre"
 	"lopin/internal/provider/providertest"
@@ -62,7 +61,7 @@ func TestArrondissementIsNamedFromTheParcelID(t *testing.T) {
 }
 
 func TestTruncatedResponseIsReadToItsLastPage(t *testing.T) {
-	fake := fakecadastre.New(town.New())
+	fake := fakecadastre.New()
 	client := cadastre.NewClient(providertest.NewServer(t, fake).URL, nil)
 	expected, err := client.FindInBound(t.Context(), bordeauxBound)
 	require.NoError(t, err)
