@@ -13,6 +13,7 @@ export const REASONS = [
 export const MIN_REASON_LENGTH = 20;
 export const MAX_REASON_LENGTH = 500;
 
+const INVISIBLE_CHARACTERS = /[\p{Cf}\p{Variation_Selector}]/gu;
 const IGNORED_CHARACTERS = /[\u0300-\u036f-]/g;
 const CANVASSING_TERMS = /prospection|demarchage|mailing|publipostage|canvassing/;
 
@@ -21,13 +22,18 @@ export function isCanvassing(text: string): boolean {
   return CANVASSING_TERMS.test(text.toLowerCase().normalize('NFD').replace(IGNORED_CHARACTERS, ''));
 }
 
-/** Counts as the server does: code points of the trimmed text in NFC. */
+/** The text as the server validates and prints it. Pasted text can hold invisible characters. */
+function normalizeText(text: string): string {
+  return text.replace(INVISIBLE_CHARACTERS, '').replaceAll('\r\n', '\n').normalize('NFC').trim();
+}
+
+/** Counts code points, as the server does. */
 export function countReasonCharacters(text: string): number {
-  return [...text.trim().normalize('NFC')].length;
+  return [...normalizeText(text)].length;
 }
 
 export function validateReasonText(text: string) {
-  if (isCanvassing(text)) return 'canvassing';
+  if (isCanvassing(normalizeText(text))) return 'canvassing';
   const characterCount = countReasonCharacters(text);
   if (characterCount < MIN_REASON_LENGTH) return 'tooShort';
   if (characterCount > MAX_REASON_LENGTH) return 'tooLong';

@@ -25,3 +25,19 @@ test('surrounding whitespace is not counted', () => {
 test('a decomposed accent and a surrogate pair each count once', () => {
   expect(countReasonCharacters('e\u0301🌳')).toBe(2);
 });
+
+test.each([
+  ['a zero-width space', 'publi\u200bpostage de voisins'],
+  ['a soft hyphen', 'démar\u00adchage des propriétaires'],
+  ['a variation selector', 'Campagne de mail\ufe0fing du quartier'],
+])('%s does not hide a canvassing term', (_, text) => {
+  expect(validateReasonText(text)).toBe('canvassing');
+});
+
+test('invisible characters are not counted', () => {
+  expect(countReasonCharacters('\u202a un\u200b arbre\ufe0f')).toBe(8);
+});
+
+test('a Windows line break counts once', () => {
+  expect(countReasonCharacters('un\r\narbre')).toBe(8);
+});
