@@ -1,4 +1,4 @@
-import { focusManager, useMutation } from '@tanstack/react-query';
+import { focusManager, useMutation, useQueryClient } from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
 
 import { useAdapters } from '../adapters';
@@ -6,7 +6,7 @@ import { eraseAccountStorage } from '../stores/accountStore';
 import { useDeletionAttemptStore } from '../stores/deletionAttempt';
 import { useEraseReplyPhotos } from '../stores/replyPhotos';
 import { clearSession, useSessionStore } from '../stores/session';
-import { useAccount } from './account';
+import { ACCOUNT_QUERY_KEY } from './account';
 import { unwrap } from './client';
 import { ConnectionError } from './errors';
 import { useApi, useSessionScope, useUserId } from './SessionProvider';
@@ -53,14 +53,15 @@ export function useDeleteAccount() {
  * without having returned the account since the attempt.
  */
 export function useDeletionRecovery() {
-  const { dataUpdatedAt } = useAccount();
+  const queryClient = useQueryClient();
   const eraseLocalAccount = useEraseLocalAccount();
 
   const finishDeletion = useEffectEvent(() => {
     const { attemptedAt } = useDeletionAttemptStore.getState();
+    const fetchedAt = queryClient.getQueryState(ACCOUNT_QUERY_KEY)?.dataUpdatedAt;
     // Without a cached account, the time of its last read is unknown.
-    if (attemptedAt === null || dataUpdatedAt === 0) return;
-    if (attemptedAt > dataUpdatedAt) void eraseLocalAccount();
+    if (attemptedAt === null || !fetchedAt) return;
+    if (attemptedAt > fetchedAt) void eraseLocalAccount();
   });
 
   // The listener runs before the session's stores, which list the photos, are emptied.

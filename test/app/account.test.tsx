@@ -122,6 +122,26 @@ test('an expired session erases nothing once the account was seen after a failed
   expect(countFiles()).toEqual({ photos: 1, pdfs: 1 });
 });
 
+test('an expired session erases nothing when the account was read but not yet rendered', async () => {
+  const { server, adapters, countFiles } = await launchWithFiles();
+  server.on('DELETE /me', dropConnection);
+  await confirmAccountDeletion();
+  await pressButton('Supprimer les photos et le compte');
+  await screen.findByText(/injoignable/);
+
+  // React renders when `act` ends, after both reads.
+  await act(async () => {
+    for (const response of [buildAccount(), UNAUTHORIZED]) {
+      server.on('GET /me', response);
+      adapters.notifications.emitReceive();
+      await jest.advanceTimersByTimeAsync(1);
+    }
+  });
+  await waitFor(() => expect(getCurrentRoute()?.name).toBe('Onboarding'));
+
+  expect(countFiles()).toEqual({ photos: 1, pdfs: 1 });
+});
+
 test('signing out erases the PDFs and keeps the photos', async () => {
   const { countFiles } = await launchWithFiles();
   await navigateTo('Tabs', { screen: 'Account' });
