@@ -1,6 +1,3 @@
-import { useBillingSync } from '../hooks/useBillingSync';
-import { usePushSync } from '../hooks/usePush';
-import { useUnwatchSync } from '../hooks/useUnwatch';
 import { AccountLoadingScreen } from '../screens/AccountLoadingScreen';
 import { AlertsScreen } from '../screens/AlertsScreen';
 import { CreditsScreen } from '../screens/CreditsScreen';
@@ -23,7 +20,7 @@ import { SearchScreen } from '../screens/SearchScreen';
 import { SettingsScreen } from '../screens/SettingsScreen';
 import { useAccount } from '../services/account';
 import { useDeletionRecovery } from '../services/accountDeletion';
-import { useSubmitRecovery } from '../services/submission';
+import { BackgroundSync } from './BackgroundSync';
 import { Stack, STACK_OPTIONS } from './stack';
 import { TabNavigator } from './TabNavigator';
 import { usePendingLinkNavigation } from './useDeepLinks';
@@ -31,11 +28,12 @@ import { usePendingLinkNavigation } from './useDeepLinks';
 /** The tabs are the first screen that needs a profile, so a pending link opens from here. */
 function HomeScreen() {
   usePendingLinkNavigation();
-  useBillingSync();
-  usePushSync();
-  useUnwatchSync();
-  useSubmitRecovery();
-  return <TabNavigator />;
+  return (
+    <>
+      <BackgroundSync />
+      <TabNavigator />
+    </>
+  );
 }
 
 export function SignedInNavigator() {
