@@ -21,8 +21,12 @@ const NOTIFIED_QUERY_KEYS = [
  */
 export function useEnablePush() {
   const { permission, requestPermission } = usePushPermission();
-  const isSettled = permission === 'granted' || permission === 'blocked';
-  return { permission, enablePush: async () => (isSettled ? permission : requestPermission()) };
+  const isFinal = permission === 'granted' || permission === 'blocked';
+  return {
+    permission,
+    canPrompt: permission !== undefined && !isFinal,
+    enablePush: async () => (isFinal ? permission : requestPermission()),
+  };
 }
 
 /** Keeps the phone registered, and refreshes the data that a notification can announce. */

@@ -10,6 +10,7 @@ import { useRefresh } from '../hooks/useRefresh';
 import type { TabScreenProps } from '../navigation/types';
 import { ACCOUNT_QUERY_KEY, useAccount } from '../services/account';
 import { useSignOut } from '../services/auth';
+import { usePushPermission } from '../services/push';
 
 const QUERY_KEYS = [ACCOUNT_QUERY_KEY];
 
@@ -17,6 +18,7 @@ export function AccountScreen({ navigation }: TabScreenProps<'Account'>) {
   const { t } = useTranslation(['account', 'billing', 'legal', 'common']);
   const { data: account } = useAccount();
   const subscriptionSummary = useSubscriptionSummary();
+  const isPushEnabled = usePushPermission().permission === 'granted';
   const refreshProps = useRefresh(QUERY_KEYS);
   const signOut = useSignOut();
   if (!account) return null;
@@ -40,6 +42,12 @@ export function AccountScreen({ navigation }: TabScreenProps<'Account'>) {
           title={t('billing:history.title')}
           subtitle={subscriptionSummary}
           onPress={() => navigation.navigate('Purchases')}
+        />
+        <ListRow
+          icon={isPushEnabled ? 'bell-outline' : 'bell-off-outline'}
+          title={t('settings.notifications')}
+          subtitle={t(isPushEnabled ? 'settings.enabled' : 'settings.disabled')}
+          onPress={() => navigation.navigate('Settings')}
         />
         <ListRow
           icon="cog-outline"

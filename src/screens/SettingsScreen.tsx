@@ -16,13 +16,13 @@ import {
   SectionTitle,
   Text,
 } from '../components/ui';
-import { useEnablePush } from '../hooks/usePush';
 import { useExportAccount } from '../services/account';
+import { usePushPermission } from '../services/push';
 import { spacing } from '../theme';
 
 export function SettingsScreen() {
   const { t } = useTranslation('account');
-  const isPushEnabled = useEnablePush().permission === 'granted';
+  const isPushEnabled = usePushPermission().permission === 'granted';
   const accountExport = useExportAccount();
   return (
     <Screen header={<Header title={t('settings.title')} left={<BackButton />} />}>

@@ -1,4 +1,4 @@
-import { act, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import type { PermissionState } from '../../src/adapters/permission';
 import { useSettingsStore } from '../../src/stores/settings';
@@ -16,10 +16,27 @@ async function launchApp(notificationPermission: PermissionState) {
   return { ...app, listLanguages };
 }
 
-test('the permission is asked only when the user turns notifications on', async () => {
-  const { adapters, listLanguages } = await launchApp('undetermined');
+test.each([
+  ['granted', 'Activées'],
+  ['denied', 'Désactivées'],
+] as const)('the Account tab shows a %s permission as "%s"', async (permission, text) => {
+  await launchApp(permission);
+  await navigateTo('Tabs', { screen: 'Account' });
+
+  expect(await screen.findByText(text)).toBeOnTheScreen();
+});
+
+test('the permission is not requested without a tap', async () => {
+  const { adapters } = await launchApp('undetermined');
   await navigateTo('Settings');
+
   expect(adapters.notifications.requestPermission).not.toHaveBeenCalled();
+});
+
+test('turning notifications on from the Account tab registers the token', async () => {
+  const { listLanguages } = await launchApp('undetermined');
+  await navigateTo('Tabs', { screen: 'Account' });
+  await pressButton('Notifications');
   await pressButton('Activer les notifications');
 
   await waitFor(() => expect(listLanguages()).toEqual(['fr']));

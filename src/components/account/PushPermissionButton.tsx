@@ -8,14 +8,13 @@ import { Button } from '../ui';
 export function PushPermissionButton({ isCompact = false }: { isCompact?: boolean }) {
   const { t } = useTranslation('account');
   const { openSettings } = useAdapters();
-  const { permission, enablePush } = useEnablePush();
-  const canAsk = permission === 'undetermined' || permission === 'denied';
+  const { canPrompt, enablePush } = useEnablePush();
   return (
     <Button
-      label={t(canAsk ? 'settings.enable' : 'settings.openSystemSettings')}
+      label={t(canPrompt ? 'settings.enable' : 'settings.openSystemSettings')}
       variant={isCompact ? 'text' : 'secondary'}
       isCompact={isCompact}
-      onPress={canAsk ? enablePush : openSettings}
+      onPress={canPrompt ? enablePush : openSettings}
     />
   );
 }

@@ -6,8 +6,8 @@ import { Card, ListRow } from '../ui';
 /** Renders only while the system can show its permission prompt. */
 export function PushOffer({ benefit }: { benefit: 'delivery' | 'deadline' }) {
   const { t } = useTranslation('requests');
-  const { permission, enablePush } = useEnablePush();
-  if (permission !== 'undetermined' && permission !== 'denied') return null;
+  const { canPrompt, enablePush } = useEnablePush();
+  if (!canPrompt) return null;
   return (
     <Card isPadded={false}>
       <ListRow

@@ -30,7 +30,7 @@ export const account: typeof french = {
   },
   settings: {
     title: 'Settings',
-    subtitle: 'Notifications, language, my data',
+    subtitle: 'Language, my data',
     notifications: 'Notifications',
     enabled: 'On',
     disabled: 'Off',

@@ -28,7 +28,7 @@ export const account = {
   },
   settings: {
     title: 'Réglages',
-    subtitle: 'Notifications, langue, données',
+    subtitle: 'Langue, mes données',
     notifications: 'Notifications',
     enabled: 'Activées',
     disabled: 'Désactivées',
