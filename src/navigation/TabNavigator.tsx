@@ -78,7 +78,7 @@ const styles = StyleSheet.create({
   badge: {
     end: -10,
     fontFamily: fontFamilies.bold,
-    fontSize: 11,
+    fontSize: 12,
     color: colors.midnight,
     backgroundColor: colors.cyan,
   },

@@ -1,7 +1,6 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { spacing } from '../../theme';
-import { Button, Card, IconTile, Text, type IconName } from '../ui';
+import { Button, Card, CARD_PADDING, ListRow, type IconName } from '../ui';
 
 type Props = {
   icon: IconName;
@@ -14,23 +13,17 @@ type Props = {
 
 export function OfferCard({ icon, title, description, actionLabel, isDisabled, onPress }: Props) {
   return (
-    <Card style={styles.card}>
-      <View style={styles.row}>
-        <IconTile icon={icon} />
-        <View style={styles.texts}>
-          <Text variant="strong">{title}</Text>
-          <Text variant="caption" color="secondary">
-            {description}
-          </Text>
-        </View>
-      </View>
-      <Button label={actionLabel} variant="secondary" isDisabled={isDisabled} onPress={onPress} />
+    <Card isPadded={false}>
+      <ListRow icon={icon} title={title} subtitle={description} />
+      <Button
+        label={actionLabel}
+        variant="secondary"
+        isDisabled={isDisabled}
+        onPress={onPress}
+        style={styles.button}
+      />
     </Card>
   );
 }
 
-const styles = StyleSheet.create({
-  card: { gap: spacing.md },
-  row: { flexDirection: 'row', alignItems: 'center', gap: 10 },
-  texts: { flex: 1, gap: 1 },
-});
+const styles = StyleSheet.create({ button: { margin: CARD_PADDING, marginTop: 0 } });

@@ -4,10 +4,10 @@ import { useDescribeError } from '../../hooks/useDescribeError';
 import { useRetryGrants } from '../../services/billing';
 import type { Grant } from '../../stores/pendingGrants';
 import { showSnackbar } from '../../stores/snackbar';
-import { Button, Notice } from '../ui';
+import { Notice, RetryButton } from '../ui';
 
 export function PendingGrantNotice({ kind }: { kind: Grant['kind'] }) {
-  const { t } = useTranslation(['billing', 'common']);
+  const { t } = useTranslation('billing');
   const describeError = useDescribeError();
   const { mutateAsync: retryGrants } = useRetryGrants();
 
@@ -21,7 +21,7 @@ export function PendingGrantNotice({ kind }: { kind: Grant['kind'] }) {
 
   return (
     <Notice icon="progress-clock" title={t(`pending.${kind}`)} message={t('pending.message')}>
-      <Button label={t('common:retry')} variant="text" isCompact onPress={retryConfirmation} />
+      <RetryButton onPress={retryConfirmation} />
     </Notice>
   );
 }

@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 
-import { Button, Notice } from '../ui';
+import { Notice, RetryButton } from '../ui';
 
 export function StoreErrorNotice({ onRetry }: { onRetry: () => unknown }) {
-  const { t } = useTranslation(['billing', 'common']);
+  const { t } = useTranslation('billing');
   return (
     <Notice tone="warning" message={t('storeError')}>
-      <Button label={t('common:retry')} variant="text" isCompact onPress={() => onRetry()} />
+      <RetryButton onPress={onRetry} />
     </Notice>
   );
 }

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { useCloseScreen } from '../../hooks/useCloseScreen';
 import { IconButton } from './IconButton';
 
-export function BackButton({ onPress }: { onPress?: () => void }) {
+export function BackButton() {
   const { t } = useTranslation();
   const closeScreen = useCloseScreen();
-  return <IconButton icon="arrow-left" label={t('back')} onPress={onPress ?? closeScreen} />;
+  return <IconButton icon="arrow-left" label={t('back')} onPress={closeScreen} />;
 }

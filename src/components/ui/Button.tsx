@@ -31,7 +31,6 @@ type Props = {
   isCompact?: boolean;
   accessibilityLabel?: string;
   style?: StyleProp<ViewStyle>;
-  testID?: string;
 };
 
 function getAppearance(variant: Variant, palette: Palette) {
@@ -63,7 +62,6 @@ export function Button({
   isCompact = false,
   accessibilityLabel = label,
   style,
-  testID,
 }: Props) {
   const palette = usePalette();
   const { isPending, runAction } = usePendingAction(onPress);
@@ -80,7 +78,6 @@ export function Button({
       aria-label={accessibilityLabel}
       aria-busy={isBusy}
       rippleColor={fill === border && !isText ? colors.pressedOnFill : palette.pressed}
-      testID={testID}
       style={[
         styles.button,
         { backgroundColor: fill, borderColor: border },

@@ -13,12 +13,11 @@ type Props = {
   message?: string;
   /** The buttons that say what to do next. */
   children?: ReactNode;
-  testID?: string;
 };
 
-export function EmptyState({ icon, title, message, children, testID }: Props) {
+export function EmptyState({ icon, title, message, children }: Props) {
   return (
-    <View style={styles.container} testID={testID}>
+    <View style={styles.container}>
       <Illustration icon={icon} />
       <View style={styles.column}>
         <Text variant="header" role="heading" isCentered>

@@ -13,7 +13,6 @@ type Props = {
   variant?: 'square' | 'plain';
   hasBadge?: boolean;
   isDisabled?: boolean;
-  testID?: string;
 };
 
 export function IconButton({
@@ -23,7 +22,6 @@ export function IconButton({
   variant = 'square',
   hasBadge,
   isDisabled,
-  testID,
 }: Props) {
   const palette = usePalette();
   const { isPending, runAction } = usePendingAction(onPress);
@@ -33,7 +31,6 @@ export function IconButton({
       aria-label={label}
       onPress={() => void runAction()}
       disabled={isDisabled || isPending}
-      testID={testID}
       style={[
         styles.button,
         isSquare && [

@@ -21,7 +21,6 @@ export type ListRowProps = {
   onPress?: () => void;
   accessibilityLabel?: string;
   style?: StyleProp<ViewStyle>;
-  testID?: string;
 };
 
 export function ListRow({
@@ -34,7 +33,6 @@ export function ListRow({
   onPress,
   accessibilityLabel,
   style,
-  testID,
 }: ListRowProps) {
   const palette = usePalette();
   const hasChevron = onPress !== undefined && trailing === undefined && !action;
@@ -55,14 +53,9 @@ export function ListRow({
   );
 
   return (
-    <View style={styles.container} testID={onPress ? undefined : testID}>
+    <View style={styles.container}>
       {onPress ? (
-        <Touchable
-          onPress={onPress}
-          aria-label={accessibilityLabel}
-          style={rowStyle}
-          testID={testID}
-        >
+        <Touchable onPress={onPress} aria-label={accessibilityLabel} style={rowStyle}>
           {content}
         </Touchable>
       ) : (

@@ -1,37 +1,20 @@
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { radius, usePalette } from '../../theme';
 
-type Props = {
-  value: number;
-  max: number;
-  /** The accessible name. Omit it when the adjacent text gives the value. */
-  label?: string;
-  color?: string;
-  height?: number;
-  style?: StyleProp<ViewStyle>;
-};
+type Props = { value: number; max: number; color?: string };
 
-/** `max` segments, of which the first `value` are filled. */
-export function Meter({ value, max, label, color, height = 6, style }: Props) {
+/** `max` segments, of which the first `value` are filled. The adjacent text must give the value. */
+export function Meter({ value, max, color }: Props) {
   const palette = usePalette();
   return (
-    <View
-      accessible={label !== undefined}
-      aria-hidden={label === undefined}
-      role="progressbar"
-      aria-label={label}
-      aria-valuemin={0}
-      aria-valuemax={max}
-      aria-valuenow={Math.min(value, max)}
-      style={[styles.meter, style]}
-    >
+    <View aria-hidden style={styles.meter}>
       {Array.from({ length: max }, (_, index) => (
         <View
           key={index}
           style={[
             styles.segment,
-            { height, backgroundColor: index < value ? (color ?? palette.icon) : palette.track },
+            { backgroundColor: index < value ? (color ?? palette.icon) : palette.track },
           ]}
         />
       ))}
@@ -41,5 +24,5 @@ export function Meter({ value, max, label, color, height = 6, style }: Props) {
 
 const styles = StyleSheet.create({
   meter: { flexDirection: 'row', gap: 3 },
-  segment: { flex: 1, borderRadius: radius.pill },
+  segment: { flex: 1, height: 6, borderRadius: radius.pill },
 });

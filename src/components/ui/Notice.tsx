@@ -23,18 +23,14 @@ type Props = {
   /** Controls without a border, such as a compact text button, drawn below the text. */
   children?: ReactNode;
   style?: StyleProp<ViewStyle>;
-  testID?: string;
 };
 
-export function Notice({ message, title, tone = 'info', icon, children, style, testID }: Props) {
+export function Notice({ message, title, tone = 'info', icon, children, style }: Props) {
   const { text, background, border } = usePalette().tones[tone];
   const isError = tone === 'danger';
   useAnnouncement(isError ? message : undefined);
   return (
-    <View
-      testID={testID}
-      style={[styles.notice, { backgroundColor: background, borderColor: border }, style]}
-    >
+    <View style={[styles.notice, { backgroundColor: background, borderColor: border }, style]}>
       <Icon name={icon ?? DEFAULT_ICONS[tone]} size={19} color={text} />
       <View style={styles.body}>
         <Text variant="caption" role={isError ? 'alert' : undefined} style={{ color: text }}>

@@ -9,25 +9,16 @@ import { spacing, usePalette } from '../../theme';
 /** Room for the hint or error below the focused field. */
 const FIELD_MESSAGE_HEIGHT = 48;
 
-type Props = Pick<ScrollViewProps, 'refreshControl' | 'scrollEnabled' | 'contentContainerStyle'> & {
+type Props = Pick<ScrollViewProps, 'refreshControl' | 'scrollEnabled'> & {
   header: ReactNode;
   /** Stays above the keyboard and the home bar. */
   footer?: ReactNode;
   /** False when the body is a list, a map or a viewer: it then fills the screen, without padding. */
   isScrollable?: boolean;
   children?: ReactNode;
-  testID?: string;
 };
 
-export function Screen({
-  header,
-  footer,
-  isScrollable = true,
-  contentContainerStyle,
-  children,
-  testID,
-  ...scrollProps
-}: Props) {
+export function Screen({ header, footer, isScrollable = true, children, ...scrollProps }: Props) {
   const palette = usePalette();
   const insets = useSafeAreaInsets();
   const hasTabBar = useContext(BottomTabBarHeightContext) !== undefined;
@@ -35,7 +26,7 @@ export function Screen({
   const bottomInset = hasTabBar ? 0 : insets.bottom;
 
   return (
-    <View style={[styles.fill, { backgroundColor: palette.background }]} testID={testID}>
+    <View style={[styles.fill, { backgroundColor: palette.background }]}>
       {header}
       {isScrollable ? (
         <KeyboardAwareScrollView
@@ -46,7 +37,6 @@ export function Screen({
           contentContainerStyle={[
             styles.content,
             { paddingBottom: spacing.lg + (footer ? 0 : bottomInset) },
-            contentContainerStyle,
           ]}
         >
           {children}

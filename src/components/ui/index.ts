@@ -21,6 +21,8 @@ export * from './Meter';
 export * from './Notice';
 export * from './OfflineNotice';
 export * from './PageDots';
+export * from './RadioRow';
+export * from './RetryButton';
 export * from './RowsCard';
 export * from './Screen';
 export * from './SectionTitle';

@@ -1,11 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { useAdapters } from '../../adapters';
 import type { Office } from '../../domain/api.gen';
 import { formatInlineAddress } from '../../domain/formatAddress';
-import { spacing, usePalette } from '../../theme';
-import { Card, CARD_PADDING, Icon, Notice, RowsCard, Text, Touchable } from '../ui';
+import { Card, Notice, RadioRow, RowsCard, Text } from '../ui';
 import { OfficeRow } from './OfficeRow';
 
 type Props = {
@@ -18,6 +17,7 @@ type Props = {
 /** Names the office and the channel. With several offices, the user picks one. */
 export function OfficePicker({ offices, selected, onSelect }: Props) {
   const { t } = useTranslation('wizard');
+  const { haptics } = useAdapters();
 
   if (offices.length <= 1) {
     return (
@@ -37,53 +37,25 @@ export function OfficePicker({ offices, selected, onSelect }: Props) {
       <View role="radiogroup" aria-label={t('office.title')}>
         <RowsCard>
           {offices.map((office) => (
-            <OfficeOption
+            <RadioRow
               key={office.id}
-              office={office}
-              isSelected={office === selected}
-              onPress={() => onSelect(office.id)}
-            />
+              isChecked={office === selected}
+              onPress={() => {
+                haptics.playSelection();
+                onSelect(office.id);
+              }}
+            >
+              <Text variant="strong">{office.name}</Text>
+              <Text variant="caption" color="secondary">
+                {formatInlineAddress(office.postalAddress)}
+              </Text>
+              <Text variant="caption" color="accent">
+                {t(office.acceptsEmail ? 'office.byEmail' : 'office.byPost')}
+              </Text>
+            </RadioRow>
           ))}
         </RowsCard>
       </View>
     </>
   );
 }
-
-type OptionProps = { office: Office; isSelected: boolean; onPress: () => void };
-
-function OfficeOption({ office, isSelected, onPress }: OptionProps) {
-  const { t } = useTranslation('wizard');
-  const { haptics } = useAdapters();
-  const palette = usePalette();
-  return (
-    <Touchable
-      role="radio"
-      aria-checked={isSelected}
-      onPress={() => {
-        haptics.playSelection();
-        onPress();
-      }}
-      style={styles.option}
-    >
-      <Icon
-        name={isSelected ? 'radiobox-marked' : 'radiobox-blank'}
-        color={isSelected ? palette.icon : palette.secondary}
-      />
-      <View style={styles.texts}>
-        <Text variant="strong">{office.name}</Text>
-        <Text variant="caption" color="secondary">
-          {formatInlineAddress(office.postalAddress)}
-        </Text>
-        <Text variant="caption" color="accent">
-          {t(office.acceptsEmail ? 'office.byEmail' : 'office.byPost')}
-        </Text>
-      </View>
-    </Touchable>
-  );
-}
-
-const styles = StyleSheet.create({
-  option: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: CARD_PADDING },
-  texts: { flex: 1, gap: 1 },
-});

@@ -2,11 +2,11 @@ import { useTranslation } from 'react-i18next';
 
 import { useDescribeError } from '../../hooks/useDescribeError';
 import { ConnectionError } from '../../services/errors';
-import { Button, ListSkeleton, Notice } from '../ui';
+import { ListSkeleton, Notice, RetryButton } from '../ui';
 
 /** Stands for the office while the directory has not answered. */
 export function OfficePlaceholder({ error, onRetry }: { error: unknown; onRetry: () => unknown }) {
-  const { t } = useTranslation(['wizard', 'common']);
+  const { t } = useTranslation('wizard');
   const describeError = useDescribeError();
   if (!error) return <ListSkeleton rowCount={1} />;
 
@@ -17,7 +17,7 @@ export function OfficePlaceholder({ error, onRetry }: { error: unknown; onRetry:
       icon={isOffline ? 'cloud-off-outline' : undefined}
       message={isOffline ? t('office.offline') : describeError(error)}
     >
-      <Button label={t('common:retry')} variant="text" isCompact onPress={onRetry} />
+      <RetryButton onPress={onRetry} />
     </Notice>
   );
 }

@@ -2,7 +2,7 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { LimitNotice } from '../../components/billing/LimitNotice';
-import { Button, Notice, Text } from '../../components/ui';
+import { Button, Notice, RetryButton, Text } from '../../components/ui';
 import { CorrectionButton } from '../../components/wizard/CorrectionButton';
 import { DraftRecap } from '../../components/wizard/DraftRecap';
 import { OfficePlaceholder } from '../../components/wizard/OfficePlaceholder';
@@ -16,7 +16,7 @@ import { isConclusiveRefusal, useSubmitDraft } from '../../services/submission';
 import type { StepProps } from './stepProps';
 
 export function SubmitStep({ draft, onChange, onEditStep }: StepProps) {
-  const { t } = useTranslation(['wizard', 'common']);
+  const { t } = useTranslation('wizard');
   const isOnline = useIsOnline();
   const { data: account, error: accountError, refetch: refetchAccount } = useCurrentAccount();
   const { data: offices, error: officesError, refetch: refetchOffices } = useOffices(draft.parcel);
@@ -31,7 +31,7 @@ export function SubmitStep({ draft, onChange, onEditStep }: StepProps) {
   const isDuplicate = refusal?.code === 'duplicate_request';
   const isEmail = selectOffice(offices ?? [], draft.officeId)?.acceptsEmail;
 
-  function getState() {
+  function getStepState() {
     if (isSending) return 'sending';
     if (draft.isOutcomeUnknown) return 'outcomeUnknown';
     if (!isOnline || accountError instanceof ConnectionError) return 'unreachable';
@@ -39,7 +39,7 @@ export function SubmitStep({ draft, onChange, onEditStep }: StepProps) {
     if (correction) return 'needsCorrection';
     return offices ? 'ready' : 'officeUnknown';
   }
-  const state = getState();
+  const state = getStepState();
 
   const footerErrors: Partial<Record<typeof state, string>> = {
     outcomeUnknown: error instanceof ApiError ? error.message : t('submit.connectionNeeded'),
@@ -66,9 +66,6 @@ export function SubmitStep({ draft, onChange, onEditStep }: StepProps) {
       />
     );
 
-  const renderRetry = (onRetry: () => unknown) =>
-    isOnline && <Button label={t('common:retry')} variant="text" isCompact onPress={onRetry} />;
-
   return (
     <StepLayout title={t('submit.title')} error={footerErrors[state]} footer={footer}>
       {state === 'outcomeUnknown' && (
@@ -78,12 +75,14 @@ export function SubmitStep({ draft, onChange, onEditStep }: StepProps) {
           title={t('submit.unknownTitle')}
           message={t('submit.unknownMessage')}
         >
-          {renderRetry(submitDraft)}
+          {isOnline && <RetryButton onPress={submitDraft} />}
         </Notice>
       )}
       {state === 'unreachable' && (
         <Notice tone="warning" icon="cloud-off-outline" message={t('submit.draftKept')}>
-          {renderRetry(() => Promise.all([refetchAccount(), refetchOffices()]))}
+          {isOnline && (
+            <RetryButton onPress={() => Promise.all([refetchAccount(), refetchOffices()])} />
+          )}
         </Notice>
       )}
       {state === 'limited' && reachedLimit && <LimitNotice limit={reachedLimit} />}
