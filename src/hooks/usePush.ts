@@ -5,7 +5,7 @@ import { useAdapters } from '../adapters';
 import { ACCOUNT_QUERY_KEY } from '../services/account';
 import { ALERTS_QUERY_KEY } from '../services/alerts';
 import { usePushPermission, usePushRegistration } from '../services/push';
-import { REQUESTS_QUERY_KEY } from '../services/requests';
+import { REQUESTS_QUERY_KEY } from '../services/requestCache';
 import { WATCHES_QUERY_KEY } from '../services/watches';
 
 const NOTIFIED_QUERY_KEYS = [

@@ -17,7 +17,8 @@ import {
 import { findNextStatus } from '../domain/requestTracking';
 import { useRefresh } from '../hooks/useRefresh';
 import type { ScreenProps } from '../navigation/types';
-import { REQUESTS_QUERY_KEY, useRequest } from '../services/requests';
+import { REQUESTS_QUERY_KEY } from '../services/requestCache';
+import { useRequest } from '../services/requests';
 import { spacing } from '../theme';
 
 const QUERY_KEYS = [REQUESTS_QUERY_KEY];

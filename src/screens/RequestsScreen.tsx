@@ -19,7 +19,8 @@ import {
 import { buildRequestList, type RequestListItem } from '../domain/requestGroups';
 import { useRefresh } from '../hooks/useRefresh';
 import type { TabScreenProps } from '../navigation/types';
-import { REQUESTS_QUERY_KEY, useRequestList } from '../services/requests';
+import { REQUESTS_QUERY_KEY } from '../services/requestCache';
+import { useRequestList } from '../services/requests';
 import { useDraftStore } from '../stores/drafts';
 import { spacing } from '../theme';
 

@@ -8,7 +8,7 @@ import { useDraftStore } from '../stores/drafts';
 import { ACCOUNT_QUERY_KEY } from './account';
 import { unwrap, type Api } from './client';
 import { ApiError } from './errors';
-import { useStoreRequest } from './requests';
+import { storeRequest } from './requestCache';
 import { useApi } from './SessionProvider';
 
 const SUBMIT_MUTATION_KEY = ['submitRequest'];
@@ -29,11 +29,10 @@ export function isConclusiveRefusal(error: unknown): error is ApiError {
 
 function useDraftOutcome() {
   const queryClient = useQueryClient();
-  const storeRequest = useStoreRequest();
   const { completeDraft, setOutcomeUnknown } = useDraftStore.getState();
   return {
     recordAcceptance(request: Request) {
-      storeRequest(request);
+      storeRequest(queryClient, request);
       completeDraft(request.id);
     },
     recordRefusal(draftId: string) {
@@ -56,8 +55,8 @@ export function useSubmitDraft(draftId: string) {
       return unwrap(api.POST('/requests', { body }));
     },
     onSuccess: recordAcceptance,
-    onError: (failure) => {
-      if (isConclusiveRefusal(failure)) recordRefusal(draftId);
+    onError: (cause) => {
+      if (isConclusiveRefusal(cause)) recordRefusal(draftId);
     },
   });
   // Also true for a call that began before the wizard was closed and opened again.
