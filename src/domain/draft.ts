@@ -22,7 +22,7 @@ export const draftSchema = z.object({
   reason: z.enum(REASONS).optional(),
   reasonText: z.string(),
   signature: z.array(z.array(z.object({ x: z.number(), y: z.number() }))),
-  /** A submit may have reached the server. Until it answers, the draft is read-only. */
+  /** A submit may have reached the server. Until it responds, the draft is read-only. */
   isOutcomeUnknown: z.boolean(),
 });
 

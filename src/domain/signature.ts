@@ -7,7 +7,7 @@ export const PAD_ASPECT_RATIO = 2;
 export const MAX_POINT_COUNT = 2000;
 
 const MIN_POINT_COUNT = 10;
-/** Thinning keeps both ends of a stroke, so more strokes could not fit in `MAX_POINT_COUNT`. */
+/** Downsampling keeps both ends of a stroke, so more strokes could not fit in `MAX_POINT_COUNT`. */
 const MAX_STROKE_COUNT = MAX_POINT_COUNT / 2;
 /** In pad widths: about one dp. Closer points are finger jitter. */
 const MIN_SPACING = 0.003;
@@ -35,13 +35,13 @@ export function extendStroke(stroke: Stroke, point: SignaturePoint): Stroke {
   return isTooClose(point, stroke.at(-1), MIN_SPACING) ? stroke : [...stroke, point];
 }
 
-function thinStroke(stroke: Stroke, spacing: number): Stroke {
-  const thinned: Stroke = [];
+function downsampleStroke(stroke: Stroke, spacing: number): Stroke {
+  const keptPoints: Stroke = [];
   stroke.forEach((point, index) => {
     const isLast = index === stroke.length - 1;
-    if (isLast || !isTooClose(point, thinned.at(-1), spacing)) thinned.push(point);
+    if (isLast || !isTooClose(point, keptPoints.at(-1), spacing)) keptPoints.push(point);
   });
-  return thinned;
+  return keptPoints;
 }
 
 export function countPoints(signature: Stroke[]): number {
@@ -55,7 +55,7 @@ export function addStroke(signature: Stroke[], stroke: Stroke): Stroke[] {
   let result = strokes;
   for (let spacing = MIN_SPACING; countPoints(result) > MAX_POINT_COUNT;) {
     spacing *= SPACING_GROWTH;
-    result = strokes.map((original) => thinStroke(original, spacing));
+    result = strokes.map((original) => downsampleStroke(original, spacing));
   }
   return result;
 }

@@ -36,8 +36,8 @@ export function DeleteAccountScreen() {
   const email = useAccount().data?.email;
   const photoCount = useReplyPhotoStore((state) => state.photos.length);
   const deletion = useDeleteAccount();
-  const [question, setQuestion] = useState<'account' | 'photos'>();
-  const closeDialog = () => setQuestion(undefined);
+  const [dialog, setDialog] = useState<'account' | 'photos'>();
+  const closeDialog = () => setDialog(undefined);
 
   function deleteAccount() {
     closeDialog();
@@ -56,7 +56,7 @@ export function DeleteAccountScreen() {
             variant="destructive"
             isLoading={deletion.isPending}
             isDisabled={!isOnline}
-            onPress={() => setQuestion('account')}
+            onPress={() => setDialog('account')}
           />
         </View>
       }
@@ -78,17 +78,17 @@ export function DeleteAccountScreen() {
         {t('deletion.retained')}
       </Text>
       <ConfirmDialog
-        isVisible={question === 'account'}
+        isVisible={dialog === 'account'}
         title={t('deletion.confirmTitle')}
         message={t('deletion.confirmMessage', { email })}
         confirmLabel={t('deletion.confirm')}
         isDestructive
-        onConfirm={photoCount > 0 ? () => setQuestion('photos') : deleteAccount}
+        onConfirm={photoCount > 0 ? () => setDialog('photos') : deleteAccount}
         onCancel={closeDialog}
       />
-      {/* Asked first: once the account is gone, no screen could show photos that were kept. */}
+      {/* Asked first: once the account is deleted, no screen could show photos that were kept. */}
       <ConfirmDialog
-        isVisible={question === 'photos'}
+        isVisible={dialog === 'photos'}
         title={t('deletion.photosTitle', { count: photoCount })}
         message={t('deletion.photosMessage')}
         confirmLabel={t('deletion.photosConfirm')}

@@ -40,7 +40,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
       }
     }),
   );
-  const failure = formState.errors.root?.message;
+  const errorMessage = formState.errors.root?.message;
 
   return (
     <Screen
@@ -63,7 +63,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
         returnKeyType="send"
         onSubmitEditing={submitEmail}
       />
-      {failure ? <Notice tone="danger" message={failure} /> : null}
+      {errorMessage ? <Notice tone="danger" message={errorMessage} /> : null}
       <LegalLinks />
     </Screen>
   );

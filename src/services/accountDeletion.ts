@@ -18,7 +18,7 @@ function useEraseLocalAccount() {
   const { tokenStore, documents, map } = useAdapters();
   const eraseReplyPhotos = useEraseReplyPhotos();
   return async () => {
-    // The account is gone, so a file that cannot be deleted must not keep the user signed in.
+    // The account is deleted, so a file that cannot be deleted must not keep the user signed in.
     await Promise.allSettled([
       eraseReplyPhotos(),
       documents.eraseAccount(userId),
@@ -37,7 +37,7 @@ export function useDeleteAccount() {
   const recordAttempt = useDeletionAttemptStore((state) => state.recordAttempt);
   return useMutation({
     mutationFn: async () => {
-      // An app that leaves the foreground may be killed before the answer.
+      // An app that leaves the foreground may be killed before the response.
       const unsubscribe = focusManager.subscribe(recordAttempt);
       await unwrap(api.DELETE('/me')).finally(unsubscribe);
       await eraseLocalAccount();
@@ -49,7 +49,7 @@ export function useDeleteAccount() {
 }
 
 /**
- * Finishes a deletion whose answer was lost. It took place if the server refuses the session
+ * Finishes a deletion whose response was lost. It took place if the server refuses the session
  * without having returned the account since the attempt.
  */
 export function useDeletionRecovery() {

@@ -3,7 +3,7 @@ import { noop, useMutation, useQuery } from '@tanstack/react-query';
 import { useAdapters } from '../adapters';
 import { leaveSession, saveSession } from '../stores/session';
 import { unwrap } from './client';
-import { revokeLeftoverToken } from './revocation';
+import { revokeOrphanedToken } from './revocation';
 import { useApi, useUserId } from './SessionProvider';
 
 export function useSendCode() {
@@ -19,7 +19,7 @@ export function useVerifyCode() {
   return useMutation({
     mutationFn: async (body: { email: string; code: string }) => {
       const session = await unwrap(api.POST('/auth/verify', { body }));
-      await revokeLeftoverToken(adapters);
+      await revokeOrphanedToken(adapters);
       await saveSession(adapters.tokenStore, session);
     },
     onSuccess: () => adapters.haptics.playSuccess(),
@@ -42,7 +42,7 @@ export function usePendingRevocation() {
   const adapters = useAdapters();
   useQuery({
     queryKey: ['pendingRevocation'],
-    queryFn: () => revokeLeftoverToken(adapters),
+    queryFn: () => revokeOrphanedToken(adapters),
     staleTime: 0,
   });
 }

@@ -16,7 +16,7 @@ export class ApiError extends Error {
 }
 
 /**
- * No answer came from the server: no network, a timeout, or an error page from a proxy.
+ * No response came from the server: no network, a timeout, or an error page from a proxy.
  * The server may have executed the call.
  */
 export class ConnectionError extends Error {

@@ -34,7 +34,7 @@ function isReceiptRefusal(error: unknown): boolean {
   return error instanceof ApiError && RECEIPT_REFUSAL_CODES.includes(error.code);
 }
 
-/** Saves `grant` on the phone until the server answers. Rejects when it refuses the receipt. */
+/** Saves `grant` on the phone until the server responds. Rejects when it refuses the receipt. */
 export async function submitGrant(context: GrantContext, grant: Grant): Promise<GrantOutcome> {
   // The pending grants may be another account's by now. An unacknowledged receipt can be restored.
   if (context.signal.aborted) return 'pending';

@@ -26,7 +26,7 @@ async function revokeToken(apiUrl: string, token: string): Promise<boolean> {
  * Revokes a token that has no session: one left by a sign-out, or by the iOS keychain after a
  * reinstall. Call it only while signed out. Returns false when that token may remain valid.
  */
-export async function revokeLeftoverToken({ apiUrl, tokenStore }: Adapters): Promise<boolean> {
+export async function revokeOrphanedToken({ apiUrl, tokenStore }: Adapters): Promise<boolean> {
   const token = await tokenStore.getToken().catch(() => null);
   if (token === null) return true;
   const isRevoked = await revokeToken(apiUrl, token);

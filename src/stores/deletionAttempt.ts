@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { createAccountStore } from './accountStore';
 
-/** When a call to delete the account last got no answer, in epoch milliseconds. */
+/** When a call to delete the account last got no response, in epoch milliseconds. */
 export const useDeletionAttemptStore = createAccountStore({
   name: 'deletionAttempt',
   version: 1,

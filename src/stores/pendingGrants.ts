@@ -14,10 +14,11 @@ export const usePendingGrantStore = createAccountStore({
   schema: z.object({ grants: z.array(grantSchema) }),
   initialData: { grants: [] },
   createActions: (set, get) => {
-    const listOthers = ({ proof }: Grant) => get().grants.filter((other) => other.proof !== proof);
+    const getOtherGrants = ({ proof }: Grant) =>
+      get().grants.filter((other) => other.proof !== proof);
     return {
-      addGrant: (grant: Grant) => set({ grants: [...listOthers(grant), grant] }),
-      removeGrant: (grant: Grant) => set({ grants: listOthers(grant) }),
+      addGrant: (grant: Grant) => set({ grants: [...getOtherGrants(grant), grant] }),
+      removeGrant: (grant: Grant) => set({ grants: getOtherGrants(grant) }),
     };
   },
 });

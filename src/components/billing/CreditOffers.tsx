@@ -23,7 +23,7 @@ export function CreditOffers() {
   const product = useProduct('single_request');
   const purchase = usePurchase('single_request');
   const video = useRewardedVideo();
-  const { runCheckout, isRunning, failure, pendingKinds } = useCheckout();
+  const { runCheckout, isRunning, errorMessage, pendingKinds } = useCheckout();
 
   if (reachedLimit) return <LimitNotice limit={reachedLimit} />;
   if (product.isPending) return <ListSkeleton rowCount={2} />;
@@ -40,7 +40,7 @@ export function CreditOffers() {
   return (
     <View style={styles.offers}>
       <OfflineNotice message={t('offline')} />
-      {failure ? <Notice tone="danger" message={failure} /> : null}
+      {errorMessage ? <Notice tone="danger" message={errorMessage} /> : null}
       {pendingKinds.map((kind) => (
         <PendingGrantNotice key={kind} kind={kind} />
       ))}

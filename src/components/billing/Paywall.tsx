@@ -42,7 +42,7 @@ export function Paywall({ action, isFinishing = false }: Props) {
   const isOnline = useIsOnline();
   const product = useProduct('watch_monthly');
   const purchase = usePurchase('watch_monthly');
-  const { runCheckout, isRunning, failure, pendingKinds } = useCheckout();
+  const { runCheckout, isRunning, errorMessage, pendingKinds } = useCheckout();
   const hasPendingReceipt = pendingKinds.includes('receipt');
   const isUnavailable = product.data === null;
 
@@ -58,7 +58,7 @@ export function Paywall({ action, isFinishing = false }: Props) {
     <>
       <View style={styles.offer}>
         <OfflineNotice message={t('offline')} />
-        {failure ? <Notice tone="danger" message={failure} /> : null}
+        {errorMessage ? <Notice tone="danger" message={errorMessage} /> : null}
         {hasPendingReceipt && <PendingGrantNotice kind="receipt" />}
         {product.isLoadingError && isOnline && <StoreErrorNotice onRetry={product.refetch} />}
         {product.isPending && (

@@ -13,19 +13,20 @@ export function useCheckout() {
   const describeError = useDescribeError();
   const grants = usePendingGrantStore((state) => state.grants);
   const [isRunning, setIsRunning] = useState(false);
-  const [failure, setFailure] = useState<string>();
+  const [errorMessage, setErrorMessage] = useState<string>();
 
   /** Returns true when the server granted it. */
   async function runCheckout(kind: 'purchase' | 'video', start: () => Promise<CheckoutOutcome>) {
     setIsRunning(true);
-    setFailure(undefined);
+    setErrorMessage(undefined);
     try {
       const outcome = await start();
-      if (outcome === 'failed' || outcome === 'unavailable') setFailure(t(`${kind}.${outcome}`));
+      if (outcome === 'failed' || outcome === 'unavailable')
+        setErrorMessage(t(`${kind}.${outcome}`));
       if (outcome === 'granted') haptics.playSuccess();
       return outcome === 'granted';
     } catch (error) {
-      setFailure(describeError(error));
+      setErrorMessage(describeError(error));
       return false;
     } finally {
       setIsRunning(false);
@@ -34,5 +35,5 @@ export function useCheckout() {
 
   // A grant is also in the store during its first attempt, which is not worth a notice.
   const pendingKinds = isRunning ? [] : [...new Set(grants.map((grant) => grant.kind))];
-  return { runCheckout, isRunning, failure, pendingKinds };
+  return { runCheckout, isRunning, errorMessage, pendingKinds };
 }

@@ -11,7 +11,7 @@ import { Button, ErrorNotice, IconButton } from '../ui';
 
 type Props = { request: Request; document?: RequestDocument };
 
-/** Print, share and save. The file is downloaded on mount, so that a tap answers at once. */
+/** Print, share and save. The file is downloaded on mount, so that a tap does not wait. */
 export function PdfActions({ request, document = 'form' }: Props) {
   const { t } = useTranslation('requests');
   const { documents } = useAdapters();
@@ -23,8 +23,8 @@ export function PdfActions({ request, document = 'form' }: Props) {
     try {
       const uri = pdf.data ?? (await pdf.refetch({ throwOnError: true })).data;
       if (uri) await action(uri);
-    } catch (failure) {
-      setError(failure);
+    } catch (cause) {
+      setError(cause);
     }
   }
 

@@ -7,7 +7,7 @@ import { useChangeStatus } from '../../services/requests';
 import { showSnackbar } from '../../stores/snackbar';
 
 /** The next step's button replaces the pressed one, so it stays busy for longer than a double tap. */
-const DOUBLE_TAP_WINDOW_MS = 400;
+const DOUBLE_TAP_INTERVAL_MS = 400;
 
 export function useStatusActions(requestId: string) {
   const { t } = useTranslation('requests');
@@ -16,7 +16,7 @@ export function useStatusActions(requestId: string) {
   const { mutateAsync, isPending } = useChangeStatus(requestId);
 
   async function changeStatus(change: RequestStatus | 'undo') {
-    const doubleTapWindow = new Promise((resolve) => setTimeout(resolve, DOUBLE_TAP_WINDOW_MS));
+    const doubleTapDelay = new Promise((resolve) => setTimeout(resolve, DOUBLE_TAP_INTERVAL_MS));
     try {
       await mutateAsync(change);
       haptics.playSuccess();
@@ -24,7 +24,7 @@ export function useStatusActions(requestId: string) {
     } catch (error) {
       showSnackbar(describeError(error));
     }
-    await doubleTapWindow;
+    await doubleTapDelay;
   }
 
   return { changeStatus, isPending };

@@ -7,7 +7,7 @@ import { Skeleton } from './Skeleton';
 
 type Props = { rowCount?: number; hasThumbnails?: boolean };
 
-/** Stands for a list of cards, with the height of a parcel row. */
+/** The placeholder of a list of cards, with the height of a parcel row. */
 export function ListSkeleton({ rowCount = 3, hasThumbnails = true }: Props) {
   const { t } = useTranslation();
   return (

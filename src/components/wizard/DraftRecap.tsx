@@ -11,7 +11,7 @@ import { REASON_ICONS } from './ReasonTiles';
 type Props = {
   draft: Draft;
   account: Account;
-  /** Undefined while the directory has not answered. */
+  /** Undefined until the offices are loaded. */
   offices: Office[] | undefined;
   onEditStep: (step: Step) => void;
 };

@@ -4,7 +4,7 @@ import { useDescribeError } from '../../hooks/useDescribeError';
 import { ConnectionError } from '../../services/errors';
 import { ListSkeleton, Notice, RetryButton } from '../ui';
 
-/** Stands for the office while the directory has not answered. */
+/** Shown until the offices are loaded. */
 export function OfficePlaceholder({ error, onRetry }: { error: unknown; onRetry: () => unknown }) {
   const { t } = useTranslation('wizard');
   const describeError = useDescribeError();

@@ -23,7 +23,7 @@ type Props = {
   onStrokeEnd: (stroke: Stroke) => void;
 };
 
-function Ink({ strokes, width }: { strokes: Stroke[]; width: number }) {
+function StrokePath({ strokes, width }: { strokes: Stroke[]; width: number }) {
   if (strokes.length === 0) return null;
   return (
     <Path
@@ -40,9 +40,9 @@ function Ink({ strokes, width }: { strokes: Stroke[]; width: number }) {
 type StrokeStore = StoreApi<{ stroke: Stroke }>;
 
 /** The only component that renders while the finger moves. */
-function CurrentInk({ store, width }: { store: StrokeStore; width: number }) {
+function CurrentStrokePath({ store, width }: { store: StrokeStore; width: number }) {
   const { stroke } = useStore(store);
-  return stroke.length > 0 ? <Ink strokes={[stroke]} width={width} /> : null;
+  return stroke.length > 0 ? <StrokePath strokes={[stroke]} width={width} /> : null;
 }
 
 export function SignaturePad({ signature, hasError, onStrokeStart, onStrokeEnd }: Props) {
@@ -109,8 +109,8 @@ export function SignaturePad({ signature, hasError, onStrokeStart, onStrokeEnd }
               stroke={palette.strongBorder}
               strokeDasharray="4 4"
             />
-            <Ink strokes={signature} width={width} />
-            <CurrentInk store={strokeStore} width={width} />
+            <StrokePath strokes={signature} width={width} />
+            <CurrentStrokePath store={strokeStore} width={width} />
           </Svg>
         </View>
       </GestureDetector>
