@@ -3,15 +3,22 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { useReplyPhotoStore } from '../../src/stores/replyPhotos';
 import type { FakeAdapters } from '../support/fakeAdapters';
-import { createRefusal, dropConnection } from '../support/fakeServer';
+import { createRefusal, dropConnection, withholdResponse } from '../support/fakeServer';
 import { buildAccount, PARCEL_ID, REQUEST_ID, USER_ID } from '../support/fixtures';
-import { advanceTimers, getCurrentRoute, navigateTo, renderApp } from '../support/renderApp';
+import {
+  advanceTimers,
+  getCurrentRoute,
+  navigateTo,
+  renderApp,
+  waitForRoute,
+} from '../support/renderApp';
 import { pressButton, typeText } from '../support/signIn';
 
 const UNAUTHORIZED = createRefusal(401, { code: 'unauthorized', message: 'Session expirée.' });
 
 /** A notification makes the app read the account again. */
-const notifyApp = (adapters: FakeAdapters) => act(async () => adapters.notifications.emitReceive());
+const receiveNotification = (adapters: FakeAdapters) =>
+  act(async () => adapters.notifications.emitReceive());
 
 /** Launches the app with one reply photo and one cached PDF. */
 async function launchWithFiles() {
@@ -40,6 +47,11 @@ async function confirmAccountDeletion() {
   await pressButton('Supprimer définitivement');
 }
 
+async function deleteAccountWithPhotos() {
+  await confirmAccountDeletion();
+  await pressButton('Supprimer les photos et le compte');
+}
+
 test('photos have their own confirmation before anything is deleted', async () => {
   const { server, countFiles } = await launchWithFiles();
   await confirmAccountDeletion();
@@ -51,9 +63,8 @@ test('photos have their own confirmation before anything is deleted', async () =
 
 test('deletion erases the photos and the PDFs', async () => {
   const { countFiles } = await launchWithFiles();
-  await confirmAccountDeletion();
-  await pressButton('Supprimer les photos et le compte');
-  await waitFor(() => expect(getCurrentRoute()?.name).toBe('Onboarding'));
+  await deleteAccountWithPhotos();
+  await waitForRoute('Onboarding');
 
   expect(countFiles()).toEqual({ photos: 0, pdfs: 0 });
 });
@@ -63,7 +74,7 @@ test('deletion erases the map tiles, which show the areas viewed', async () => {
   await adapters.map.tileStore.writeText('tile.json', '{}');
   server.on('DELETE /me', undefined);
   await confirmAccountDeletion();
-  await waitFor(() => expect(getCurrentRoute()?.name).toBe('Onboarding'));
+  await waitForRoute('Onboarding');
 
   expect(await adapters.map.tileStore.listFiles()).toEqual([]);
 });
@@ -71,36 +82,33 @@ test('deletion erases the map tiles, which show the areas viewed', async () => {
 test('a deletion that the server refuses erases nothing', async () => {
   const { server, countFiles } = await launchWithFiles();
   server.on('DELETE /me', createRefusal(500, { code: 'internal', message: 'Service en panne.' }));
-  await confirmAccountDeletion();
-  await pressButton('Supprimer les photos et le compte');
+  await deleteAccountWithPhotos();
 
   expect(await screen.findByText('Service en panne.')).toBeOnTheScreen();
   expect(countFiles()).toEqual({ photos: 1, pdfs: 1 });
 });
 
-test('a deletion whose answer was lost erases the files once the server refuses the session', async () => {
+test('a deletion whose response was lost erases the files once the server refuses the session', async () => {
   const { server, adapters, countFiles } = await launchWithFiles();
   server.on('DELETE /me', dropConnection);
-  await confirmAccountDeletion();
-  await pressButton('Supprimer les photos et le compte');
+  await deleteAccountWithPhotos();
   await screen.findByText(/injoignable/);
   server.on('GET /me', UNAUTHORIZED);
-  await notifyApp(adapters);
+  await receiveNotification(adapters);
 
   await waitFor(() => expect(countFiles()).toEqual({ photos: 0, pdfs: 0 }));
 });
 
 test('a deletion during which the app was killed erases the files at the next launch', async () => {
   const { server, adapters, restartApp, countFiles } = await launchWithFiles();
-  server.on('DELETE /me', () => new Promise<never>(() => {}));
-  await confirmAccountDeletion();
-  await pressButton('Supprimer les photos et le compte');
+  server.on('DELETE /me', withholdResponse);
+  await deleteAccountWithPhotos();
   await waitFor(() => expect(server.getCalls('DELETE /me')).toHaveLength(1));
   await act(async () => focusManager.setFocused(false));
   server.on('GET /me', UNAUTHORIZED);
   await restartApp();
   await act(async () => focusManager.setFocused(true));
-  await notifyApp(adapters);
+  await receiveNotification(adapters);
 
   await waitFor(() => expect(countFiles()).toEqual({ photos: 0, pdfs: 0 }));
 });
@@ -108,16 +116,15 @@ test('a deletion during which the app was killed erases the files at the next la
 test('an expired session erases nothing once the account was seen after a failed deletion', async () => {
   const { server, adapters, countFiles } = await launchWithFiles();
   server.on('DELETE /me', dropConnection);
-  await confirmAccountDeletion();
-  await pressButton('Supprimer les photos et le compte');
+  await deleteAccountWithPhotos();
   await screen.findByText(/injoignable/);
   server.on('GET /me', buildAccount({ creditCount: 7 }));
-  await notifyApp(adapters);
+  await receiveNotification(adapters);
   await navigateTo('Credits');
   await screen.findByText('7');
   server.on('GET /me', UNAUTHORIZED);
-  await notifyApp(adapters);
-  await waitFor(() => expect(getCurrentRoute()?.name).toBe('Onboarding'));
+  await receiveNotification(adapters);
+  await waitForRoute('Onboarding');
 
   expect(countFiles()).toEqual({ photos: 1, pdfs: 1 });
 });
@@ -125,8 +132,7 @@ test('an expired session erases nothing once the account was seen after a failed
 test('an expired session erases nothing when the account was read but not yet rendered', async () => {
   const { server, adapters, countFiles } = await launchWithFiles();
   server.on('DELETE /me', dropConnection);
-  await confirmAccountDeletion();
-  await pressButton('Supprimer les photos et le compte');
+  await deleteAccountWithPhotos();
   await screen.findByText(/injoignable/);
 
   // React renders when `act` ends, after both reads.
@@ -137,7 +143,7 @@ test('an expired session erases nothing when the account was read but not yet re
       await jest.advanceTimersByTimeAsync(1);
     }
   });
-  await waitFor(() => expect(getCurrentRoute()?.name).toBe('Onboarding'));
+  await waitForRoute('Onboarding');
 
   expect(countFiles()).toEqual({ photos: 1, pdfs: 1 });
 });
@@ -150,7 +156,7 @@ test('signing out erases the PDFs and keeps the photos', async () => {
   await waitFor(() => expect(countFiles()).toEqual({ photos: 1, pdfs: 0 }));
 });
 
-test('leaving an edited profile asks first and keeps the text', async () => {
+test('declining to discard an edited profile keeps the text', async () => {
   await renderApp();
   await navigateTo('EditProfile');
   typeText('Ville', 'Pessac');

@@ -9,14 +9,14 @@ const PARCEL_URL = `lopin://parcels/${PARCEL_ID}`;
 const REQUEST_URL = `lopin://requests/${REQUEST_ID}`;
 const REQUEST_ROUTE = { name: 'RequestDetail', params: { requestId: REQUEST_ID } };
 
-function waitForRoute(route: object) {
+function waitForRouteMatch(route: object) {
   return waitFor(() => expect(getCurrentRoute()).toMatchObject(route));
 }
 
 test('a link that launches the app opens its request', async () => {
   await renderApp({ initialUrl: REQUEST_URL });
 
-  await waitForRoute(REQUEST_ROUTE);
+  await waitForRouteMatch(REQUEST_ROUTE);
 });
 
 test('a parcel link returns to the map and loads its parcel', async () => {
@@ -25,7 +25,7 @@ test('a parcel link returns to the map and loads its parcel', async () => {
   await navigateTo('Legal');
   await openUrl(PARCEL_URL);
 
-  await waitForRoute({ name: 'Map' });
+  await waitForRouteMatch({ name: 'Map' });
   await waitFor(() =>
     expect(server.getCalls('GET /parcels/{id}')[0]?.params).toEqual({ id: PARCEL_ID }),
   );
@@ -35,7 +35,7 @@ test('a link received while signed out opens after sign-in', async () => {
   const { server } = await renderApp({ signedIn: false, initialUrl: REQUEST_URL });
   await signIn(server);
 
-  await waitForRoute(REQUEST_ROUTE);
+  await waitForRouteMatch(REQUEST_ROUTE);
 });
 
 test('a link waits until the profile is complete', async () => {
@@ -44,20 +44,20 @@ test('a link waits until the profile is complete', async () => {
   server.on('PUT /me', buildAccount());
   await pressButton('Ouvrir la carte');
 
-  await waitForRoute(REQUEST_ROUTE);
+  await waitForRouteMatch(REQUEST_ROUTE);
 });
 
 test('a notification that launches the app opens its request', async () => {
   await renderApp({ adapters: createFakeAdapters({ launchUrl: REQUEST_URL }) });
 
-  await waitForRoute(REQUEST_ROUTE);
+  await waitForRouteMatch(REQUEST_ROUTE);
 });
 
 test('a notification tap opens its request', async () => {
   const { adapters } = await renderApp();
   await act(async () => adapters.notifications.emitTap(REQUEST_URL));
 
-  await waitForRoute(REQUEST_ROUTE);
+  await waitForRouteMatch(REQUEST_ROUTE);
 });
 
 test.each(['lopin://requests/42', 'lopin://account', `other://requests/${REQUEST_ID}`])(

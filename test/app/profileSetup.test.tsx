@@ -1,8 +1,8 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { createRefusal, dropConnection } from '../support/fakeServer';
 import { buildAccount } from '../support/fixtures';
-import { getCurrentRoute, renderApp } from '../support/renderApp';
+import { renderApp, waitForRoute } from '../support/renderApp';
 import { pressButton, typeText } from '../support/signIn';
 
 async function fillProfile(postcode = '33000') {
@@ -22,13 +22,13 @@ test('a saved profile opens the map', async () => {
   await fillProfile();
   await pressButton('Ouvrir la carte');
 
-  await waitFor(() => expect(getCurrentRoute()?.name).toBe('Map'));
+  await waitForRoute('Map');
 });
 
 test('the profile is sent without stray spaces', async () => {
   const { server } = await fillProfile('33 000');
   await pressButton('Ouvrir la carte');
-  await waitFor(() => expect(getCurrentRoute()?.name).toBe('Map'));
+  await waitForRoute('Map');
 
   expect(server.getCalls('PUT /me')[0]?.body).toMatchObject({
     fullName: 'Camille Exemple',

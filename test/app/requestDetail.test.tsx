@@ -26,14 +26,25 @@ test('a request without an allowed status has no action', async () => {
   expect(screen.queryByLabelText(/^(Marquer|Annuler)/)).toBeNull();
 });
 
-test('a bounce appears without a refresh and reloads the credit balance', async () => {
+async function openBouncedRequest() {
   const requests = [buildEmailRequest([], { createdAt: new Date().toISOString() })];
-  const { server } = await openDetail(requests);
+  const app = await openDetail(requests);
+  requests[0] = buildEmailRequest(['failed'], { allowedStatuses: ['ready_to_post'] });
+  return app;
+}
+
+test('a bounce appears without a refresh', async () => {
+  await openBouncedRequest();
+
+  expect(await screen.findByText(/Votre crédit vous a été rendu/)).toBeOnTheScreen();
+});
+
+test('a bounce reloads the credit balance', async () => {
+  const { server } = await openBouncedRequest();
   const accountCallCount = server.getCalls('GET /me').length;
 
-  requests[0] = buildEmailRequest(['failed'], { allowedStatuses: ['ready_to_post'] });
-
   await screen.findByText(/Votre crédit vous a été rendu/);
+
   expect(server.getCalls('GET /me').length).toBeGreaterThan(accountCallCount);
 });
 

@@ -1,9 +1,9 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import * as Clipboard from 'expo-clipboard';
 
 import { createRefusal, dropConnection } from '../support/fakeServer';
 import { buildAccount } from '../support/fixtures';
-import { advanceTimers, getCurrentRoute } from '../support/renderApp';
+import { advanceTimers, waitForRoute } from '../support/renderApp';
 import { openCodeScreen, openSignIn, pressButton, typeText } from '../support/signIn';
 
 test('a malformed email address is refused without a call', async () => {
@@ -43,11 +43,18 @@ test('a refusal to send the code is shown verbatim', async () => {
   expect(await screen.findByRole('alert')).toHaveTextContent('Trop tôt.');
 });
 
-test('the sixth digit signs in and stores the token', async () => {
-  const { adapters } = await openCodeScreen();
+test('the sixth digit signs in', async () => {
+  await openCodeScreen();
   typeText('Code à 6 chiffres', '123456');
 
-  await waitFor(() => expect(getCurrentRoute()?.name).toBe('Map'));
+  await waitForRoute('Map');
+});
+
+test('a sign-in stores the token', async () => {
+  const { adapters } = await openCodeScreen();
+  typeText('Code à 6 chiffres', '123456');
+  await waitForRoute('Map');
+
   expect(adapters.state.token).toBe(`token-${buildAccount().id}`);
 });
 
@@ -56,23 +63,31 @@ test('the paste button finds the code in copied text', async () => {
   jest.mocked(Clipboard.getStringAsync).mockResolvedValueOnce('Votre code : 123 456.');
   await pressButton('Coller le code');
 
-  await waitFor(() => expect(getCurrentRoute()?.name).toBe('Map'));
+  await waitForRoute('Map');
   expect(server.getCalls('POST /auth/verify')[0]?.body.code).toBe('123456');
 });
 
-test('a refused code is cleared and its message is shown', async () => {
+async function enterRefusedCode() {
   const { server } = await openCodeScreen();
-  server.on(
-    'POST /auth/verify',
-    createRefusal(401, { code: 'invalid_code', message: 'Code faux.' }),
-  );
+  const refusal = { code: 'invalid_code', message: 'Code faux.' };
+  server.on('POST /auth/verify', createRefusal(401, refusal));
   typeText('Code à 6 chiffres', '000000');
+  await screen.findByRole('alert');
+}
 
-  expect(await screen.findByRole('alert')).toHaveTextContent('Code faux.');
+test('a refused code shows the message of the server', async () => {
+  await enterRefusedCode();
+
+  expect(screen.getByRole('alert')).toHaveTextContent('Code faux.');
+});
+
+test('a refused code is cleared', async () => {
+  await enterRefusedCode();
+
   expect(screen.getByLabelText('Code à 6 chiffres')).toHaveDisplayValue('');
 });
 
-test('a code that got no answer is kept for a retry', async () => {
+test('a code that got no response is kept for a retry', async () => {
   const { server } = await openCodeScreen();
   server.on('POST /auth/verify', dropConnection);
   typeText('Code à 6 chiffres', '123456');
@@ -83,14 +98,25 @@ test('a code that got no answer is kept for a retry', async () => {
   ).toBeVisible();
 });
 
-test('the code can be sent again after 60 seconds, not before', async () => {
-  const { server } = await openCodeScreen();
+test('the code cannot be sent again before 60 seconds', async () => {
+  await openCodeScreen();
   await advanceTimers(55_000);
-  expect(screen.queryByRole('button', { name: 'Renvoyer le code' })).toBeNull();
 
-  await advanceTimers(5_000);
+  expect(screen.queryByRole('button', { name: 'Renvoyer le code' })).toBeNull();
+});
+
+test('the code can be sent again after 60 seconds', async () => {
+  const { server } = await openCodeScreen();
+  await advanceTimers(60_000);
+  await pressButton('Renvoyer le code');
+
+  expect(server.getCalls('POST /auth/code')).toHaveLength(2);
+});
+
+test('sending the code again restarts the countdown', async () => {
+  await openCodeScreen();
+  await advanceTimers(60_000);
   await pressButton('Renvoyer le code');
 
   expect(await screen.findByText('Renvoyer le code dans 60 s')).toBeVisible();
-  expect(server.getCalls('POST /auth/code')).toHaveLength(2);
 });

@@ -4,14 +4,13 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 
 import { createRefusal } from '../support/fakeServer';
 import { buildOffice } from '../support/fixtures';
-import { advanceTimers } from '../support/renderApp';
+import { advanceTimers, waitForRoute } from '../support/renderApp';
 import { pressButton } from '../support/signIn';
 import {
   createWizardServer,
   getButton,
   getDraft,
   openWizard,
-  waitForRoute,
   waitForStepChange,
 } from '../support/wizardDriver';
 
@@ -30,17 +29,27 @@ test('continuing without a choice keeps the nearest of several offices', async (
   expect(getDraft()).toMatchObject({ step: 'reason', officeId: 'near' });
 });
 
-test('a repeat within 30 days does not continue until it is confirmed', async () => {
+async function openRepeatRequest() {
   const server = createWizardServer();
   server.on('GET /parcels/{id}/recent-request', { submittedAt: '2027-01-04T08:12:00Z' });
   await openWizard({ step: 'parcel' }, { server });
-  const checkbox = await screen.findByRole('checkbox');
+  await screen.findByRole('checkbox');
+}
+
+test('an unconfirmed repeat within 30 days does not continue', async () => {
+  await openRepeatRequest();
 
   await pressButton('Continuer');
+
   expect(getDraft()?.step).toBe('parcel');
+});
 
-  fireEvent.press(checkbox);
+test('a confirmed repeat continues', async () => {
+  await openRepeatRequest();
+
+  fireEvent.press(screen.getByRole('checkbox'));
   await pressButton('Continuer');
+
   expect(getDraft()).toMatchObject({ step: 'reason', confirmDuplicate: true });
 });
 
@@ -154,13 +163,21 @@ test('Android back goes one step back', async () => {
   expect(getDraft()?.step).toBe('credit');
 });
 
-test('closing keeps the draft and says so', async () => {
+test('closing keeps the draft', async () => {
+  await openWizard({ step: 'reason' });
+
+  await pressButton('Fermer');
+  await waitForRoute('Map');
+
+  expect(getDraft()?.step).toBe('reason');
+});
+
+test('closing says where the draft is', async () => {
   await openWizard({ step: 'reason' });
 
   await pressButton('Fermer');
 
   expect(await screen.findByText('Brouillon enregistré dans Demandes.')).toBeOnTheScreen();
-  expect(getDraft()?.step).toBe('reason');
 });
 
 test('closing an untouched draft deletes it', async () => {

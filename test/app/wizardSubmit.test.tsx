@@ -2,17 +2,11 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { useDraftStore } from '../../src/stores/drafts';
 import { buildDraft } from '../support/draftFixtures';
-import { createRefusal, dropConnection } from '../support/fakeServer';
+import { createRefusal, dropConnection, withholdResponse } from '../support/fakeServer';
 import { buildAccount, buildRequest } from '../support/fixtures';
-import { getCurrentRoute, navigateTo, renderApp } from '../support/renderApp';
+import { getCurrentRoute, navigateTo, renderApp, waitForRoute } from '../support/renderApp';
 import { pressButton, signIn } from '../support/signIn';
-import {
-  createWizardServer,
-  getButton,
-  getDraft,
-  openWizard,
-  waitForRoute,
-} from '../support/wizardDriver';
+import { createWizardServer, getButton, getDraft, openWizard } from '../support/wizardDriver';
 
 const SUBMIT_LABEL = 'Valider la demande';
 
@@ -43,15 +37,27 @@ test('a double tap submits once', async () => {
   expect(server.getCalls('POST /requests')).toHaveLength(1);
 });
 
-test('an unreachable server disables the submit until a retry reaches it', async () => {
+async function openUnreachableSubmitStep() {
   const server = createWizardServer();
-  const answers = [() => buildAccount()];
-  server.on('GET /me', () => (answers.shift() ?? dropConnection)());
+  server.on('GET /me', () => {
+    server.on('GET /me', dropConnection);
+    return buildAccount();
+  });
   await openWizard({}, { server });
   await screen.findByText('Connexion nécessaire pour envoyer');
-  expect(getButton(SUBMIT_LABEL)).toBeDisabled();
+  return server;
+}
 
+test('an unreachable server disables the submit', async () => {
+  await openUnreachableSubmitStep();
+
+  expect(getButton(SUBMIT_LABEL)).toBeDisabled();
+});
+
+test('a retry that reaches the server enables the submit', async () => {
+  const server = await openUnreachableSubmitStep();
   server.on('GET /me', buildAccount());
+
   await pressButton('Réessayer');
 
   await waitFor(() => expect(getButton(SUBMIT_LABEL)).toBeEnabled());
@@ -90,7 +96,7 @@ test.each([
 
 test('a submit interrupted by a kill is completed at the next launch', async () => {
   const server = createWizardServer();
-  server.on('POST /requests', () => new Promise(() => {}));
+  server.on('POST /requests', withholdResponse);
   const { restartApp } = await submitDraft(server);
   server.on('GET /requests/{id}', buildRequest());
 
@@ -100,18 +106,27 @@ test('a submit interrupted by a kill is completed at the next launch', async () 
   await waitFor(() => expect(getDraft()).toBeUndefined());
 });
 
-test('a submit that completes below another screen leaves that screen open', async () => {
+async function completeSubmitBelowLegalScreen() {
   const server = createWizardServer();
   server.on('POST /requests', dropConnection);
   server.on('GET /requests/{id}', dropConnection);
   await submitDraft(server);
   await navigateTo('Legal');
-
   server.on('GET /requests/{id}', buildRequest());
   await waitFor(() => expect(getDraft()).toBeUndefined());
+}
+
+test('a submit that completes below another screen leaves that screen open', async () => {
+  await completeSubmitBelowLegalScreen();
 
   expect(getCurrentRoute()?.name).toBe('Legal');
+});
+
+test('a submit that completed below another screen shows its outcome on return', async () => {
+  await completeSubmitBelowLegalScreen();
+
   await pressButton('Retour');
+
   await waitForRoute('RequestSubmitted');
 });
 
@@ -176,7 +191,7 @@ test('a refused duplicate is submitted again with a confirmation', async () => {
   await waitForRoute('RequestSubmitted');
 });
 
-test('a limit that is reached at submit blocks it and gives the next date', async () => {
+test('a limit that is reached at submit blocks it until the next date', async () => {
   const server = createWizardServer();
   const refusal = { code: 'weekly_limit', message: 'Limite atteinte.' } as const;
   const reachedLimit = { ...refusal, nextRequestAt: '2099-01-14T12:00:00Z' };

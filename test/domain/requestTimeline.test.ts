@@ -36,7 +36,7 @@ test.each([
     'sent:done delivered:done taken_in_charge:current notified:upcoming',
   ],
   [
-    'an answered email',
+    'an email marked notified',
     buildEmailRequest(['delivered', 'taken_in_charge', 'notified']),
     'sent:done delivered:done taken_in_charge:done notified:done',
   ],

@@ -37,17 +37,17 @@ test('a signature within the limit keeps every point', () => {
   expect(addStroke([first], second)).toEqual([first, second]);
 });
 
-test('a signature over the limit is thinned and keeps both ends of each stroke', () => {
+test('a signature over the limit is downsampled and keeps both ends of each stroke', () => {
   const strokes = [buildWave(1500), buildWave(6000)];
-  const thinned = addStroke(strokes.slice(0, 1), strokes[1]!);
+  const downsampled = addStroke(strokes.slice(0, 1), strokes[1]!);
   const getEnds = (stroke: unknown[]) => [stroke[0], stroke.at(-1)];
 
-  expect(countPoints(thinned)).toBeLessThanOrEqual(MAX_POINT_COUNT);
-  expect(countPoints(thinned)).toBeGreaterThan(MAX_POINT_COUNT / 2);
-  expect(thinned.map(getEnds)).toEqual(strokes.map(getEnds));
+  expect(countPoints(downsampled)).toBeLessThanOrEqual(MAX_POINT_COUNT);
+  expect(countPoints(downsampled)).toBeGreaterThan(MAX_POINT_COUNT / 2);
+  expect(downsampled.map(getEnds)).toEqual(strokes.map(getEnds));
 });
 
-test('a stroke is ignored when thinning could not make room for it', () => {
+test('a stroke is ignored when downsampling could not make room for it', () => {
   const signature = Array.from({ length: MAX_POINT_COUNT / 2 }, () => buildWave(2));
   expect(addStroke(signature, buildWave(2))).toBe(signature);
 });

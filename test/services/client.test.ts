@@ -1,7 +1,7 @@
 import { createApi, unwrap } from '../../src/services/client';
 import { ApiError, ConnectionError } from '../../src/services/errors';
 import { createQueryClient } from '../../src/services/queryClient';
-import { createFakeServer, createRefusal } from '../support/fakeServer';
+import { createFakeServer, createRefusal, withholdResponse } from '../support/fakeServer';
 
 function createTestApi() {
   const server = createFakeServer();
@@ -16,8 +16,6 @@ function createTestApi() {
   });
   return { server, session, api, getAccount: () => unwrap(api.GET('/me')) };
 }
-
-const neverAnswer = () => new Promise<never>(() => {});
 
 afterEach(() => jest.restoreAllMocks());
 
@@ -55,7 +53,7 @@ test('a call times out after 15 seconds', async () => {
   const { server, getAccount } = createTestApi();
   const timeout = new AbortController();
   const createTimeout = jest.spyOn(AbortSignal, 'timeout').mockReturnValue(timeout.signal);
-  server.on('GET /me', neverAnswer);
+  server.on('GET /me', withholdResponse);
   const call = getAccount();
   timeout.abort();
 
@@ -65,7 +63,7 @@ test('a call times out after 15 seconds', async () => {
 
 test('the end of the session aborts a call in flight', async () => {
   const { server, session, getAccount } = createTestApi();
-  server.on('GET /me', neverAnswer);
+  server.on('GET /me', withholdResponse);
   const call = getAccount();
   session.abort();
 

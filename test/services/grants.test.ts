@@ -12,7 +12,8 @@ const PURCHASE = {
   purchasedAt: '2027-01-04T08:12:00Z',
 } as const;
 
-const refuse = (status: number, code: string) => createRefusal(status, { code, message: code });
+const createCodeRefusal = (status: number, code: string) =>
+  createRefusal(status, { code, message: code });
 const listPendingGrants = () => usePendingGrantStore.getState().grants;
 
 function createContext(receipts = ['first']) {
@@ -49,12 +50,12 @@ test('a purchase that ends after its session is not left for the next account', 
 
 test.each([
   ['a dropped connection', dropConnection],
-  ['a server error', refuse(500, 'internal')],
-  ['an expired session', refuse(401, 'unauthorized')],
-  ['a rate limit', refuse(429, 'rate_limited')],
-])('a receipt is kept after %s', async (_name, answer) => {
+  ['a server error', createCodeRefusal(500, 'internal')],
+  ['an expired session', createCodeRefusal(401, 'unauthorized')],
+  ['a rate limit', createCodeRefusal(429, 'rate_limited')],
+])('a receipt is kept after %s', async (_name, reply) => {
   const context = createContext();
-  context.server.on('POST /purchases', answer);
+  context.server.on('POST /purchases', reply);
 
   expect(await submitGrant(context, RECEIPT)).toBe('pending');
   expect(listPendingGrants()).toEqual([RECEIPT]);
@@ -80,7 +81,7 @@ test('a purchase is not acknowledged to the store before the server has granted 
 
 test('a receipt that the server refuses is reported and dropped', async () => {
   const context = createContext();
-  context.server.on('POST /purchases', refuse(409, 'receipt_already_used'));
+  context.server.on('POST /purchases', createCodeRefusal(409, 'receipt_already_used'));
 
   await expect(submitGrant(context, RECEIPT)).rejects.toThrow('receipt_already_used');
   expect(listPendingGrants()).toEqual([]);
@@ -88,7 +89,7 @@ test('a receipt that the server refuses is reported and dropped', async () => {
 
 test('a video that the ad provider has not yet confirmed is kept', async () => {
   const context = createContext();
-  context.server.on('POST /rewards/{id}/claim', refuse(409, 'reward_not_confirmed'));
+  context.server.on('POST /rewards/{id}/claim', createCodeRefusal(409, 'reward_not_confirmed'));
 
   expect(await submitGrant(context, REWARD)).toBe('pending');
   expect(listPendingGrants()).toEqual([REWARD]);
@@ -96,7 +97,7 @@ test('a video that the ad provider has not yet confirmed is kept', async () => {
 
 test('an expired reward is dropped', async () => {
   const context = createContext();
-  context.server.on('POST /rewards/{id}/claim', refuse(404, 'not_found'));
+  context.server.on('POST /rewards/{id}/claim', createCodeRefusal(404, 'not_found'));
 
   expect(await submitGrant(context, REWARD)).toBe('failed');
   expect(listPendingGrants()).toEqual([]);
@@ -105,7 +106,7 @@ test('an expired reward is dropped', async () => {
 test('a restore continues after a refused receipt', async () => {
   const context = createContext(['first', 'second']);
   context.server.on('POST /purchases', ({ body }) =>
-    body.receipt === 'first' ? refuse(409, 'receipt_already_used') : PURCHASE,
+    body.receipt === 'first' ? createCodeRefusal(409, 'receipt_already_used') : PURCHASE,
   );
 
   expect(await restoreReceipts(context)).toEqual([PURCHASE]);
@@ -113,7 +114,7 @@ test('a restore continues after a refused receipt', async () => {
 
 test('a restore whose receipts all belong to another account says so', async () => {
   const context = createContext();
-  context.server.on('POST /purchases', refuse(409, 'receipt_already_used'));
+  context.server.on('POST /purchases', createCodeRefusal(409, 'receipt_already_used'));
 
   await expect(restoreReceipts(context)).rejects.toThrow('receipt_already_used');
 });

@@ -8,7 +8,7 @@ import type { LocationResult } from '../../src/adapters/location/types';
 import type { PermissionState } from '../../src/adapters/permission';
 import { createFakeMapAdapter } from './fakeMapAdapter';
 
-/** What the fakes hold and answer. A test presets or inspects it through `adapters.state`. */
+/** What the fakes hold and return. A test presets or inspects it through `adapters.state`. */
 function createState() {
   return {
     token: null as string | null,

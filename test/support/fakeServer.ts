@@ -41,7 +41,12 @@ export function createRefusal(status: number, error: components['schemas']['Erro
   return createJsonResponse(error, status);
 }
 
-/** A handler whose call gets no response. */
+/** A handler whose call stays pending. */
+export function withholdResponse(): Promise<never> {
+  return new Promise(() => {});
+}
+
+/** A handler whose call fails with a network error. */
 export function dropConnection(): never {
   throw new TypeError('Network request failed');
 }
@@ -64,7 +69,7 @@ function rejectOnAbort(signal: AbortSignal): Promise<never> {
   return new Promise((_, reject) => signal.addEventListener('abort', () => reject(signal.reason)));
 }
 
-/** Stores scripted answers and records calls. It has no rules: an unscripted route is a 404. */
+/** Stores scripted responses and records calls. It has no rules: an unscripted route is a 404. */
 export function createFakeServer() {
   const handlers = new Map<string, unknown>();
   const calls: Call<string>[] = [];
@@ -80,7 +85,7 @@ export function createFakeServer() {
     return { route: target, params: {} };
   }
 
-  async function answerRequest(request: Request): Promise<Response> {
+  async function handleRequest(request: Request): Promise<Response> {
     const url = new URL(request.url);
     const text = await request.text();
     const call = {
@@ -101,7 +106,7 @@ export function createFakeServer() {
     state,
     /** Every call received, in order. */
     calls,
-    /** Sets the answer of `route`: a value, a `Response`, or a function that returns either. */
+    /** Sets the response of `route`: a value, a `Response`, or a function that returns either. */
     on<R extends Route>(route: R, handler: Handler<R>) {
       handlers.set(route, handler);
     },
@@ -112,7 +117,7 @@ export function createFakeServer() {
       const request = input instanceof Request ? input : new Request(input, init);
       const signal = init?.signal ?? request.signal;
       if (!state.isReachable || signal.aborted) dropConnection();
-      return Promise.race([answerRequest(request), rejectOnAbort(signal)]);
+      return Promise.race([handleRequest(request), rejectOnAbort(signal)]);
     },
   };
 }

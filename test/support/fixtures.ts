@@ -1,5 +1,5 @@
 import type { Account, Office, Parcel, Request } from '../../src/domain/api.gen';
-import { splitParcelId } from '../../src/domain/parcelId';
+import { createSquareParcel } from './parcelFixtures';
 
 export const USER_ID = '00000000-0000-4000-8000-000000000001';
 export const REQUEST_ID = '00000000-0000-4000-8000-0000000000a1';
@@ -25,26 +25,7 @@ export function buildAccount(overrides: Partial<Account> = {}): Account {
 }
 
 export function buildParcel(overrides: Partial<Parcel> = {}): Parcel {
-  const { id = PARCEL_ID, center = [-0.5792, 44.8378] } = overrides;
-  const [longitude = 0, latitude = 0] = center;
-  const corners = [
-    [-2, -1],
-    [2, -1],
-    [2, 1],
-    [-2, 1],
-    [-2, -1],
-  ] as const;
-  const ring = corners.map(([x, y]) => [longitude + x / 10_000, latitude + y / 10_000]);
-  return {
-    id,
-    ...splitParcelId(id),
-    communeName: 'Bordeaux',
-    departmentName: 'Gironde',
-    areaM2: 642,
-    center,
-    geometry: { type: 'MultiPolygon', coordinates: [[ring]] },
-    ...overrides,
-  };
+  return { ...createSquareParcel(overrides.id ?? PARCEL_ID, overrides.center), ...overrides };
 }
 
 export function buildOffice(overrides: Partial<Office> = {}): Office {

@@ -27,7 +27,7 @@ beforeEach(async () => {
 type Options = {
   /** True by default. */
   signedIn?: boolean;
-  /** The answer of GET /me, unless `server` already has one. */
+  /** The response of GET /me, unless `server` already has one. */
   account?: Account;
   server?: FakeServer;
   adapters?: FakeAdapters;
@@ -98,6 +98,10 @@ export async function navigateTo<Name extends keyof RootStackParamList>(
 
 export function getCurrentRoute() {
   return navigationRef.isReady() ? navigationRef.getCurrentRoute() : undefined;
+}
+
+export async function waitForRoute(name: string) {
+  await waitFor(() => expect(getCurrentRoute()?.name).toBe(name));
 }
 
 /** Delivers a link to the running app. */

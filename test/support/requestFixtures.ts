@@ -21,7 +21,7 @@ export function buildEmailRequest(statuses: RequestStatus[], overrides: Partial<
   });
 }
 
-/** Serves `requests` by page and by ID. A test changes the answers by changing the array. */
+/** Serves `requests` by page and by ID. A test changes the responses by changing the array. */
 export function createRequestServer(requests: Request[]) {
   const server = createFakeServer();
   server.on('GET /requests', ({ query }) => {

@@ -5,7 +5,7 @@ import { useDraftStore } from '../../src/stores/drafts';
 import { buildDraft } from './draftFixtures';
 import { createFakeServer } from './fakeServer';
 import { buildOffice, REQUEST_ID } from './fixtures';
-import { getCurrentRoute, navigateTo, renderApp } from './renderApp';
+import { navigateTo, renderApp } from './renderApp';
 
 type RenderOptions = Parameters<typeof renderApp>[0];
 
@@ -32,10 +32,6 @@ export function getDraft() {
 
 export function getButton(name: string) {
   return screen.getByRole('button', { name });
-}
-
-export async function waitForRoute(name: string) {
-  await waitFor(() => expect(getCurrentRoute()?.name).toBe(name));
 }
 
 /** The wizard ignores taps for a moment after it changes step. */
