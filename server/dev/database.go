@@ -6,14 +6,16 @@ import (
 	"fmt"
 
 	"github.com/jackc/pgx/v5"
+
+	"lopin/internal/database"
 )
 
 // claimDatabase creates the database at url if it is missing, and marks it as this provider mode's when it is empty.
-// It refuses any other database: the fakes would overwrite its data, and the relay would swallow its queued emails.
+// It refuses any other database: the fakes would overwrite its data, and the relay would discard its queued emails.
 func claimDatabase(ctx context.Context, url, providerMode string) error {
-	config, err := pgx.ParseConfig(url)
+	config, err := database.ParseURL(url)
 	if err != nil {
-		return errors.New("DATABASE_URL is not a PostgreSQL URL: expected postgres://user:password@host:port/database")
+		return err
 	}
 	if err := createDatabaseIfMissing(ctx, config); err != nil {
 		return err
@@ -38,7 +40,7 @@ func claimDatabase(ctx context.Context, url, providerMode string) error {
 
 // clearDatabase empties a claimed database.
 func clearDatabase(ctx context.Context, url, providerMode string) error {
-	config, err := pgx.ParseConfig(url)
+	config, err := database.ParseURL(url)
 	if err != nil {
 		return err
 	}
@@ -71,7 +73,7 @@ func createDatabaseIfMissing(ctx context.Context, config *pgx.ConnConfig) error 
 func withConnection(ctx context.Context, config *pgx.ConnConfig, use func(*pgx.Conn) error) error {
 	connection, err := pgx.ConnectConfig(ctx, config)
 	if err != nil {
-		return fmt.Errorf("cannot connect to PostgreSQL: start it or correct DATABASE_URL: %w", err)
+		return database.WrapConnectError(err)
 	}
 	return errors.Join(use(connection), connection.Close(ctx))
 }

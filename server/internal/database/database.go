@@ -16,21 +16,30 @@ import (
 
 const connectTimeout = 5 * time.Second
 
-// Open connects to the database at url, with a pool of at most maxConnections.
-func Open(ctx context.Context, url string, maxConnections int) (*gorm.DB, error) {
+// ParseURL parses the value of DATABASE_URL.
+func ParseURL(url string) (*pgx.ConnConfig, error) {
 	config, err := pgx.ParseConfig(url)
 	if err != nil {
 		// The parser's error can quote the password.
 		return nil, errors.New("DATABASE_URL is not a PostgreSQL URL: expected postgres://user:password@host:port/database")
 	}
 	config.ConnectTimeout = connectTimeout
+	return config, nil
+}
+
+// Open connects to the database at url, with a pool of at most maxConnections.
+func Open(ctx context.Context, url string, maxConnections int) (*gorm.DB, error) {
+	config, err := ParseURL(url)
+	if err != nil {
+		return nil, err
+	}
 	pool := stdlib.OpenDB(*config)
 	pool.SetMaxOpenConns(maxConnections)
 	pool.SetMaxIdleConns(maxConnections)
 	pool.SetConnMaxIdleTime(time.Minute)
 
 	if err := pool.PingContext(ctx); err != nil {
-		return nil, errors.Join(fmt.Errorf("cannot connect to PostgreSQL: start it or correct DATABASE_URL: %w", err), pool.Close())
+		return nil, errors.Join(WrapConnectError(err), pool.Close())
 	}
 	return gorm.Open(postgres.New(postgres.Config{Conn: pool}), &gorm.Config{
 		// GORM's logger prints query arguments, which hold personal data.
@@ -49,7 +58,7 @@ func Close(db *gorm.DB) error {
 	return pool.Close()
 }
 
-// WithPgxConn lends use a connection of the pool, for the features that database/sql lacks, such as COPY.
+// WithPgxConn calls use with a connection of the pool, for the features that database/sql lacks, such as COPY.
 func WithPgxConn(ctx context.Context, db *gorm.DB, use func(*pgx.Conn) error) error {
 	pool, err := db.DB()
 	if err != nil {
