@@ -6,9 +6,9 @@ import (
 	"net/http"
 
 	"github.com/gin-gonic/gin"
-	"github.com/jackc/pgx/v5/pgconn"
 
 	"lopin/internal/apperror"
+	"lopin/internal/database"
 )
 
 var (
@@ -30,7 +30,7 @@ var statusByKind = map[apperror.Kind]int{
 	apperror.Internal:     http.StatusInternalServerError,
 }
 
-// writeError answers with the user's text for err, and keeps its technical cause for the request log.
+// writeError responds with the user's text for err, and keeps its technical cause for the request log.
 func writeError(c *gin.Context, err error) {
 	// The app cancels searches and tiles all the time, which must not count as server errors.
 	if errors.Is(c.Request.Context().Err(), context.Canceled) && errors.Is(err, context.Canceled) {
@@ -55,7 +55,7 @@ func toRefusal(err error) *apperror.Error {
 	if refusal, ok := errors.AsType[*apperror.Error](err); ok {
 		return refusal
 	}
-	if _, ok := errors.AsType[*pgconn.ConnectError](err); ok || errors.Is(err, context.DeadlineExceeded) {
+	if database.IsConnectionError(err) || errors.Is(err, context.DeadlineExceeded) {
 		return errServiceUnavailable
 	}
 	return errInternal

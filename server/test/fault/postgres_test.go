@@ -108,7 +108,7 @@ func TestSubmitInterruptedByADatabaseCrashCanBeRepeated(t *testing.T) {
 	c.waitForBlockedInstance("request_forms")
 
 	server.stop("immediate")
-	assert.GreaterOrEqual(t, <-status, http.StatusInternalServerError)
+	assert.Equal(t, http.StatusServiceUnavailable, <-status)
 	server.start()
 
 	c.waitForReadiness(http.StatusNoContent)
