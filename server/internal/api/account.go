@@ -44,7 +44,7 @@ func (h AccountHandlers) ExportAccount(ctx context.Context, _ ExportAccountReque
 	return ExportAccount200JSONResponse(document), err
 }
 
-// loadAccount grants the monthly credit, then gathers what each domain package knows about the user.
+// loadAccount grants the monthly credit, then loads the profile, balance, quota and entitlement.
 func (h AccountHandlers) loadAccount(ctx context.Context) (result AccountResultJSONResponse, err error) {
 	db, now := h.DB.WithContext(ctx), h.Clock.Now()
 	user, err := account.LoadUser(db, getUserID(ctx))

@@ -16,7 +16,7 @@ import (
 	"lopin/internal/metrics"
 )
 
-// requestTimeout leaves time to send an error before the app gives up, after 15 s.
+// requestTimeout leaves time to send an error before the app times out, after 15 s.
 const requestTimeout = 14 * time.Second
 
 // Handlers implements every operation of openapi.yaml.
@@ -40,7 +40,7 @@ type RouterConfig struct {
 	Auth              *auth.Service
 	ReportSecret      string
 	RequestsPerSecond int
-	// TrustedProxies are the only peers whose X-Forwarded-For is believed.
+	// TrustedProxies are the only peers whose X-Forwarded-For is trusted.
 	TrustedProxies []string
 	Logger         *slog.Logger
 	Metrics        *metrics.Metrics
@@ -69,11 +69,12 @@ func NewRouter(ctx context.Context, handlers Handlers, config RouterConfig) (htt
 	engine.Use(
 		observeRequests(config.Logger, config.Metrics),
 		gin.CustomRecoveryWithWriter(io.Discard, writePanic),
-		prepareRequest,
-		guard{routes: routes, auth: config.Auth, reportSecret: config.ReportSecret, limiter: limiter}.handle,
+		setResponseHeaders,
+		applyTimeout,
+		guard{routes: routes, auth: config.Auth, reportSecret: config.ReportSecret, limiter: limiter}.handleRequest,
 	)
 
-	server := NewStrictHandlerWithOptions(handlers, []StrictMiddlewareFunc{detachContext}, StrictGinServerOptions{
+	server := NewStrictHandlerWithOptions(handlers, []StrictMiddlewareFunc{copyContext}, StrictGinServerOptions{
 		RequestErrorHandlerFunc:  func(c *gin.Context, _ error) { writeError(c, errInvalidInput) },
 		HandlerErrorFunc:         writeError,
 		ResponseErrorHandlerFunc: writeError,
@@ -84,18 +85,21 @@ func NewRouter(ctx context.Context, handlers Handlers, config RouterConfig) (htt
 	return compress(engine), nil
 }
 
-func prepareRequest(c *gin.Context) {
+func setResponseHeaders(c *gin.Context) {
 	// The app keeps its own cache, for each account. The phone's HTTP cache would outlive a sign-out.
 	c.Header("Cache-Control", "no-store")
 	c.Header("X-Content-Type-Options", "nosniff")
+}
+
+func applyTimeout(c *gin.Context) {
 	ctx, cancel := context.WithTimeout(c.Request.Context(), requestTimeout)
 	defer cancel()
 	c.Request = c.Request.WithContext(ctx)
 	c.Next()
 }
 
-// detachContext passes handlers a copy, because Gin reuses its context while goroutines may still read it.
-func detachContext(next StrictHandlerFunc, _ string) StrictHandlerFunc {
+// copyContext passes handlers a copy, because Gin reuses its context while goroutines may still read it.
+func copyContext(next StrictHandlerFunc, _ string) StrictHandlerFunc {
 	return func(c *gin.Context, input any) (any, error) {
 		return next(c.Copy(), input)
 	}

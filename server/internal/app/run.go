@@ -46,7 +46,7 @@ func (a *App) RunJobs(ctx context.Context) error {
 	return job.Run(ctx, a.DB, a.settings.DatabaseURL, registry)
 }
 
-// Serve answers on address until ctx is cancelled. settingName tells the operator what to change on failure.
+// Serve listens on address until ctx is cancelled. settingName tells the operator what to change on failure.
 func Serve(ctx context.Context, settingName, address string, handler http.Handler) error {
 	listener, err := net.Listen("tcp", address)
 	if err != nil {
