@@ -30,10 +30,10 @@ type Service struct {
 // UpdateProfile stores the profile, and the date of the first acceptance of the terms.
 func (s *Service) UpdateProfile(ctx context.Context, userID uuid.UUID, input Profile, acceptedTerms bool) error {
 	profile := Profile{
-		FullName: normalizeLine(input.FullName),
-		Address:  normalizeLine(input.Address),
-		Postcode: strings.Join(strings.Fields(cerfa.NormalizeText(input.Postcode)), ""),
-		City:     normalizeLine(input.City),
+		FullName: cerfa.NormalizeLine(input.FullName),
+		Address:  cerfa.NormalizeLine(input.Address),
+		Postcode: strings.ReplaceAll(cerfa.NormalizeLine(input.Postcode), " ", ""),
+		City:     cerfa.NormalizeLine(input.City),
 	}
 	if err := validateProfile(profile); err != nil {
 		return err
@@ -68,9 +68,4 @@ func validateProfile(profile Profile) error {
 		return errInvalidPostcode
 	}
 	return nil
-}
-
-// normalizeLine returns text as the form prints it, with one space for each run of white space.
-func normalizeLine(text string) string {
-	return strings.Join(strings.Fields(cerfa.NormalizeText(text)), " ")
 }

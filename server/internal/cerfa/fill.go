@@ -3,7 +3,6 @@ package cerfa
 import (
 	"cmp"
 	"fmt"
-	"strings"
 
 	"codeberg.org/go-pdf/fpdf"
 
@@ -105,7 +104,7 @@ func (d document) writeFormValues(fields map[string]rectangle, form Form) {
 
 // writeOnDottedLine erases the dots behind text, which would read as punctuation.
 func (d document) writeOnDottedLine(field rectangle, alignment, text string) {
-	text = d.prepareText(bodyStyle, strings.Join(strings.Fields(NormalizeText(text)), " "))
+	text = d.prepareText(bodyStyle, NormalizeLine(text))
 	if text == "" {
 		return
 	}

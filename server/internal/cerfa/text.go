@@ -34,6 +34,11 @@ func CheckText(field, text string) error {
 	return nil
 }
 
+// NormalizeLine is NormalizeText on one line, with one space for each run of white space.
+func NormalizeLine(text string) string {
+	return strings.Join(strings.Fields(NormalizeText(text)), " ")
+}
+
 // NormalizeText composes accents, unifies line breaks and removes the invisible marks that come with pasted text.
 func NormalizeText(text string) string {
 	return norm.NFC.String(strings.Map(func(character rune) rune {

@@ -48,7 +48,7 @@ type Input struct {
 // normalize gives the texts as the form prints them, so that the rules see no invisible character.
 func (input Input) normalize() Input {
 	input.ReasonText = strings.TrimSpace(cerfa.NormalizeText(input.ReasonText))
-	input.LotNumbers = strings.Join(strings.Fields(cerfa.NormalizeText(input.LotNumbers)), " ")
+	input.LotNumbers = cerfa.NormalizeLine(input.LotNumbers)
 	return input
 }
 
