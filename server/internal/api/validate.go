@@ -79,9 +79,9 @@ func describeInvalidRequest(err error) error {
 func describeSchemaError(err *openapi3.SchemaError) *apperror.Error {
 	switch err.SchemaField {
 	case "maxLength":
-		return errTextTooLong.WithData(map[string]any{"Limit": *err.Schema.MaxLength})
+		return errTextTooLong.WithLimit(int(*err.Schema.MaxLength))
 	case "maxItems":
-		return errTooManyItems.WithData(map[string]any{"Limit": *err.Schema.MaxItems})
+		return errTooManyItems.WithLimit(int(*err.Schema.MaxItems))
 	case "minimum", "maximum":
 		return errValueOutOfRange.WithData(map[string]any{"Minimum": getValueOrZero(err.Schema.Min), "Maximum": getValueOrZero(err.Schema.Max)})
 	default:

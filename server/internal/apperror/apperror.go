@@ -40,7 +40,7 @@ func (e *Error) Error() string {
 	return e.Field + ": " + e.Code
 }
 
-// Is compares codes, so the copies made by WithField and WithData match their sentinel.
+// Is compares codes, so the copies made by the With methods match their sentinel.
 func (e *Error) Is(target error) bool {
 	other, ok := target.(*Error)
 	return ok && other.Code == e.Code
@@ -54,4 +54,9 @@ func (e *Error) WithField(field string) *Error {
 // WithData returns a copy with values for the placeholders of the text.
 func (e *Error) WithData(data map[string]any) *Error {
 	return &Error{Kind: e.Kind, Code: e.Code, Field: e.Field, Data: data}
+}
+
+// WithLimit returns a copy with the value of the text's Limit placeholder.
+func (e *Error) WithLimit(limit int) *Error {
+	return e.WithData(map[string]any{"Limit": limit})
 }

@@ -23,10 +23,10 @@ const (
 
 var (
 	errCanvassing        = apperror.New(apperror.Conflict, "canvassing").WithField("reasonText")
-	errReasonTooShort    = newLimitError("reason_too_short", "reasonText", minReasonLength)
-	errReasonTooLong     = newLimitError("reason_too_long", "reasonText", maxReasonLength)
-	errSignatureTooShort = newLimitError("signature_too_short", "signature", minPointCount)
-	errSignatureTooLong  = newLimitError("signature_too_long", "signature", maxPointCount)
+	errReasonTooShort    = apperror.New(apperror.Invalid, "reason_too_short").WithField("reasonText").WithLimit(minReasonLength)
+	errReasonTooLong     = apperror.New(apperror.Invalid, "reason_too_long").WithField("reasonText").WithLimit(maxReasonLength)
+	errSignatureTooShort = apperror.New(apperror.Invalid, "signature_too_short").WithField("signature").WithLimit(minPointCount)
+	errSignatureTooLong  = apperror.New(apperror.Invalid, "signature_too_long").WithField("signature").WithLimit(maxPointCount)
 )
 
 // Reason is one of the values of the OpenAPI schema of that name.
@@ -82,8 +82,4 @@ func (input Input) computeHash() ([]byte, error) {
 		return nil, fmt.Errorf("hash request input: %w", err)
 	}
 	return hash.Sum(nil), nil
-}
-
-func newLimitError(code, field string, limit int) *apperror.Error {
-	return apperror.New(apperror.Invalid, code).WithField(field).WithData(map[string]any{"Limit": limit})
 }

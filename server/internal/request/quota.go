@@ -21,8 +21,8 @@ const (
 )
 
 var (
-	ErrWeeklyLimit  = apperror.New(apperror.LimitReached, "weekly_limit").WithData(map[string]any{"Limit": WeekLimit})
-	ErrMonthlyLimit = apperror.New(apperror.LimitReached, "monthly_limit").WithData(map[string]any{"Limit": MonthLimit})
+	ErrWeeklyLimit  = apperror.New(apperror.LimitReached, "weekly_limit").WithLimit(WeekLimit)
+	ErrMonthlyLimit = apperror.New(apperror.LimitReached, "monthly_limit").WithLimit(MonthLimit)
 )
 
 type Quota struct {
