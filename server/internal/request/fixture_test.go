@@ -47,15 +47,15 @@ var officesByInseeCode = map[string][]office.Office{
 // providers stands in for the cadastre, the directory and the form. Its "PDF" is the form's values as JSON.
 type providers struct {
 	parcelErr, fillErr error
-	getAddress         func() (string, error)
+	getAddress         func(context.Context) (string, error)
 }
 
 func (p *providers) Get(_ context.Context, id parcel.ID) (parcel.Parcel, error) {
 	return parcel.Parcel{ID: id, CommuneName: "Bourg-en-Bresse", DepartmentName: "Ain"}, p.parcelErr
 }
 
-func (p *providers) GetNearestAddress(context.Context, parcel.ID) (string, error) {
-	return p.getAddress()
+func (p *providers) GetNearestAddress(ctx context.Context, _ parcel.ID) (string, error) {
+	return p.getAddress(ctx)
 }
 
 func (p *providers) List(_ context.Context, inseeCode string, _ *orb.Point) ([]office.Office, error) {
@@ -88,7 +88,7 @@ func newFixture(t testing.TB) *fixture {
 	require.NoError(t, err)
 	f := fixture{
 		t: t, ctx: t.Context(), db: db, clock: clocktest.New(), sender: &mailtest.Sender{},
-		providers: &providers{getAddress: func() (string, error) { return "12 rue des Tilleuls", nil }},
+		providers: &providers{getAddress: func(context.Context) (string, error) { return "12 rue des Tilleuls", nil }},
 	}
 	f.service = &request.Service{
 		DB: db, Clock: f.clock, Queue: queue, Parcels: f.providers, Offices: f.providers, Forms: f.providers, Mail: f.sender,

@@ -75,7 +75,7 @@ func (s *Service) prepareRequest(ctx context.Context, userID uuid.UUID, input In
 		City:           user.City,
 		Email:          user.Email,
 		Parcel:         target,
-		NearestAddress: s.findNearestAddress(target.ID, addressTimeout),
+		NearestAddress: s.findNearestAddress(ctx, target.ID, addressTimeout),
 		LotNumbers:     input.LotNumbers,
 		ReasonLabel:    locale.French.Translate("reason_"+string(input.Reason), nil),
 		ReasonText:     input.ReasonText,
@@ -103,23 +103,15 @@ func (s *Service) selectOffice(ctx context.Context, target parcel.Parcel, office
 	}
 }
 
-// findNearestAddress returns "" when the lookup fails or exceeds timeout.
-func (s *Service) findNearestAddress(id parcel.ID, timeout time.Duration) string {
-	addresses := make(chan string, 1)
-	go func() {
-		// The lookup may outlive the HTTP request, and has its own timeout.
-		address, err := s.Parcels.GetNearestAddress(context.Background(), id)
-		if err != nil {
-			slog.Warn("find nearest address", "error", err)
-		}
-		addresses <- address
-	}()
-	select {
-	case address := <-addresses:
-		return address
-	case <-time.After(timeout):
-		return ""
+// findNearestAddress returns "" when the lookup fails or exceeds timeout. A late result is still cached.
+func (s *Service) findNearestAddress(ctx context.Context, id parcel.ID, timeout time.Duration) string {
+	ctx, cancel := context.WithTimeout(ctx, timeout)
+	defer cancel()
+	address, err := s.Parcels.GetNearestAddress(ctx, id)
+	if err != nil && ctx.Err() == nil {
+		slog.WarnContext(ctx, "find nearest address", "error", err)
 	}
+	return address
 }
 
 func (r *Request) hasOfficeEmail() bool {

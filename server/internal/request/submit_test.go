@@ -1,6 +1,7 @@
 package request_test
 
 import (
+	"context"
 	"crypto/sha256"
 	"encoding/json"
 	"strings"
@@ -195,7 +196,7 @@ func TestSubmitRollsBackWhenItsLastWriteFails(t *testing.T) {
 func TestSubmitOmitsTheAddressWhenItsLookupFails(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
-	f.providers.getAddress = func() (string, error) { return "", provider.ErrUnavailable }
+	f.providers.getAddress = func(context.Context) (string, error) { return "", provider.ErrUnavailable }
 
 	assert.Empty(t, f.loadForm(f.submit(postalParcelID)).NearestAddress)
 }
@@ -203,9 +204,9 @@ func TestSubmitOmitsTheAddressWhenItsLookupFails(t *testing.T) {
 func TestSubmitDoesNotWaitForAnAddressLookupThatHangs(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
-	f.providers.getAddress = func() (string, error) {
-		<-f.ctx.Done()
-		return "12 rue des Tilleuls", nil
+	f.providers.getAddress = func(ctx context.Context) (string, error) {
+		<-ctx.Done()
+		return "", ctx.Err()
 	}
 
 	assert.Empty(t, f.loadForm(f.submit(postalParcelID)).NearestAddress)
