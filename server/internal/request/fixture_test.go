@@ -3,6 +3,7 @@ package request_test
 import (
 	"context"
 	"encoding/json"
+	"math"
 	"slices"
 	"testing"
 	"time"
@@ -92,7 +93,7 @@ func newFixture(t testing.TB) *fixture {
 	}
 	f.service = &request.Service{
 		DB: db, Clock: f.clock, Queue: queue, Parcels: f.providers, Offices: f.providers, Forms: f.providers, Mail: f.sender,
-		Push: &push.Service{DB: db, Clock: f.clock, Queue: queue},
+		Push: &push.Service{DB: db, Clock: f.clock, Queue: queue}, DailyMailLimit: math.MaxInt32,
 	}
 	return f.addUser(t)
 }

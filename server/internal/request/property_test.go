@@ -49,7 +49,6 @@ func TestRandomHistoriesKeepTransitionsCreditsAndLimitsLegal(t *testing.T) {
 		require.NoError(t, flag.Set(name, value))
 	}
 	shared := newFixture(t)
-	shared.service.DailyMailLimit = 1_000_000
 
 	rapid.Check(t, func(rt *rapid.T) {
 		m := &model{fixture: shared.addUser(t), creditedByPeriod: map[string]bool{}}

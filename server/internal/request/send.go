@@ -1,7 +1,6 @@
 package request
 
 import (
-	"cmp"
 	"context"
 	"errors"
 	"fmt"
@@ -15,8 +14,6 @@ import (
 )
 
 const (
-	defaultDailyMailLimit = 50
-
 	// The delay doubles from minRetryDelay to maxRetryDelay, so the attempts span about a day.
 	maxSendAttempts = 100
 	minRetryDelay   = 2 * time.Second
@@ -50,7 +47,7 @@ func (s *Service) SendMail(ctx context.Context, userID, id uuid.UUID) (retryDela
 		slog.WarnContext(ctx, "send request email", "requestId", id, "error", sendErr)
 	}
 	for attempt := 1; ; attempt++ {
-		// An unrecorded success would be sent twice, so this update outlasts a shutdown and a database restart.
+		// An unrecorded success would be sent twice, so this update ignores a shutdown and is retried during a database restart.
 		retryDelay, err = s.recordAttempt(context.WithoutCancel(ctx), userID, id, sendErr)
 		if err == nil || sendErr != nil || ctx.Err() != nil || attempt == maxRecordAttempts {
 			return retryDelay, err
@@ -64,7 +61,7 @@ func (s *Service) recordAttempt(ctx context.Context, userID, id uuid.UUID, sendE
 	_, err = s.updateRequest(ctx, userID, id, func(u update) error {
 		switch request := u.request; {
 		case !request.isQueued():
-			// A report has overtaken this attempt.
+			// A report arrived during this attempt.
 		case sendErr == nil:
 			request.SentAt = &u.now
 			request.UpdatedAt = u.now
@@ -112,7 +109,7 @@ func (s *Service) countOfficeMail(u update) error {
 			day_start = greatest(stored.day_start, excluded.day_start),
 			message_count = CASE WHEN stored.day_start < excluded.day_start THEN 1 ELSE stored.message_count + 1 END
 		WHERE stored.day_start < excluded.day_start OR stored.message_count < ?`,
-		u.request.Office.Email, today, cmp.Or(s.DailyMailLimit, defaultDailyMailLimit),
+		u.request.Office.Email, today, s.DailyMailLimit,
 	)
 	if result.Error != nil {
 		return fmt.Errorf("count mail to office %s: %w", u.request.Office.ID, result.Error)

@@ -44,7 +44,7 @@ type Service struct {
 	Forms   FormFiller
 	Mail    mail.Sender
 	Push    *push.Service
-	// DailyMailLimit caps the emails to one office address per Paris day. Zero means defaultDailyMailLimit.
+	// DailyMailLimit caps the emails to one office address per Paris day.
 	DailyMailLimit int
 }
 
@@ -56,7 +56,7 @@ type update struct {
 	now     time.Time
 }
 
-// updateRequest loads a request under its user's lock, applies change and saves the result, all or nothing.
+// updateRequest loads a request under its user's lock, applies change and saves the result, in one transaction.
 func (s *Service) updateRequest(ctx context.Context, userID, id uuid.UUID, change func(update) error) (Request, error) {
 	var request Request
 	err := s.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error {

@@ -23,7 +23,7 @@ var (
 	ErrIdempotencyConflict = apperror.New(apperror.Conflict, "idempotency_conflict")
 )
 
-// Submit spends a credit, stores the filled form and queues the email, all or nothing.
+// Submit spends a credit, stores the filled form and queues the email, in one transaction.
 // Repeating a call returns the stored request, whatever the state of the providers, the limits and the credits.
 func (s *Service) Submit(ctx context.Context, userID uuid.UUID, input Input) (Request, error) {
 	input = input.normalize()
