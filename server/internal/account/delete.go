@@ -4,13 +4,13 @@ import (
 	"context"
 	"fmt"
 
-	"lopin/internal/clock"
-
 	"github.com/google/uuid"
 	"gorm.io/gorm"
+
+	"lopin/internal/clock"
 )
 
-// retentionDayCount covers a calendar month, the longest period that a limit looks back on.
+// retentionDayCount covers a calendar month, the longest period that a limit counts.
 const retentionDayCount = 31
 
 // deletionStatements run in order. Every other row of the user cascades from users.

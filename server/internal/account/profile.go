@@ -11,7 +11,6 @@ import (
 
 	"lopin/internal/apperror"
 	"lopin/internal/cerfa"
-	"lopin/internal/clock"
 )
 
 var (
@@ -21,11 +20,6 @@ var (
 
 	postcodePattern = regexp.MustCompile(`^[0-9]{5}$`)
 )
-
-type Service struct {
-	DB    *gorm.DB
-	Clock clock.Clock
-}
 
 // UpdateProfile stores the profile, and the date of the first acceptance of the terms.
 func (s *Service) UpdateProfile(ctx context.Context, userID uuid.UUID, input Profile, acceptedTerms bool) error {

@@ -1,4 +1,3 @@
-// Package account holds users: their profile, the export of their data and its deletion.
 package account
 
 import (

@@ -33,8 +33,8 @@ type receipt struct {
 
 // RedeemReceipt grants what a verified receipt bought. For a receipt that this user already redeemed,
 // it returns the first purchase, so the app can safely retry.
-func (s *Service) RedeemReceipt(ctx context.Context, userID uuid.UUID, receipt string) (Purchase, error) {
-	transaction, err := s.ReceiptVerifier.VerifyReceipt(ctx, receipt)
+func (s *Service) RedeemReceipt(ctx context.Context, userID uuid.UUID, receiptData string) (Purchase, error) {
+	transaction, err := s.ReceiptVerifier.VerifyReceipt(ctx, receiptData)
 	if err != nil {
 		return Purchase{}, err
 	}

@@ -13,7 +13,7 @@ import (
 
 var ErrFormUnavailable = apperror.New(apperror.Unavailable, "form_unavailable")
 
-// loadTimeout leaves time to answer within the app's 15 s.
+// loadTimeout leaves time to respond within the app's 15 s.
 const loadTimeout = 10 * time.Second
 
 // Service fills the official form. It is safe for concurrent use.

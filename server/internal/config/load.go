@@ -41,7 +41,7 @@ var defaultURLs = map[string]string{
 }
 
 func LoadData(environment map[string]string) (Data, error) {
-	data, err := parse[Data](environment)
+	data, err := parseSettings[Data](environment)
 	if err != nil {
 		return data, err
 	}
@@ -49,7 +49,7 @@ func LoadData(environment map[string]string) (Data, error) {
 }
 
 func LoadServer(environment map[string]string) (Server, error) {
-	server, err := parse[Server](environment)
+	server, err := parseSettings[Server](environment)
 	if err != nil {
 		return server, err
 	}
@@ -71,7 +71,7 @@ func (s Server) validate() error {
 	)
 }
 
-func parse[T any](environment map[string]string) (settings T, err error) {
+func parseSettings[T any](environment map[string]string) (settings T, err error) {
 	environment = maps.Clone(environment)
 	for name, defaultURL := range defaultURLs {
 		environment[name] = strings.TrimSuffix(cmp.Or(environment[name], defaultURL), "/")

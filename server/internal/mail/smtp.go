@@ -6,7 +6,6 @@ import (
 	"context"
 	"crypto/rand"
 	"crypto/sha256"
-	"errors"
 	"fmt"
 	netmail "net/mail"
 	"slices"
@@ -16,7 +15,7 @@ import (
 	gomail "github.com/wneessen/go-mail"
 )
 
-// smtpTimeout leaves a sign-in request time to answer within the app's 15 s.
+// smtpTimeout leaves a sign-in request time to respond within the app's 15 s.
 const smtpTimeout = 10 * time.Second
 
 type TLSPolicy string
@@ -135,33 +134,4 @@ func (s *SMTPSender) composeMessage(message Message) (*gomail.Msg, error) {
 
 func joinLines(text string) string {
 	return strings.Join(strings.Fields(text), " ")
-}
-
-// classifySendError keeps only the codes of an SMTP reply, whose text can quote the recipient.
-func classifySendError(err error) error {
-	sendError, ok := errors.AsType[*gomail.SendError](err)
-	if !ok {
-		return fmt.Errorf("connect to SMTP server: %w", err)
-	}
-	cause := fmt.Errorf("%s: SMTP reply %d %s", sendError.Reason, sendError.ErrorCode(), sendError.EnhancedStatusCode())
-	if isRejection(sendError) {
-		return fmt.Errorf("%w: %w", ErrRejected, cause)
-	}
-	return cause
-}
-
-func isRejection(err *gomail.SendError) bool {
-	const authenticationRequired = 530
-	if err.ErrorCode() < 500 || err.ErrorCode() == authenticationRequired {
-		return false
-	}
-	switch err.Reason {
-	case gomail.ErrSMTPRcptTo:
-		// Class 5.7 is the relay refusing this client ("relay access denied"), which the operator can correct.
-		return !strings.HasPrefix(err.EnhancedStatusCode(), "5.7.")
-	case gomail.ErrSMTPData, gomail.ErrSMTPDataClose:
-		return true
-	default:
-		return false
-	}
 }

@@ -35,8 +35,8 @@ func (s *Service) RegisterJobs(registry *job.Registry) {
 	registry.Schedule(time.Hour, importArgs{})
 }
 
-// getImportTime returns the time of the last successful import, or the zero time.
-func (s *Service) getImportTime(ctx context.Context) (time.Time, error) {
+// loadImportTime returns the time of the last successful import, or the zero time.
+func (s *Service) loadImportTime(ctx context.Context) (time.Time, error) {
 	var importedAt sql.NullTime
 	if err := s.DB.WithContext(ctx).Raw("SELECT max(imported_at) FROM offices").Scan(&importedAt).Error; err != nil {
 		return time.Time{}, fmt.Errorf("load time of office import: %w", err)
@@ -46,7 +46,7 @@ func (s *Service) getImportTime(ctx context.Context) (time.Time, error) {
 
 // ImportIfDue imports unless the last import is less than a week old.
 func (s *Service) ImportIfDue(ctx context.Context) error {
-	importedAt, err := s.getImportTime(ctx)
+	importedAt, err := s.loadImportTime(ctx)
 	if err != nil || s.Clock.Now().Before(importedAt.Add(importInterval)) {
 		return err
 	}

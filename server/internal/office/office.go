@@ -74,7 +74,7 @@ func (s *Service) List(ctx context.Context, inseeCode string, near *orb.Point) (
 	}
 	if near != nil {
 		slices.SortStableFunc(rows, func(a, b officeRow) int {
-			return cmp.Compare(a.getDistance(*near), b.getDistance(*near))
+			return cmp.Compare(a.computeDistance(*near), b.computeDistance(*near))
 		})
 	}
 	offices := make([]Office, len(rows))
@@ -88,14 +88,14 @@ func (s *Service) List(ctx context.Context, inseeCode string, near *orb.Point) (
 }
 
 func (s *Service) checkImported(ctx context.Context) error {
-	importedAt, err := s.getImportTime(ctx)
+	importedAt, err := s.loadImportTime(ctx)
 	if err == nil && importedAt.IsZero() {
 		return ErrNotImported
 	}
 	return err
 }
 
-func (r officeRow) getDistance(point orb.Point) float64 {
+func (r officeRow) computeDistance(point orb.Point) float64 {
 	if r.Longitude == nil || r.Latitude == nil {
 		return math.Inf(1)
 	}

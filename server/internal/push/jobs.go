@@ -18,7 +18,7 @@ const (
 	receiptsTimeout = 10 * time.Minute
 )
 
-// sendArgs sends one batch. Every message has such a job, so none is left behind; in a burst most find nothing to do.
+// sendArgs sends one batch. Every message has such a job, so none stays unsent; in a burst most find an empty batch.
 type sendArgs struct{}
 
 func (sendArgs) Kind() string { return "push_send" }

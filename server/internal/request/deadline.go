@@ -1,15 +1,9 @@
 package request
 
 import (
-	"context"
 	"slices"
 	"time"
 
-	"github.com/google/uuid"
-
-	"lopin/internal/account"
-	"lopin/internal/apperror"
-	"lopin/internal/cerfa"
 	"lopin/internal/clock"
 )
 
@@ -18,8 +12,6 @@ const (
 	responseMonthCount = 1
 	appealMonthCount   = 2
 )
-
-var ErrNotOverdue = apperror.New(apperror.Conflict, "not_overdue")
 
 // Deadline holds days, each as its first instant in Paris.
 type Deadline struct {
@@ -35,7 +27,7 @@ func (d Deadline) IsOverdue(now time.Time) bool {
 	return clock.StartOfDay(now).After(d.ResponseDueOn)
 }
 
-// GetDeadline returns nil unless the request has left and awaits the office's reply.
+// GetDeadline returns nil unless the request was dispatched and awaits the office's reply.
 func (r *Request) GetDeadline() *Deadline {
 	start := r.getDispatchTime()
 	if start == nil || r.Status == StatusFailed || r.Status == StatusNotified {
@@ -47,38 +39,6 @@ func (r *Request) GetDeadline() *Deadline {
 	}
 	responseDueOn := addMonths(*start, responseMonthCount)
 	return &Deadline{ResponseDueOn: responseDueOn, AppealDueOn: addMonths(responseDueOn, appealMonthCount), IsEstimate: !isReported}
-}
-
-// RenderFollowUp returns the letter to an office that let the deadline pass, with the user's current address.
-func (s *Service) RenderFollowUp(ctx context.Context, userID, id uuid.UUID) ([]byte, error) {
-	request, err := s.Get(ctx, userID, id)
-	if err != nil {
-		return nil, err
-	}
-	now := s.Clock.Now()
-	if deadline := request.GetDeadline(); deadline == nil || !deadline.IsOverdue(now) {
-		return nil, ErrNotOverdue
-	}
-	user, err := account.LoadUser(s.DB.WithContext(ctx), userID)
-	if err != nil {
-		return nil, err
-	}
-	letter := cerfa.FollowUp{
-		FullName:    user.FullName,
-		Address:     user.Address,
-		Postcode:    user.Postcode,
-		City:        user.City,
-		Email:       user.Email,
-		Parcel:      request.Parcel,
-		LotNumbers:  request.LotNumbers,
-		RequestedAt: *request.getDispatchTime(),
-		IsEmailed:   request.Channel == ChannelEmail,
-		WrittenAt:   now,
-	}
-	if request.Office != nil {
-		letter.OfficeName, letter.OfficeAddress = request.Office.Name, request.Office.PostalAddress
-	}
-	return cerfa.RenderFollowUp(letter)
 }
 
 // getDispatchTime returns when the request was emailed or posted, or nil.

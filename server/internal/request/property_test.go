@@ -143,13 +143,13 @@ func (m *model) advanceClock(t *rapid.T) {
 	m.clock.Advance(rapid.SampledFrom(durations).Draw(t, "duration"))
 }
 
-// drawRequest favours the requests that an action can change, so that short histories reach the later statuses.
-func (m *model) drawRequest(t *rapid.T, isFavoured func(request.Request) bool) request.Request {
+// drawRequest prefers the requests that an action can change, so that short histories reach the later statuses.
+func (m *model) drawRequest(t *rapid.T, isPreferred func(request.Request) bool) request.Request {
 	if len(m.requests) == 0 {
 		t.Skip("no request")
 	}
-	favoured := slices.DeleteFunc(slices.Clone(m.requests), func(candidate request.Request) bool { return !isFavoured(candidate) })
-	candidates := append(slices.Repeat(favoured, 20), m.requests...)
+	preferred := slices.DeleteFunc(slices.Clone(m.requests), func(candidate request.Request) bool { return !isPreferred(candidate) })
+	candidates := append(slices.Repeat(preferred, 20), m.requests...)
 	return candidates[rapid.IntRange(0, len(candidates)-1).Draw(t, "requestIndex")]
 }
 

@@ -52,8 +52,8 @@ func (s *Service) applyRecordedReports(ctx context.Context, u update) error {
 	case u.request.DeliveredAt != nil:
 		outcome = StatusDelivered
 	}
-	if !u.request.canMoveTo(outcome, SourceEmailProvider, u.now) {
+	if !u.request.canTransitionTo(outcome, SourceEmailProvider, u.now) {
 		return nil
 	}
-	return s.moveTo(ctx, u, outcome, SourceEmailProvider)
+	return s.applyTransition(ctx, u, outcome, SourceEmailProvider)
 }

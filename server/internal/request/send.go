@@ -66,7 +66,7 @@ func (s *Service) recordAttempt(ctx context.Context, userID, id uuid.UUID, sendE
 			request.SentAt = &u.now
 			request.UpdatedAt = u.now
 		case errors.Is(sendErr, mail.ErrRejected) || request.SendAttemptCount >= maxSendAttempts:
-			return s.moveTo(ctx, u, StatusFailed, SourceSystem)
+			return s.applyTransition(ctx, u, StatusFailed, SourceSystem)
 		default:
 			retryDelay = computeRetryDelay(request.SendAttemptCount)
 		}

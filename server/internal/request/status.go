@@ -61,7 +61,7 @@ func (r *Request) ListAllowedStatuses(source Source, now time.Time) []Status {
 	return allowed
 }
 
-func (r *Request) canMoveTo(status Status, source Source, now time.Time) bool {
+func (r *Request) canTransitionTo(status Status, source Source, now time.Time) bool {
 	return slices.Contains(r.ListAllowedStatuses(source, now), status)
 }
 

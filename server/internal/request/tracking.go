@@ -16,7 +16,7 @@ var ErrInvalidTransition = apperror.New(apperror.Conflict, "invalid_transition")
 // SetStatus records a step that the user took.
 func (s *Service) SetStatus(ctx context.Context, userID, id uuid.UUID, status Status) (Request, error) {
 	return s.updateRequest(ctx, userID, id, func(u update) error {
-		return s.moveTo(ctx, u, status, SourceUser)
+		return s.applyTransition(ctx, u, status, SourceUser)
 	})
 }
 
@@ -40,10 +40,10 @@ func (s *Service) Undo(ctx context.Context, userID, id uuid.UUID) (Request, erro
 	})
 }
 
-// moveTo makes a transition, with its effects on the limits, the credit and the user's phones.
-func (s *Service) moveTo(ctx context.Context, u update, status Status, source Source) error {
+// applyTransition changes the status, with its effects on the limits, the credit and the user's phones.
+func (s *Service) applyTransition(ctx context.Context, u update, status Status, source Source) error {
 	request := u.request
-	if !request.canMoveTo(status, source, u.now) {
+	if !request.canTransitionTo(status, source, u.now) {
 		return ErrInvalidTransition
 	}
 	event := StatusEvent{RequestID: request.ID, FromStatus: request.Status, ToStatus: status, Source: source, OccurredAt: u.now}
