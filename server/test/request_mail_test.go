@@ -3,7 +3,6 @@ package test
 import (
 	"net/http"
 	"testing"
-	"time"
 
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
@@ -15,28 +14,21 @@ import (
 	"lopin/test/apptest"
 )
 
-const (
-	requesterPushToken = "ExponentPushToken[requester]"
+const requesterPushToken = "ExponentPushToken[requester]"
 
-	mailJobTimeout      = 30 * time.Second
-	mailJobPollInterval = 50 * time.Millisecond
-)
-
-// submitAndAwaitEmail works the jobs until the relay has accepted the email, and returns the request's path.
-func (r requester) submitAndAwaitEmail(parcelID string) string {
+// submitAndWaitForEmail works the jobs until the relay has accepted the email, and returns the request's path.
+func (r requester) submitAndWaitForEmail(parcelID string) string {
 	r.Header.Set("Accept-Language", "en")
 	require.Equal(r.t, http.StatusNoContent, r.Send(http.MethodPut, "/me/push-token", map[string]string{"token": requesterPushToken}).Status)
 	path := r.submit(parcelID)
 	r.server.StartJobs()
-	require.Eventually(r.t, func() bool {
-		return apptest.Decode[api.Request](r.Get(path)).SentAt != nil
-	}, mailJobTimeout, mailJobPollInterval)
+	apptest.WaitUntil(r.t, apptest.WaitTimeout, "the email is recorded as sent", func() bool { return r.getRequest(path).SentAt != nil })
 	return path
 }
 
-func (r requester) awaitPush() fakepush.Message {
+func (r requester) waitForPush() fakepush.Message {
 	expo := r.server.StandIns.Push
-	require.Eventually(r.t, func() bool { return len(expo.Messages(requesterPushToken)) > 0 }, mailJobTimeout, mailJobPollInterval)
+	apptest.WaitUntil(r.t, apptest.WaitTimeout, "a push is sent", func() bool { return len(expo.Messages(requesterPushToken)) > 0 })
 	return expo.Messages(requesterPushToken)[0]
 }
 
@@ -47,35 +39,35 @@ func (r requester) getOfficeEmail() relay.Message {
 
 func TestEmailedRequestIsDeliveredAndPushed(t *testing.T) {
 	user := startRequester(t)
-	path := user.submitAndAwaitEmail(emailOfficeParcelID)
+	path := user.submitAndWaitForEmail(emailOfficeParcelID)
 	assert.Equal(t, user.Get(path+"/pdf").Body, user.getOfficeEmail().Attachments[0].Content)
 
 	user.server.SendReports()
 
-	delivered := apptest.Decode[api.Request](user.Get(path))
+	delivered := user.getRequest(path)
 	assert.EqualValues(t, "delivered", delivered.Status)
 	assert.False(t, delivered.Deadline.IsEstimate)
 	assert.Zero(t, user.getAccount().CreditCount)
-	assert.Equal(t, "lopin:/"+path, user.awaitPush().Data["url"])
+	assert.Equal(t, "lopin:/"+path, user.waitForPush().Data["url"])
 }
 
 func TestBounceRefundsTheCreditAndOffersThePostalRoute(t *testing.T) {
 	user := startRequester(t)
-	path := user.submitAndAwaitEmail(bouncingOfficeParcelID)
+	path := user.submitAndWaitForEmail(bouncingOfficeParcelID)
 
 	user.server.SendReports()
 
-	failed := apptest.Decode[api.Request](user.Get(path))
+	failed := user.getRequest(path)
 	assert.EqualValues(t, "failed", failed.Status)
 	assert.Equal(t, []api.RequestStatus{"ready_to_post"}, failed.AllowedStatuses)
-	assert.Equal(t, "Request not delivered", user.awaitPush().Title)
+	assert.Equal(t, "Request not delivered", user.waitForPush().Title)
 	assert.EqualValues(t, "post", user.setStatus(path, "ready_to_post").Channel)
 	assert.Equal(t, 1, user.getAccount().CreditCount)
 }
 
 func TestAutomaticReplyToTheBounceAddressIsDiscarded(t *testing.T) {
 	user := startRequester(t)
-	path := user.submitAndAwaitEmail(emailOfficeParcelID)
+	path := user.submitAndWaitForEmail(emailOfficeParcelID)
 	mailServer := user.server.NewClient()
 	mailServer.Header.Set("Authorization", "Bearer "+standin.ReportSecret)
 	mailServer.Header.Set("Content-Type", "message/rfc822")
@@ -84,5 +76,5 @@ func TestAutomaticReplyToTheBounceAddressIsDiscarded(t *testing.T) {
 	response := mailServer.Post("/mail/reports", []byte("From: sdif@office.example\r\nAuto-Submitted: auto-replied\r\n\r\nBien reçu.\r\n"))
 
 	assert.Equal(t, http.StatusNoContent, response.Status)
-	assert.EqualValues(t, "submitted", apptest.Decode[api.Request](user.Get(path)).Status)
+	assert.EqualValues(t, "submitted", user.getRequest(path).Status)
 }

@@ -57,6 +57,10 @@ func (r requester) submitWithPurchasedCredits(count int) {
 	}
 }
 
+func (r requester) getRequest(path string) api.Request {
+	return apptest.Decode[api.Request](r.Get(path))
+}
+
 func (r requester) setStatus(path, status string) api.Request {
 	return apptest.Decode[api.Request](r.Post(path+"/status", map[string]string{"status": status}))
 }
@@ -76,7 +80,7 @@ func TestPostalRequestHasItsFormAndCanBeMarkedPosted(t *testing.T) {
 
 	path := user.submit(postalOfficeParcelID)
 
-	ready := apptest.Decode[api.Request](user.Get(path))
+	ready := user.getRequest(path)
 	assert.EqualValues(t, "ready_to_post", ready.Status)
 	assert.False(t, ready.Office.AcceptsEmail)
 	assert.Equal(t, []api.RequestStatus{"posted"}, ready.AllowedStatuses)
@@ -103,7 +107,7 @@ func TestOverdueRequestHasAFollowUpLetter(t *testing.T) {
 
 	user.server.Clock.Advance(32 * 24 * time.Hour)
 
-	assert.True(t, apptest.Decode[api.Request](user.Get(path)).Deadline.IsOverdue)
+	assert.True(t, user.getRequest(path).Deadline.IsOverdue)
 	assertPDFResponse(t, user.Get(path+"/follow-up"))
 }
 

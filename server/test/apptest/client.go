@@ -7,6 +7,7 @@ import (
 	"net/http"
 	"sync"
 	"testing"
+	"time"
 
 	"github.com/getkin/kin-openapi/openapi3filter"
 	"github.com/getkin/kin-openapi/routers"
@@ -18,6 +19,11 @@ import (
 	"lopin/internal/api"
 )
 
+// AppTimeout is how long the app waits for a response.
+const AppTimeout = 15 * time.Second
+
+var httpClient = &http.Client{Timeout: AppTimeout}
+
 var loadSpecRouter = sync.OnceValues(func() (routers.Router, error) {
 	spec, err := api.GetSpec()
 	if err != nil {
@@ -26,7 +32,7 @@ var loadSpecRouter = sync.OnceValues(func() (routers.Router, error) {
 	return gorillamux.NewRouter(spec)
 })
 
-// Client calls the API, and fails the test when a response does not match openapi.yaml.
+// Client calls the API as the app does, and fails the test when a response does not match openapi.yaml.
 type Client struct {
 	UserID uuid.UUID
 	Header http.Header
@@ -70,7 +76,7 @@ func (c *Client) Send(method, path string, body any) Response {
 	require.NoError(c.t, err)
 	request.Header = c.Header.Clone()
 
-	httpResponse, err := http.DefaultClient.Do(request)
+	httpResponse, err := httpClient.Do(request)
 	require.NoError(c.t, err)
 	defer httpResponse.Body.Close()
 	content, err := io.ReadAll(httpResponse.Body)

@@ -99,7 +99,7 @@ func (c *cluster) lockTable(table string) (unlock func()) {
 // waitForBlockedInstance returns the index of the instance that waits for the lock of lockTable.
 func (c *cluster) waitForBlockedInstance(table string) int {
 	var name string
-	waitUntil(c.t, waitTimeout, "an instance writes to "+table, func() bool {
+	apptest.WaitUntil(c.t, apptest.WaitTimeout, "an instance writes to "+table, func() bool {
 		require.NoError(c.t, c.services.DB.Raw(`
 			SELECT application_name FROM pg_locks JOIN pg_stat_activity USING (pid)
 			WHERE NOT granted AND datname = current_database() AND relation = to_regclass(?) LIMIT 1`, table,

@@ -9,6 +9,8 @@ import (
 
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
+
+	"lopin/test/apptest"
 )
 
 // instance is a process that runs `lopin serve`.
@@ -66,7 +68,7 @@ func startInstance(t *testing.T, name string, settings map[string]string) *insta
 func (i *instance) waitForURL(settingName string) string {
 	pattern := regexp.MustCompile(`"setting":"` + settingName + `","address":"([^"]+)"`)
 	var match []string
-	waitUntil(i.t, waitTimeout, settingName+" is listening", func() bool {
+	apptest.WaitUntil(i.t, apptest.WaitTimeout, settingName+" is listening", func() bool {
 		match = pattern.FindStringSubmatch(i.readLog())
 		return match != nil
 	})

@@ -26,7 +26,7 @@ func TestSubmitKilledBeforeItsCommitSpendsNothingAndCanBeRepeated(t *testing.T) 
 
 	assert.Zero(t, <-status)
 	c.assertOutcome(outcome{CreditCount: 1})
-	c.waitUntilSent(submit(c.newClient(0), body), waitTimeout)
+	c.waitUntilSent(submit(c.newClient(0), body), apptest.WaitTimeout)
 	c.assertOutcome(outcome{Statuses: []string{"submitted"}, EmailCount: 1})
 }
 

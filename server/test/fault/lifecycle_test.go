@@ -26,7 +26,7 @@ func fetchURL(url string) (status int, body string) {
 }
 
 func waitForStatus(t *testing.T, url string, expected int) {
-	waitUntil(t, waitTimeout, url+" has the expected status", func() bool {
+	apptest.WaitUntil(t, apptest.WaitTimeout, url+" has the expected status", func() bool {
 		status, _ := fetchURL(url)
 		return status == expected
 	})
@@ -59,7 +59,7 @@ func TestSIGTERMLetsARequestInFlightFinish(t *testing.T) {
 	assert.NoError(t, stopping.command.Wait())
 	c.instances = c.instances[1:]
 	// The replay returns the stored request.
-	c.waitUntilSent(submit(c.newClient(0), body), waitTimeout)
+	c.waitUntilSent(submit(c.newClient(0), body), apptest.WaitTimeout)
 	c.assertOutcome(outcome{Statuses: []string{"submitted"}, EmailCount: 1})
 }
 

@@ -10,6 +10,7 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"lopin/dev/standin"
+	"lopin/test/apptest"
 )
 
 // rescueTimeout exceeds the time that an instance takes to resume the mail job of a killed one.
@@ -57,5 +58,5 @@ func TestKilledImportIsResumedByTheOtherInstance(t *testing.T) {
 
 	c.expireRunningJobs()
 
-	waitUntil(t, rescueTimeout, "the new sale is listed", func() bool { return c.countSales() == saleCount+1 })
+	apptest.WaitUntil(t, rescueTimeout, "the new sale is listed", func() bool { return c.countSales() == saleCount+1 })
 }

@@ -12,12 +12,6 @@ import (
 	"runtime/debug"
 	"slices"
 	"testing"
-	"time"
-)
-
-const (
-	waitTimeout  = time.Minute
-	pollInterval = 50 * time.Millisecond
 )
 
 // binaryPath is the production binary, which TestMain builds.
@@ -41,16 +35,4 @@ func TestMain(m *testing.M) {
 func hasRaceDetector() bool {
 	info, ok := debug.ReadBuildInfo()
 	return ok && slices.Contains(info.Settings, debug.BuildSetting{Key: "-race", Value: "true"})
-}
-
-// waitUntil polls on the test's goroutine, so condition may call require.
-func waitUntil(t *testing.T, timeout time.Duration, description string, condition func() bool) {
-	t.Helper()
-	ticker := time.NewTicker(pollInterval)
-	defer ticker.Stop()
-	for deadline := time.Now().Add(timeout); !condition(); <-ticker.C {
-		if time.Now().After(deadline) {
-			t.Fatalf("timed out after %s waiting until %s", timeout, description)
-		}
-	}
 }

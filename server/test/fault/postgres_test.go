@@ -15,6 +15,7 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"lopin/dev/relay"
+	"lopin/test/apptest"
 )
 
 // postgres is a PostgreSQL server that belongs to one test.
@@ -113,7 +114,7 @@ func TestSubmitInterruptedByADatabaseCrashCanBeRepeated(t *testing.T) {
 
 	c.waitForReadiness(http.StatusNoContent)
 	c.assertOutcome(outcome{CreditCount: 1})
-	c.waitUntilSent(submit(c.newClient(1), body), waitTimeout)
+	c.waitUntilSent(submit(c.newClient(1), body), apptest.WaitTimeout)
 	c.assertOutcome(outcome{Statuses: []string{"submitted"}, EmailCount: 1})
 }
 

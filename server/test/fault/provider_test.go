@@ -117,7 +117,7 @@ func TestFailingProviderLeavesTheImportedDataInPlace(t *testing.T) {
 
 	p.runUnderEachFailure(func(t *testing.T) {
 		// An import waits minutes for a slow provider.
-		ctx, cancel := context.WithTimeout(t.Context(), appTimeout)
+		ctx, cancel := context.WithTimeout(t.Context(), apptest.AppTimeout)
 		defer cancel()
 		_, err := p.Sales.ImportLatest(ctx, sale.ImportOptions{Force: true})
 		assert.ErrorIs(t, err, provider.ErrUnavailable)

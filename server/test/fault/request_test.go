@@ -57,7 +57,7 @@ func startWithUnrecordedSend(t *testing.T, databaseURL string) (c *cluster, path
 		<-resume
 	}}).start()
 	path = submit(c.newClient(0), newSubmitBody())
-	waitUntil(t, waitTimeout, "the relay has the email", func() bool { return len(received) > 0 })
+	apptest.WaitUntil(t, apptest.WaitTimeout, "the relay has the email", func() bool { return len(received) > 0 })
 	return c, path, c.lockTable("requests")
 }
 
@@ -73,7 +73,7 @@ func (c *cluster) getRequest(path string) api.Request {
 }
 
 func (c *cluster) waitUntilSent(path string, timeout time.Duration) {
-	waitUntil(c.t, timeout, "the email is recorded as sent", func() bool { return c.getRequest(path).SentAt != nil })
+	apptest.WaitUntil(c.t, timeout, "the email is recorded as sent", func() bool { return c.getRequest(path).SentAt != nil })
 }
 
 // outcome is what a fault must leave consistent.

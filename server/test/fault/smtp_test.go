@@ -14,6 +14,7 @@ import (
 	"lopin/dev/seed"
 	"lopin/dev/standin"
 	"lopin/internal/request"
+	"lopin/test/apptest"
 )
 
 // moveRelay restarts the relay on address, or on a free port when address is empty.
@@ -61,14 +62,14 @@ func startWithSMTPOutage(t *testing.T) (c *cluster, path, smtpAddress string) {
 	c = startCluster(t)
 	smtpAddress = c.stopSMTP()
 	path = submit(c.newClient(1), newSubmitBody())
-	waitUntil(t, waitTimeout, "a failed attempt is logged", func() bool { return c.hasLogged("send request email") })
+	apptest.WaitUntil(t, apptest.WaitTimeout, "a failed attempt is logged", func() bool { return c.hasLogged("send request email") })
 	require.Nil(t, c.getRequest(path).SentAt)
 	c.assertOutcome(outcome{Statuses: []string{"submitted"}})
 	return c, path, smtpAddress
 }
 
 func (c *cluster) waitUntilFailed(path string) {
-	waitUntil(c.t, waitTimeout, "the request has failed", func() bool { return c.getRequest(path).Status == "failed" })
+	apptest.WaitUntil(c.t, apptest.WaitTimeout, "the request has failed", func() bool { return c.getRequest(path).Status == "failed" })
 }
 
 func TestEmailIsSentOnceAfterAnSMTPOutage(t *testing.T) {
@@ -76,7 +77,7 @@ func TestEmailIsSentOnceAfterAnSMTPOutage(t *testing.T) {
 
 	c.moveRelay(smtpAddress)
 
-	c.waitUntilSent(path, waitTimeout)
+	c.waitUntilSent(path, apptest.WaitTimeout)
 	c.assertOutcome(outcome{Statuses: []string{"submitted"}, EmailCount: 1})
 }
 
@@ -102,7 +103,7 @@ func TestLogsOfFailuresHoldNoPersonalDataOrToken(t *testing.T) {
 	client.Post("/auth/code", map[string]string{"email": userEmail}).RequireRefusal(http.StatusServiceUnavailable, "code_not_sent")
 	client.Get("/search?q="+searchText).RequireRefusal(http.StatusServiceUnavailable, "provider_unavailable")
 	c.waitUntilFailed(submit(client, newSubmitBody()))
-	waitUntil(t, waitTimeout, "the failed push is logged", func() bool { return c.hasLogged("push: provider_unavailable") })
+	apptest.WaitUntil(t, apptest.WaitTimeout, "the failed push is logged", func() bool { return c.hasLogged("push: provider_unavailable") })
 
 	var stored request.Request
 	require.NoError(t, c.services.DB.Take(&stored).Error)
