@@ -58,6 +58,7 @@ func fillPages(t testing.TB, service *cerfa.Service, form cerfa.Form) []page {
 }
 
 func TestFillWritesEachValueInItsBox(t *testing.T) {
+	t.Parallel()
 	for name, newService := range map[string]func(testing.TB) *cerfa.Service{
 		"specimen":      func(testing.TB) *cerfa.Service { return specimenService },
 		"official form": newOfficialService,
@@ -87,6 +88,7 @@ func TestFillWritesEachValueInItsBox(t *testing.T) {
 }
 
 func TestFillWritesOnePostcodeDigitPerCell(t *testing.T) {
+	t.Parallel()
 	const left, cellWidth = 211, 17.4
 	form := fillPages(t, specimenService, newForm())[0]
 
@@ -97,6 +99,7 @@ func TestFillWritesOnePostcodeDigitPerCell(t *testing.T) {
 }
 
 func TestFillDrawsTheSignatureTwiceAsWideAsHigh(t *testing.T) {
+	t.Parallel()
 	strokePattern := regexp.MustCompile(`(?s)([\d.]+) ([\d.]+) m\n[^\n]+ l\n([\d.]+) ([\d.]+) l\nS`)
 
 	for _, page := range fillPages(t, specimenService, newForm()) {
@@ -108,6 +111,7 @@ func TestFillDrawsTheSignatureTwiceAsWideAsHigh(t *testing.T) {
 }
 
 func TestFillShrinksALongValueInsteadOfClippingIt(t *testing.T) {
+	t.Parallel()
 	// Inter's W is 0.985 em wide, and the box has 332 points between its paddings.
 	form := newForm()
 	form.FullName = strings.Repeat("W", 80)
@@ -120,6 +124,7 @@ func TestFillShrinksALongValueInsteadOfClippingIt(t *testing.T) {
 }
 
 func TestFillLeavesNoFieldOrScriptOfTheOfficialForm(t *testing.T) {
+	t.Parallel()
 	content, err := newOfficialService(t).Fill(t.Context(), newForm())
 
 	require.NoError(t, err)
@@ -127,6 +132,7 @@ func TestFillLeavesNoFieldOrScriptOfTheOfficialForm(t *testing.T) {
 }
 
 func TestFillKeepsTheDrawingOfTheOfficialForm(t *testing.T) {
+	t.Parallel()
 	blank := parsePDF(t, sampletest.Read(t, officialFormSample))
 	blankPage, _, _, err := blank.PageDict(t.Context(), 1, false)
 	require.NoError(t, err)
@@ -146,6 +152,7 @@ func TestFillKeepsTheDrawingOfTheOfficialForm(t *testing.T) {
 }
 
 func TestFillWatermarksEveryPageOfAPreviewOnly(t *testing.T) {
+	t.Parallel()
 	for _, isPreview := range []bool{true, false} {
 		form := newForm()
 		form.IsPreview = isPreview
@@ -157,6 +164,7 @@ func TestFillWatermarksEveryPageOfAPreviewOnly(t *testing.T) {
 }
 
 func TestAnnexHoldsTheParcelTheReasonAndTheMandate(t *testing.T) {
+	t.Parallel()
 	annex := fillPages(t, specimenService, newForm())[1].getText()
 
 	for _, expected := range []string{
@@ -170,6 +178,7 @@ func TestAnnexHoldsTheParcelTheReasonAndTheMandate(t *testing.T) {
 }
 
 func TestAnnexStatesTheChosenReplyChannel(t *testing.T) {
+	t.Parallel()
 	for isEmailReply, expected := range map[bool]string{true: "l’extrait par voie électronique", false: "l’extrait par courrier"} {
 		form := newForm()
 		form.IsEmailReply = isEmailReply
@@ -179,10 +188,12 @@ func TestAnnexStatesTheChosenReplyChannel(t *testing.T) {
 }
 
 func TestAnnexFitsTheLongestValuesOnOnePage(t *testing.T) {
+	t.Parallel()
 	assert.Len(t, fillPages(t, specimenService, newLongestForm()), 2)
 }
 
 func TestAnnexContinuesAReasonOfManyLinesOnAnotherPage(t *testing.T) {
+	t.Parallel()
 	form := newForm()
 	form.ReasonText = strings.Repeat("Nguyễn\n", 60)
 	form.IsPreview = true

@@ -27,6 +27,7 @@ func renderFollowUpPages(t *testing.T, letter cerfa.FollowUp) []page {
 }
 
 func TestFollowUpRecallsTheRequestAndTheLaw(t *testing.T) {
+	t.Parallel()
 	text := renderFollowUpPages(t, newFollowUp(newForm()))[0].getText()
 
 	for _, expected := range []string{
@@ -38,6 +39,7 @@ func TestFollowUpRecallsTheRequestAndTheLaw(t *testing.T) {
 }
 
 func TestFollowUpOfAnEmailAsksForAnElectronicReply(t *testing.T) {
+	t.Parallel()
 	letter := newFollowUp(newForm())
 	letter.IsEmailed = true
 
@@ -45,6 +47,7 @@ func TestFollowUpOfAnEmailAsksForAnElectronicReply(t *testing.T) {
 }
 
 func TestFollowUpWithoutAnOfficeHasAGenericRecipient(t *testing.T) {
+	t.Parallel()
 	letter := newFollowUp(newForm())
 	letter.OfficeName, letter.OfficeAddress = "", ""
 
@@ -52,6 +55,7 @@ func TestFollowUpWithoutAnOfficeHasAGenericRecipient(t *testing.T) {
 }
 
 func TestFollowUpRefusesAnUnsupportedCharacter(t *testing.T) {
+	t.Parallel()
 	letter := newFollowUp(newForm())
 	letter.FullName = "Camille 🙂"
 
@@ -61,6 +65,7 @@ func TestFollowUpRefusesAnUnsupportedCharacter(t *testing.T) {
 }
 
 func TestFollowUpFitsTheLongestValuesOnOnePage(t *testing.T) {
+	t.Parallel()
 	letter := newFollowUp(newLongestForm())
 	letter.OfficeName = strings.Repeat("Service foncier ", 10)
 	letter.OfficeAddress = strings.Repeat("Centre des finances publiques\n", 5)

@@ -23,6 +23,7 @@ func loadOutline(t *testing.T, font *sfnt.Font, character rune) sfnt.Segments {
 }
 
 func TestSubsetHasTheOutlineOfEveryFrenchCharacter(t *testing.T) {
+	t.Parallel()
 	for _, face := range []*typeface{regularFace, boldFace} {
 		subset, err := face.getSubset()
 		require.NoError(t, err)

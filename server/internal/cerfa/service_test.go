@@ -36,6 +36,7 @@ func writeSpecimen(t *testing.T, path string) {
 }
 
 func TestFillIsUnavailableWithoutAValidTemplate(t *testing.T) {
+	t.Parallel()
 	blank, err := specimen.Load(t.Context())
 	require.NoError(t, err)
 	withoutFields, err := cerfa.RenderFollowUp(newFollowUp(newForm()))
@@ -56,6 +57,7 @@ func TestFillIsUnavailableWithoutAValidTemplate(t *testing.T) {
 }
 
 func TestFillSucceedsOnceAnInvalidDownloadIsCorrected(t *testing.T) {
+	t.Parallel()
 	server, path := startTemplateServer(t)
 	require.NoError(t, os.WriteFile(path, []byte("<p>Maintenance</p>"), 0o600))
 	service := cerfa.NewService(cerfa.NewDownloadLoader(databasetest.New(t), server.URL, nil))
@@ -67,6 +69,7 @@ func TestFillSucceedsOnceAnInvalidDownloadIsCorrected(t *testing.T) {
 }
 
 func TestAnotherInstanceUsesTheStoredDownload(t *testing.T) {
+	t.Parallel()
 	db := databasetest.New(t)
 	server, path := startTemplateServer(t)
 	require.NoError(t, cerfa.NewService(cerfa.NewDownloadLoader(db, server.URL, nil)).Prepare(t.Context()))
@@ -89,6 +92,7 @@ func TestFillWritesNoConfigurationDirectory(t *testing.T) {
 }
 
 func TestConcurrentFillsKeepTheirOwnValues(t *testing.T) {
+	t.Parallel()
 	service := cerfa.NewService(specimen.Load)
 	contents := make([][]byte, 8)
 	var group errgroup.Group

@@ -11,6 +11,7 @@ import (
 )
 
 func TestFillPrintsTextAsTyped(t *testing.T) {
+	t.Parallel()
 	for _, text := range []string{
 		"Œuvray-d’Été", "Nguyễn", "Łukasz Şahin", "100 %p", "%s {nb}", `C:\nouveau\`, "a) Tj (b", "<b>Martin</b> &amp;", "Dvořák ĨĩŜč",
 	} {
@@ -26,6 +27,7 @@ func TestFillPrintsTextAsTyped(t *testing.T) {
 }
 
 func TestFillNormalizesText(t *testing.T) {
+	t.Parallel()
 	for name, typed := range map[string]string{
 		"decomposed accents": "Zoe\u0301 Nguye\u0302\u0303n",
 		"invisible marks":    "\u202aZoé\u200b Nguyễn\ufe0f",
@@ -42,6 +44,7 @@ func TestFillNormalizesText(t *testing.T) {
 }
 
 func TestAnnexKeepsTheLineBreaksOfTheReason(t *testing.T) {
+	t.Parallel()
 	form := newForm()
 	form.ReasonText = "Première ligne\r\nDeuxième ligne"
 
@@ -49,6 +52,7 @@ func TestAnnexKeepsTheLineBreaksOfTheReason(t *testing.T) {
 }
 
 func TestCheckTextNamesTheFirstUnsupportedCharacter(t *testing.T) {
+	t.Parallel()
 	for text, codePoint := range map[string]string{"Wang 王明": "U+738B", "Merci 🙂": "U+1F642", "Lot 🄰": "U+1F130", "a\x00b": "U+0000"} {
 		var refusal *apperror.Error
 
@@ -58,6 +62,7 @@ func TestCheckTextNamesTheFirstUnsupportedCharacter(t *testing.T) {
 }
 
 func TestFillRefusesAnUnsupportedCharacterInItsField(t *testing.T) {
+	t.Parallel()
 	form := newForm()
 	form.ReasonText = "Je suis le voisin 🙂"
 
@@ -67,6 +72,7 @@ func TestFillRefusesAnUnsupportedCharacterInItsField(t *testing.T) {
 }
 
 func TestFillOmitsAnUnprintableNearestAddress(t *testing.T) {
+	t.Parallel()
 	form := newForm()
 	form.NearestAddress = "8 rue 王"
 

@@ -48,6 +48,7 @@ func TestRandomHistoriesKeepTransitionsCreditsAndLimitsLegal(t *testing.T) {
 	for name, value := range defaults {
 		require.NoError(t, flag.Set(name, value))
 	}
+	t.Parallel()
 	shared := newFixture(t)
 
 	rapid.Check(t, func(rt *rapid.T) {

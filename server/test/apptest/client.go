@@ -53,6 +53,11 @@ func NewClient(t testing.TB, baseURL string) *Client {
 	return &Client{Header: http.Header{"Content-Type": {"application/json"}}, t: t, baseURL: baseURL}
 }
 
+// CloneFor returns a client of the same user that reports its failures to subtest.
+func (c *Client) CloneFor(subtest testing.TB) *Client {
+	return &Client{UserID: c.UserID, Header: c.Header.Clone(), t: subtest, baseURL: c.baseURL}
+}
+
 func (c *Client) Get(path string) Response {
 	c.t.Helper()
 	return c.Send(http.MethodGet, path, nil)

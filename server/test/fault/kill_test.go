@@ -15,6 +15,7 @@ import (
 )
 
 func TestSubmitKilledBeforeItsCommitSpendsNothingAndCanBeRepeated(t *testing.T) {
+	t.Parallel()
 	c := startCluster(t)
 	body := newSubmitBody()
 	// The form is the last write of the transaction, after the credit and the job.
@@ -31,6 +32,7 @@ func TestSubmitKilledBeforeItsCommitSpendsNothingAndCanBeRepeated(t *testing.T) 
 }
 
 func TestReportDeliversARequestWhoseSenderWasKilled(t *testing.T) {
+	t.Parallel()
 	c, path := startWithInstanceKilledAfterSend(t)
 	require.Nil(t, c.getRequest(path).SentAt)
 
@@ -61,6 +63,7 @@ func (c *cluster) countSales() int {
 }
 
 func TestKilledImportKeepsThePreviousSalesUntilTheNextImport(t *testing.T) {
+	t.Parallel()
 	c, saleCount := startWithInstanceKilledInImport(t)
 	require.Equal(t, saleCount, c.countSales())
 

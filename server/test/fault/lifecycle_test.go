@@ -33,6 +33,7 @@ func waitForStatus(t *testing.T, url string, expected int) {
 }
 
 func TestTwoInstancesStartTogetherOnAnEmptyDatabase(t *testing.T) {
+	t.Parallel()
 	databaseURL := databasetest.NewURL(t)
 	require.NoError(t, databasetest.Open(t, databaseURL).Exec("DROP SCHEMA public CASCADE; CREATE SCHEMA public").Error)
 
@@ -45,6 +46,7 @@ func TestTwoInstancesStartTogetherOnAnEmptyDatabase(t *testing.T) {
 }
 
 func TestSIGTERMLetsARequestInFlightFinish(t *testing.T) {
+	t.Parallel()
 	c := startCluster(t)
 	body := newSubmitBody()
 	unlock := c.lockTable("request_forms")
@@ -64,6 +66,7 @@ func TestSIGTERMLetsARequestInFlightFinish(t *testing.T) {
 }
 
 func TestMetricsAreServedOnlyOnTheirOwnAddress(t *testing.T) {
+	t.Parallel()
 	first := startCluster(t).instances[0]
 
 	apiStatus, _ := fetchURL(first.apiURL + "/metrics")

@@ -4,6 +4,7 @@
 package fault
 
 import (
+	"flag"
 	"fmt"
 	"log"
 	"os"
@@ -18,6 +19,10 @@ import (
 var binaryPath string
 
 func TestMain(m *testing.M) {
+	// These tests mostly wait, so the core count is no useful default. Each holds up to 17 of PostgreSQL's 100 connections.
+	if err := flag.Set("test.parallel", "4"); err != nil {
+		log.Fatal(err)
+	}
 	outputDirectory, err := os.MkdirTemp("", "lopin-fault")
 	if err != nil {
 		log.Fatal(err)

@@ -73,6 +73,7 @@ func (c *cluster) waitUntilFailed(path string) {
 }
 
 func TestEmailIsSentOnceAfterAnSMTPOutage(t *testing.T) {
+	t.Parallel()
 	c, path, smtpAddress := startWithSMTPOutage(t)
 
 	c.moveRelay(smtpAddress)
@@ -82,6 +83,7 @@ func TestEmailIsSentOnceAfterAnSMTPOutage(t *testing.T) {
 }
 
 func TestPermanentRefusalAfterAnSMTPOutageRefundsTheCredit(t *testing.T) {
+	t.Parallel()
 	c, path, smtpAddress := startWithSMTPOutage(t)
 
 	startRefusingServer(t, smtpAddress)
@@ -91,6 +93,7 @@ func TestPermanentRefusalAfterAnSMTPOutageRefundsTheCredit(t *testing.T) {
 }
 
 func TestLogsOfFailuresHoldNoPersonalDataOrToken(t *testing.T) {
+	t.Parallel()
 	const searchText, pushToken = "Vaucanson", "ExponentPushToken[requester]"
 	c := startCluster(t)
 	client := c.newClient(0)
