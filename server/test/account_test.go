@@ -64,7 +64,7 @@ func TestEmailedCodeOpensAnAccountWithOneCredit(t *testing.T) {
 	assert.Equal(t, 1, apptest.Decode[api.Account](client.Get("/me")).CreditCount)
 }
 
-func TestKnownAndUnknownEmailsGetTheSameAnswer(t *testing.T) {
+func TestKnownAndUnknownEmailsGetTheSameResponse(t *testing.T) {
 	t.Parallel()
 	server := apptest.Start(t)
 	server.CreateUser(accountEmail)

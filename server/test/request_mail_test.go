@@ -37,10 +37,17 @@ func (r requester) getOfficeEmail() relay.Message {
 	return messages[len(messages)-1]
 }
 
-func TestEmailedRequestIsDeliveredAndPushed(t *testing.T) {
+func TestOfficeReceivesTheStoredForm(t *testing.T) {
+	user := startRequester(t)
+
+	path := user.submitAndWaitForEmail(emailOfficeParcelID)
+
+	assert.Equal(t, user.Get(path+"/pdf").Body, user.getOfficeEmail().Attachments[0].Content)
+}
+
+func TestDeliveryReportMarksTheRequestDelivered(t *testing.T) {
 	user := startRequester(t)
 	path := user.submitAndWaitForEmail(emailOfficeParcelID)
-	assert.Equal(t, user.Get(path+"/pdf").Body, user.getOfficeEmail().Attachments[0].Content)
 
 	user.server.SendReports()
 
@@ -48,7 +55,17 @@ func TestEmailedRequestIsDeliveredAndPushed(t *testing.T) {
 	assert.EqualValues(t, "delivered", delivered.Status)
 	assert.False(t, delivered.Deadline.IsEstimate)
 	assert.Zero(t, user.getAccount().CreditCount)
-	assert.Equal(t, "lopin:/"+path, user.waitForPush().Data["url"])
+}
+
+func TestReportIsPushedWithALinkToTheRequest(t *testing.T) {
+	user := startRequester(t)
+	path := user.submitAndWaitForEmail(bouncingOfficeParcelID)
+
+	user.server.SendReports()
+
+	message := user.waitForPush()
+	assert.Equal(t, "Request not delivered", message.Title)
+	assert.Equal(t, "lopin:/"+path, message.Data["url"])
 }
 
 func TestBounceRefundsTheCreditAndOffersThePostalRoute(t *testing.T) {
@@ -60,7 +77,6 @@ func TestBounceRefundsTheCreditAndOffersThePostalRoute(t *testing.T) {
 	failed := user.getRequest(path)
 	assert.EqualValues(t, "failed", failed.Status)
 	assert.Equal(t, []api.RequestStatus{"ready_to_post"}, failed.AllowedStatuses)
-	assert.Equal(t, "Request not delivered", user.waitForPush().Title)
 	assert.EqualValues(t, "post", user.setStatus(path, "ready_to_post").Channel)
 	assert.Equal(t, 1, user.getAccount().CreditCount)
 }

@@ -75,7 +75,7 @@ func assertPDFResponse(t *testing.T, response apptest.Response) {
 	assert.Equal(t, "application/pdf", http.DetectContentType(response.Body))
 }
 
-func TestPostalRequestHasItsFormAndCanBeMarkedPosted(t *testing.T) {
+func TestPostalRequestIsReadyToPostWithItsForm(t *testing.T) {
 	user := startRequester(t)
 
 	path := user.submit(postalOfficeParcelID)
@@ -85,7 +85,14 @@ func TestPostalRequestHasItsFormAndCanBeMarkedPosted(t *testing.T) {
 	assert.False(t, ready.Office.AcceptsEmail)
 	assert.Equal(t, []api.RequestStatus{"posted"}, ready.AllowedStatuses)
 	assertPDFResponse(t, user.Get(path+"/pdf"))
-	assert.Equal(t, "2027-02-15", user.setStatus(path, "posted").Deadline.ResponseDueOn.String())
+}
+
+func TestPostingARequestStartsItsDeadline(t *testing.T) {
+	user := startRequester(t)
+
+	posted := user.setStatus(user.submit(postalOfficeParcelID), "posted")
+
+	assert.Equal(t, "2027-02-15", posted.Deadline.ResponseDueOn.String())
 }
 
 func TestSecondUndoIsAnInvalidTransition(t *testing.T) {
@@ -130,17 +137,23 @@ func TestCanvassingIsRefusedWithItsMessage(t *testing.T) {
 	assert.Equal(t, "Canvassing is not a lawful reason.", refusal.Message)
 }
 
-func TestRecentRequestAnnouncesTheDuplicateRefusal(t *testing.T) {
+func TestRecentRequestOfAParcelHasItsDate(t *testing.T) {
 	user := startRequester(t)
 	const path = "/parcels/" + postalOfficeParcelID + "/recent-request"
-	assert.JSONEq(t, "{}", string(user.Get(path).Body))
+	require.JSONEq(t, "{}", string(user.Get(path).Body))
+
+	user.submit(postalOfficeParcelID)
+
+	assert.WithinDuration(t, user.server.Clock.Now(), apptest.Decode[map[string]time.Time](user.Get(path))["submittedAt"], 0)
+}
+
+func TestUnconfirmedDuplicateIsRefused(t *testing.T) {
+	user := startRequester(t)
 	user.submit(postalOfficeParcelID)
 	body := newSubmitBody(postalOfficeParcelID)
 	delete(body, "confirmDuplicate")
 
 	user.Post("/requests", body).RequireRefusal(http.StatusConflict, "duplicate_request")
-
-	assert.WithinDuration(t, user.server.Clock.Now(), apptest.Decode[map[string]time.Time](user.Get(path))["submittedAt"], 0)
 }
 
 func TestSixthRequestOfAWeekIsRefused(t *testing.T) {

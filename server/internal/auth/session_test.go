@@ -47,7 +47,7 @@ func TestUsedSessionIsExtended(t *testing.T) {
 	}
 }
 
-func TestRevocationSparesOtherSessions(t *testing.T) {
+func TestRevocationKeepsOtherSessions(t *testing.T) {
 	f := newFixture(t)
 	revokedToken, otherToken := f.signIn(email).Token, f.signIn(email).Token
 	session, err := f.Authenticate(t.Context(), revokedToken)

@@ -110,14 +110,23 @@ func (f *fixture) countRows(table string) (count int64) {
 	return count
 }
 
-func TestMessageIsSentOnceInTheLatestLanguageOfTheDevice(t *testing.T) {
+func TestMessageIsSentOnce(t *testing.T) {
+	f := newFixture(t)
+	f.enqueue(f.signIn(token))
+
+	f.sendBatch()
+	f.clock.Advance(time.Hour)
+	f.sendBatch()
+
+	assert.Len(t, f.expo.Messages(token), 1)
+}
+
+func TestMessageIsRenderedInTheLatestLanguageOfTheDevice(t *testing.T) {
 	f := newFixture(t)
 	user := f.signIn(token)
 	require.NoError(t, f.service.SetToken(t.Context(), user.id, token, locale.French))
 	f.enqueue(user)
 
-	f.sendBatch()
-	f.clock.Advance(time.Hour)
 	f.sendBatch()
 
 	messages := f.expo.Messages(token)

@@ -51,18 +51,26 @@ func TestDeadlineIsAnEstimateUntilTheDeliveryReport(t *testing.T) {
 	assert.Equal(t, newParisTime(2027, time.February, 17, 0), delivered.GetDeadline().ResponseDueOn)
 }
 
-func TestDeadlineOfABouncedRequestRunsFromPostingToTheReply(t *testing.T) {
+func TestDeadlineOfABouncedRequestStartsWhenItIsPosted(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
-	ready := f.setStatuses(f.applyReport(f.applyReport(f.submitAndSend(), mail.Delivered), mail.Failed), request.StatusReadyToPost)
-	assert.Nil(t, ready.GetDeadline())
+	delivered := f.applyReport(f.submitAndSend(), mail.Delivered)
+	ready := f.setStatuses(f.applyReport(delivered, mail.Failed), request.StatusReadyToPost)
+	require.Nil(t, ready.GetDeadline())
 	f.clock.Advance(5 * day)
 
 	posted := f.setStatuses(ready, request.StatusPosted)
 
 	assert.True(t, posted.GetDeadline().IsEstimate)
 	assert.Equal(t, newParisTime(2027, time.February, 20, 0), posted.GetDeadline().ResponseDueOn)
-	notified := f.setStatuses(posted, request.StatusTakenInCharge, request.StatusNotified)
+}
+
+func TestAnsweredRequestHasNoDeadline(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t)
+
+	notified := f.setStatuses(f.submit(postalParcelID), request.StatusPosted, request.StatusTakenInCharge, request.StatusNotified)
+
 	assert.Nil(t, notified.GetDeadline())
 }
 
@@ -77,6 +85,16 @@ func TestReminderWaitsForDaytimeOnTheResponseDate(t *testing.T) {
 	f.sendRemindersAt(newParisTime(2027, time.February, 15, 10))
 
 	assert.Equal(t, []string{reminderTitle}, f.listPushTitles())
+}
+
+func TestReminderIsNotSentInTheEvening(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t)
+	f.submitAndSend()
+
+	f.sendRemindersAt(newParisTime(2027, time.February, 15, 20))
+
+	assert.Empty(t, f.listPushTitles())
 }
 
 func TestReminderIsNotRepeatedAfterALaterStep(t *testing.T) {

@@ -33,7 +33,7 @@ var startTimes = []time.Time{
 	newParisTime(2028, time.February, 28, 23),
 }
 
-// model drives one user, and remembers what the invariants need.
+// model acts as one user, and records what the invariants need.
 type model struct {
 	*fixture
 	requests         []request.Request

@@ -21,24 +21,33 @@ func (send senderFunc) Send(ctx context.Context, message mail.Message) error {
 	return send(ctx, message)
 }
 
-func TestEmailCitesTheLawIdentifiesTheRequesterAndCarriesTheForm(t *testing.T) {
+func TestEmailToTheOffice(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
-
 	sent := f.submitAndSend()
-
 	require.Len(t, f.sender.Messages(), 1)
 	message := f.sender.Messages()[0]
-	assert.Equal(t, "ain@office.example", message.To)
-	assert.Equal(t, f.user.Email, message.ReplyTo)
-	assert.Equal(t, *sent.ReportToken, message.ReportToken)
-	assert.Equal(t, "Demande d’extrait de matrice cadastrale – Bourg-en-Bresse, parcelle AD 48", message.Subject)
-	assert.Contains(t, message.Text, "L107 A")
-	assert.Contains(t, message.Text, "à l’adresse "+f.user.Email)
-	assert.Contains(t, message.Text, "Camille Exemple\n3 rue des Lilas\n33000 Bordeaux\n"+f.user.Email)
-	pdf, err := f.service.GetForm(f.ctx, f.user.ID, sent.ID)
-	require.NoError(t, err)
-	assert.Equal(t, pdf, message.Attachment.Content)
+
+	t.Run("routes replies to the user and reports to the request", func(t *testing.T) {
+		assert.Equal(t, "ain@office.example", message.To)
+		assert.Equal(t, f.user.Email, message.ReplyTo)
+		assert.Equal(t, *sent.ReportToken, message.ReportToken)
+	})
+	t.Run("names the parcel in its subject", func(t *testing.T) {
+		assert.Equal(t, "Demande d’extrait de matrice cadastrale – Bourg-en-Bresse, parcelle AD 48", message.Subject)
+	})
+	t.Run("cites the law", func(t *testing.T) {
+		assert.Contains(t, message.Text, "L107 A")
+	})
+	t.Run("identifies the requester", func(t *testing.T) {
+		assert.Contains(t, message.Text, "à l’adresse "+f.user.Email)
+		assert.Contains(t, message.Text, "Camille Exemple\n3 rue des Lilas\n33000 Bordeaux\n"+f.user.Email)
+	})
+	t.Run("attaches the signed form", func(t *testing.T) {
+		pdf, err := f.service.GetForm(f.ctx, f.user.ID, sent.ID)
+		require.NoError(t, err)
+		assert.Equal(t, pdf, message.Attachment.Content)
+	})
 }
 
 func TestEmailKeepsTheNameThatWasSigned(t *testing.T) {
@@ -105,7 +114,7 @@ func TestRejectedEmailFailsAndIsRefundedAtOnce(t *testing.T) {
 	assert.Equal(t, 1, f.countCredits())
 }
 
-func TestReportThatOvertakesTheSendEndsTheRetries(t *testing.T) {
+func TestReportThatArrivesDuringTheSendEndsTheRetries(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
 	queued := f.submit(emailParcelID)

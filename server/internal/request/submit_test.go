@@ -18,7 +18,7 @@ import (
 	"lopin/internal/request"
 )
 
-func TestSubmitToAnEmailOfficeSpendsTheMonthlyCreditAndQueuesOneJob(t *testing.T) {
+func TestSubmitToAnEmailOfficeQueuesOneJob(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
 
@@ -26,9 +26,17 @@ func TestSubmitToAnEmailOfficeSpendsTheMonthlyCreditAndQueuesOneJob(t *testing.T
 
 	assert.Equal(t, request.StatusSubmitted, stored.Status)
 	assert.Equal(t, request.ChannelEmail, stored.Channel)
+	assert.Equal(t, 1, f.countRows("river_job"))
+}
+
+func TestSubmitSpendsTheMonthlyCredit(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t)
+
+	stored := f.reloadRequest(f.submit(emailParcelID))
+
 	assert.Equal(t, credit.SourceMonthlyFree, stored.CreditSource)
 	assert.Zero(t, f.countCredits())
-	assert.Equal(t, 1, f.countRows("river_job"))
 }
 
 func TestSubmitToAPostalOfficeIsReadyToPost(t *testing.T) {
@@ -53,18 +61,21 @@ func TestSubmitWithoutAListedOfficeIsReadyToPost(t *testing.T) {
 	assert.Nil(t, stored.Office)
 }
 
-func TestSubmitUsesTheChosenOfficeOrElseTheNearest(t *testing.T) {
+func TestSubmitUsesTheChosenOffice(t *testing.T) {
 	t.Parallel()
-	f := newFixture(t)
-	f.grantCredits(1)
 	input := newInput(twoOfficesParcelID)
 	input.OfficeID = "far"
 
-	chosen, err := f.trySubmit(input)
+	submitted, err := newFixture(t).trySubmit(input)
 
 	require.NoError(t, err)
-	assert.Equal(t, "far", chosen.Office.ID)
-	assert.Equal(t, "near", f.submit(twoOfficesParcelID).Office.ID)
+	assert.Equal(t, "far", submitted.Office.ID)
+}
+
+func TestSubmitDefaultsToTheNearestOffice(t *testing.T) {
+	t.Parallel()
+
+	assert.Equal(t, "near", newFixture(t).submit(twoOfficesParcelID).Office.ID)
 }
 
 func TestSubmitFillsTheFormWithNormalizedText(t *testing.T) {

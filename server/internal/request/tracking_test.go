@@ -39,7 +39,7 @@ func TestUserCannotSetAStatusReservedToReports(t *testing.T) {
 	}
 }
 
-func TestUserMayMoveOn24HoursAfterSendingWithoutAReport(t *testing.T) {
+func TestUserMaySetTheNextStatus24HoursAfterSendingWithoutAReport(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
 	queued := f.submit(emailParcelID)
@@ -73,16 +73,25 @@ func TestSubmitAndReportsCannotBeUndone(t *testing.T) {
 	assert.False(t, f.applyReport(sent, mail.Delivered).CanUndo)
 }
 
-func TestPostingAFailedRequestIsFreeAndCountsFromThatDay(t *testing.T) {
+func TestPostingAFailedRequestSpendsNoCredit(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
 	failed := f.applyReport(f.submitAndSend(), mail.Failed)
-	f.clock.Advance(8 * day)
 
 	ready := f.setStatuses(failed, request.StatusReadyToPost)
 
 	assert.Equal(t, request.ChannelPost, ready.Channel)
 	assert.Equal(t, 1, f.countCredits())
+}
+
+func TestPostingAFailedRequestCountsFromThatDay(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t)
+	failed := f.applyReport(f.submitAndSend(), mail.Failed)
+	f.clock.Advance(8 * day)
+
+	f.setStatuses(failed, request.StatusReadyToPost)
+
 	assert.Equal(t, 1, f.getQuota().WeekCount)
 }
 
@@ -134,7 +143,7 @@ func TestDuplicateBounceRefundsAndNotifiesOnce(t *testing.T) {
 	assert.Equal(t, []string{"Request not delivered"}, f.listPushTitles())
 }
 
-func TestBounceWinsOverADeliveryInEitherOrder(t *testing.T) {
+func TestBounceOverridesADeliveryInEitherOrder(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
 

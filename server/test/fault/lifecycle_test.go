@@ -65,15 +65,21 @@ func TestSIGTERMLetsARequestInFlightFinish(t *testing.T) {
 	c.assertOutcome(outcome{Statuses: []string{"submitted"}, EmailCount: 1})
 }
 
-func TestMetricsAreServedOnlyOnTheirOwnAddress(t *testing.T) {
+func TestMetrics(t *testing.T) {
 	t.Parallel()
 	first := startCluster(t).instances[0]
 
 	apiStatus, _ := fetchURL(first.apiURL + "/metrics")
 	_, metrics := fetchURL(first.metricsURL + "/metrics")
 
-	assert.Equal(t, http.StatusNotFound, apiStatus)
-	assert.Contains(t, metrics, `lopin_http_request_duration_seconds_count{route="unknown",status="404"} 1`)
-	assert.Regexp(t, `lopin_office_import_age_seconds \d`, metrics)
-	assert.Contains(t, metrics, "lopin_sales_import_age_seconds NaN")
+	t.Run("are not served on the API's address", func(t *testing.T) {
+		assert.Equal(t, http.StatusNotFound, apiStatus)
+	})
+	t.Run("count a request by route and status", func(t *testing.T) {
+		assert.Contains(t, metrics, `lopin_http_request_duration_seconds_count{route="unknown",status="404"} 1`)
+	})
+	t.Run("give the age of each import, or NaN before the first", func(t *testing.T) {
+		assert.Regexp(t, `lopin_office_import_age_seconds \d`, metrics)
+		assert.Contains(t, metrics, "lopin_sales_import_age_seconds NaN")
+	})
 }
