@@ -2,6 +2,7 @@ package auth_test
 
 import (
 	"fmt"
+	"regexp"
 	"sync"
 	"sync/atomic"
 	"testing"
@@ -23,6 +24,8 @@ const (
 	clientIP = "192.0.2.1"
 )
 
+var digitsPattern = regexp.MustCompile(`\d+`)
+
 type fixture struct {
 	*auth.Service
 	t      *testing.T
@@ -40,7 +43,7 @@ func newFixture(t *testing.T) fixture {
 func (f fixture) receiveCode(address string) string {
 	require.NoError(f.t, f.SendCode(f.t.Context(), address, clientIP, locale.French))
 	messages := f.mailer.Messages()
-	return messages[len(messages)-1].Subject[:6]
+	return digitsPattern.FindString(messages[len(messages)-1].Subject)
 }
 
 func (f fixture) verifyCode(code string) error {
@@ -141,6 +144,23 @@ func TestEmailLimitEndsAfterAnHour(t *testing.T) {
 	}
 	f.clock.Advance(time.Hour)
 	assert.NoError(t, f.SendCode(t.Context(), email, clientIP, locale.French))
+}
+
+func TestSixteenthCodeOfADayIsRefused(t *testing.T) {
+	f := newFixture(t)
+	for range 15 {
+		f.receiveCode(email)
+		f.clock.Advance(time.Hour)
+	}
+	assert.ErrorIs(t, f.SendCode(t.Context(), email, clientIP, locale.French), apperror.ErrRateLimited)
+}
+
+func TestAttemptsFromOneIPAddressAreLimited(t *testing.T) {
+	f := newFixture(t)
+	for range f.HourlyLimitPerIP {
+		require.ErrorIs(t, f.verifyCode("000000"), auth.ErrInvalidCode)
+	}
+	assert.ErrorIs(t, f.verifyCode("000000"), apperror.ErrRateLimited)
 }
 
 func TestAddressesOfOneIPv6NetworkShareALimit(t *testing.T) {
