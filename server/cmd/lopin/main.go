@@ -21,6 +21,8 @@ func main() {
 		SilenceErrors:     true,
 		CompletionOptions: cobra.CompletionOptions{DisableDefaultCmd: true},
 	}
+	// Cobra prints to standard error by default.
+	root.SetOut(os.Stdout)
 	root.AddCommand(
 		newServeCommand(),
 		newMigrateCommand(),

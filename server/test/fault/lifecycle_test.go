@@ -83,3 +83,12 @@ func TestMetrics(t *testing.T) {
 		assert.Contains(t, metrics, "lopin_sales_import_age_seconds NaN")
 	})
 }
+
+func TestCommandPrintsItsResultOnStandardOutput(t *testing.T) {
+	t.Parallel()
+
+	output, err := newCommand(map[string]string{"DATABASE_URL": databasetest.NewURL(t)}, "migrate").Output()
+
+	require.NoError(t, err)
+	assert.Equal(t, "The database is up to date.\n", string(output))
+}
