@@ -1,6 +1,7 @@
 import { defineConfig } from '@playwright/test';
 import { execSync } from 'node:child_process';
 
+import { REGULAR_VIEWPORT } from './e2e/support/layouts';
 import { APP_URL } from './e2e/support/urls';
 import { getAppServerConfig, getDevServerConfig } from './e2e/support/webServers';
 
@@ -22,7 +23,7 @@ export default defineConfig({
   reporter: 'list',
   use: {
     baseURL: APP_URL,
-    viewport: { width: 390, height: 844 },
+    viewport: REGULAR_VIEWPORT,
     locale: 'fr-FR',
     timezoneId: 'Europe/Paris',
     actionTimeout: 20_000,

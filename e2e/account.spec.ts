@@ -1,10 +1,12 @@
 import { readFile } from 'node:fs/promises';
 
-import { dropCalls, openAccount } from './support/account';
+import { openAccount } from './support/account';
 import { getButton, tapButton } from './support/actions';
 import { expect, test } from './support/fixtures';
+import { dropCalls } from './support/network';
 
-const getStatus = async (user) => (await user.fetch('/me')).status();
+/** The HTTP status of a call with the session token of `user`. */
+const getSessionStatus = async (user) => (await user.fetch('/me')).status();
 
 async function confirmDeletion(page) {
   await tapButton(page, 'Supprimer mon compte');
@@ -41,12 +43,12 @@ test('a sign-out that missed the server is finished at the next launch', async (
   await openAccount(page);
   await tapButton(page, 'Se déconnecter');
   await expect(getButton(page, 'Suivant')).toBeVisible();
-  expect(await getStatus(user)).toBe(200);
+  expect(await getSessionStatus(user)).toBe(200);
 
   await restoreCalls();
   await page.reload();
 
-  await expect.poll(() => getStatus(user)).toBe(401);
+  await expect.poll(() => getSessionStatus(user)).toBe(401);
 });
 
 test('deletion removes the account from the server and the phone', async ({ page, user }) => {
@@ -58,6 +60,6 @@ test('deletion removes the account from the server and the phone', async ({ page
 
   await expect(page.getByText('Votre compte a été supprimé.')).toBeVisible();
   await expect(getButton(page, 'Suivant')).toBeVisible();
-  expect(await getStatus(user)).toBe(401);
+  expect(await getSessionStatus(user)).toBe(401);
   expect(await listLocalKeys()).toEqual([]);
 });

@@ -1,6 +1,8 @@
-import { answerSandbox, dropCalls, openCredits, reachWeeklyLimit } from './support/account';
-import { getButton, tapButton } from './support/actions';
+import { getCreditCount, openCredits } from './support/account';
+import { answerSandbox, getButton, tapButton } from './support/actions';
 import { expect, test } from './support/fixtures';
+import { dropCalls } from './support/network';
+import { reachWeeklyLimit } from './support/requests';
 
 const OFFERS = [
   { name: 'purchase', button: /^Acheter pour 0,99/, path: '/purchases', failure: /n’a pas abouti/ },
@@ -11,8 +13,6 @@ const OFFERS = [
     failure: /pas pu être lue/,
   },
 ];
-
-const getCreditCount = async (user) => (await user.getJson('/me')).creditCount;
 
 for (const { name, button, path, failure } of OFFERS) {
   test(`a ${name} grants one request`, async ({ page, user }) => {
@@ -53,7 +53,7 @@ for (const { name, button, path, failure } of OFFERS) {
   });
 }
 
-test('restoring a purchase grants it no second time', async ({ page, user }) => {
+test('restoring a purchase does not grant it again', async ({ page, user }) => {
   await openCredits(page);
   await tapButton(page, /^Acheter pour/);
   await answerSandbox(page, 'succeed');
@@ -68,7 +68,7 @@ test('restoring a purchase grants it no second time', async ({ page, user }) => 
 });
 
 test('a legal limit replaces the offers with its end date', async ({ page, user, dev }) => {
-  await reachWeeklyLimit(dev, user);
+  await reachWeeklyLimit(dev, user.email);
   await page.goto('/');
   await tapButton(page, /disponible|Limite/);
 

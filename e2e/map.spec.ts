@@ -1,4 +1,4 @@
-import { getButton, goOffline, tapButton } from './support/actions';
+import { getButton, tapButton } from './support/actions';
 import { expect, test } from './support/fixtures';
 import {
   expectSelectedParcel,
@@ -9,8 +9,18 @@ import {
   submitReference,
   typeSearch,
 } from './support/map';
+import { goOffline } from './support/network';
 
-test.beforeEach(({ page, user: _user }) => openMap(page));
+/** The app draws a tile before the browser has stored it. */
+function isParcelStored(page, parcelId: string) {
+  return page.evaluate(async (id) => {
+    const responses = await (await caches.open('tiles')).matchAll();
+    const texts = await Promise.all(responses.map((response) => response.text()));
+    return texts.some((text) => text.includes(id));
+  }, parcelId);
+}
+
+test.beforeEach(({ page }) => openMap(page));
 
 test('a tap opens the sheet of a parcel', async ({ page }) => {
   await getParcel(page, '33063000AB0123').click();
@@ -60,6 +70,7 @@ test('a denied location centres France, and search still works', async ({ page }
 
 test('a viewed parcel opens after an offline restart', async ({ page }) => {
   await expect(page.getByText('Touchez une parcelle')).toBeVisible();
+  await expect.poll(() => isParcelStored(page, '33063000AB0123')).toBe(true);
   await goOffline(page);
   await page.reload();
   await expect(page.getByText(/^Hors ligne/)).toBeVisible();
@@ -73,7 +84,7 @@ test('a viewed parcel opens after an offline restart', async ({ page }) => {
 test.describe('search', () => {
   test.beforeEach(({ page }) => openSearch(page));
 
-  test('check 2: Parcel lookup by identifiers', async ({ page }) => {
+  test('check 2: a commune code, section and number open the parcel', async ({ page }) => {
     await openReferenceForm(page);
 
     await submitReference(page, '33063', 'AB', '0123');
@@ -104,10 +115,11 @@ test.describe('search', () => {
     await tapButton(page, /^14 Rue des Tilleuls.*Bordeaux/);
 
     await expect(page.getByText(/placée sur la voie/)).toBeVisible();
+    await expect(page.getByTestId('candidate-parcel').first()).toBeInViewport();
     await expect(page.getByTestId('selected-parcel')).toBeHidden();
   });
 
-  test('a commune is shown from afar, and a tap zooms to its parcels', async ({ page }) => {
+  test('a tap on a commune shown from afar zooms to its parcels', async ({ page }) => {
     await typeSearch(page, 'perouges');
     await tapButton(page, /^Pérouges/);
     await expect(page.getByText('Zoomez pour voir les parcelles')).toBeVisible();
@@ -117,14 +129,14 @@ test.describe('search', () => {
     await expect(getParcel(page, '012900000B0712')).toBeInViewport();
   });
 
-  test('13100 offers Aix and Saint-Rémy by name', async ({ page }) => {
+  test('a number that is a postcode and an INSEE code offers both communes', async ({ page }) => {
     await typeSearch(page, '13100 BI 78');
 
     await expect(getButton(page, /^Aix-en-Provence · BI 78/)).toBeVisible();
     await expect(getButton(page, /^Saint-Rémy-de-Provence · BI 78/)).toBeVisible();
   });
 
-  test('20004 explains the Corsican codes', async ({ page }) => {
+  test('a code that starts with 20 explains the Corsican codes', async ({ page }) => {
     await typeSearch(page, '20004');
 
     await expect(page.getByRole('alert')).toHaveText(/2A.*2B/);

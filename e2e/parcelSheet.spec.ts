@@ -1,15 +1,17 @@
-import { randomInt } from 'node:crypto';
-
-import { getButton, goOffline, tapButton } from './support/actions';
+import { getButton, tapButton } from './support/actions';
 import { expect, test } from './support/fixtures';
-import { expandSheet, getBlock, openExpandedSheet, scrollToBlock } from './support/parcelSheet';
-import { SMALL_VIEWPORT } from './support/screenshots';
+import { SMALL_VIEWPORT } from './support/layouts';
+import { goOffline } from './support/network';
+import {
+  expandSheet,
+  getBlock,
+  openExpandedSheet,
+  scrollToBlock,
+  waitForBlocks,
+} from './support/parcelSheet';
 
 const PARCEL_ID = '33063000AB0123';
 const REQUEST_LABEL = 'Demander l’extrait du propriétaire';
-
-// Requesting the fixture signs the page in.
-test.beforeEach(({ user: _user }) => {});
 
 test('the sheet shows the sales, zoning and risks of a parcel', async ({ page, user }) => {
   const { totalCount, statistics } = await user.getJson(`/parcels/${PARCEL_ID}/sales`);
@@ -28,9 +30,9 @@ test('the sheet shows the sales, zoning and risks of a parcel', async ({ page, u
   await expect(page.getByTestId('risk-pollution')).toContainText('Faible');
 });
 
-test('a block fails alone and recovers on retry', async ({ page, dev }) => {
-  // The server's cache would hide the failure for a parcel that an earlier run has opened.
-  const parcelId = `33063000AC0${randomInt(100, 250)}`;
+test('a block fails alone and recovers on retry', async ({ page, dev }, { repeatEachIndex }) => {
+  // The server's cache would hide the failure for a parcel that was opened before.
+  const parcelId = `33063000AC0${100 + repeatEachIndex}`;
   await dev.setFailure('zoning', '500');
   await openExpandedSheet(page, parcelId);
   await expect(getBlock(page, 'zoning')).toContainText('Données indisponibles');
@@ -45,7 +47,7 @@ test('a block fails alone and recovers on retry', async ({ page, dev }) => {
 
 test('after an offline restart, each block shows its saved data with a date', async ({ page }) => {
   await openExpandedSheet(page, PARCEL_ID);
-  await expect(page.getByRole('progressbar')).toHaveCount(0);
+  await waitForBlocks(page);
   await expect(page.getByText('Données du')).toHaveCount(0);
 
   await goOffline(page);
@@ -74,20 +76,22 @@ test('the full list filters sales by type', async ({ page, user }) => {
 
 test('the sheet is where it was left after a visit to the full list', async ({ page }) => {
   await openExpandedSheet(page, PARCEL_ID);
-  await expect(page.getByRole('progressbar')).toHaveCount(0);
+  await waitForBlocks(page);
   await scrollToBlock(page, 'zoning');
-  const position = await getBlock(page, 'zoning').boundingBox();
+  const initialBox = await getBlock(page, 'zoning').boundingBox();
   // A real click would first scroll the button into view.
   await getButton(page, /^Voir les \d+ ventes$/).dispatchEvent('click');
 
   await tapButton(page, 'Retour');
 
-  await expect.poll(() => getBlock(page, 'zoning').boundingBox()).toEqual(position);
+  await expect.poll(() => getBlock(page, 'zoning').boundingBox()).toEqual(initialBox);
 });
 
 test('collapsing the sheet brings its actions back into view', async ({ page }) => {
   await openExpandedSheet(page, PARCEL_ID);
+  await waitForBlocks(page);
   await scrollToBlock(page, 'zoning');
+  await expect(getButton(page, 'Surveiller')).not.toBeInViewport();
 
   await tapButton(page, 'Réduire la fiche');
 
@@ -98,25 +102,25 @@ test('a sideways drag on the chart inspects sales without moving the sheet', asy
   await openExpandedSheet(page, PARCEL_ID);
   const chart = page.getByRole('img', { name: /^Graphique des prix/ });
   await chart.hover({ position: { x: 60, y: 60 } });
-  const position = await chart.boundingBox();
+  const initialBox = await chart.boundingBox();
 
   await page.mouse.down();
-  await page.mouse.move(position.x + 250, position.y + 100, { steps: 20 });
+  await page.mouse.move(initialBox.x + 250, initialBox.y + 100, { steps: 20 });
 
   await expect(page.getByTestId('chart-caption')).toContainText(/€\/m².*20\d\d/);
-  expect(await chart.boundingBox()).toEqual(position);
+  expect(await chart.boundingBox()).toEqual(initialBox);
 });
 
 test('a downward drag on the chart moves the sheet', async ({ page }) => {
   await openExpandedSheet(page, PARCEL_ID);
   const chart = page.getByRole('img', { name: /^Graphique des prix/ });
   await chart.hover({ position: { x: 60, y: 60 } });
-  const position = await chart.boundingBox();
+  const initialBox = await chart.boundingBox();
 
   await page.mouse.down();
-  await page.mouse.move(position.x + 60, position.y + 260, { steps: 20 });
+  await page.mouse.move(initialBox.x + 60, initialBox.y + 260, { steps: 20 });
 
-  await expect.poll(async () => (await chart.boundingBox()).y).toBeGreaterThan(position.y + 100);
+  await expect.poll(async () => (await chart.boundingBox()).y).toBeGreaterThan(initialBox.y + 100);
 });
 
 test('the request button is in view at both snap points of a small screen', async ({ page }) => {

@@ -1,8 +1,7 @@
 import { getButton, tapButton } from './support/actions';
 import { expect, test } from './support/fixtures';
-import { NOTIFIED_STEPS, PARCEL_IDS, takePhotos } from './support/tracking';
-
-const NOTIFIED_REQUEST = { parcelId: PARCEL_IDS.postal, daysAgo: 20, steps: NOTIFIED_STEPS };
+import { REGULAR_VIEWPORT } from './support/layouts';
+import { NOTIFIED_REQUEST, PARCEL_IDS, takePhotos } from './support/requests';
 
 /** Counts hidden elements too, such as those of the screens below the current one. */
 async function expectNoPriceMounted(page) {
@@ -15,7 +14,11 @@ async function exportAccount(user) {
   return data;
 }
 
-test('check 9: Reply photo stays local', async ({ page, user, dev }) => {
+test('check 9: a reply photo is never uploaded or shown with a price', async ({
+  page,
+  user,
+  dev,
+}) => {
   await dev.createRequest(user.email, NOTIFIED_REQUEST);
   await page.goto(`/parcels/${PARCEL_IDS.postal}`);
   await expect(page.getByTestId('sales-block')).toContainText('€');
@@ -73,10 +76,10 @@ test('a double tap zooms the photo in, then out', async ({ page, user, dev }) =>
   const getPhotoWidth = async () => (await frame.getByTestId('reply-photo').boundingBox()).width;
 
   await frame.dblclick();
-  await expect.poll(getPhotoWidth).toBe(390 * 2.5);
+  await expect.poll(getPhotoWidth).toBe(REGULAR_VIEWPORT.width * 2.5);
 
   await frame.dblclick();
-  await expect.poll(getPhotoWidth).toBe(390);
+  await expect.poll(getPhotoWidth).toBe(REGULAR_VIEWPORT.width);
 });
 
 test('the viewer deletes the photo that was swiped to', async ({ page, user, dev }) => {
@@ -90,7 +93,7 @@ test('the viewer deletes the photo that was swiped to', async ({ page, user, dev
   await tapButton(page, /^Photo 1,/);
 
   await page.getByRole('img', { name: /^Photo 1,/ }).hover();
-  await page.mouse.wheel(390, 0);
+  await page.mouse.wheel(REGULAR_VIEWPORT.width, 0);
   await expect(page.getByText('Photo 2 sur 2')).toBeVisible();
   await tapButton(page, 'Supprimer la photo');
   await tapButton(page, 'Supprimer');

@@ -1,15 +1,22 @@
-import { getButton, goOffline, openTab, tapButton } from './support/actions';
+import { createEmail, getCreditCount, signIn } from './support/account';
+import { getButton, openTab, tapButton } from './support/actions';
 import { expect, test } from './support/fixtures';
 import { expectSelectedParcel } from './support/map';
+import { goOffline } from './support/network';
 import {
   createDraft,
   EMPTY_LIST_TEXT,
   expectStatus,
   PARCEL_IDS,
   takePhotos,
-} from './support/tracking';
+} from './support/requests';
 
-test('check 1: New user earns the monthly credit', async ({ page, user }) => {
+async function signOut(page) {
+  await openTab(page, 'Compte');
+  await tapButton(page, 'Se déconnecter');
+}
+
+test('check 1: a new user has no request and one credit', async ({ page, user }) => {
   await page.goto('/');
 
   await openTab(page, 'Demandes');
@@ -17,7 +24,7 @@ test('check 1: New user earns the monthly credit', async ({ page, user }) => {
 
   await openTab(page, 'Compte');
   await expect(page.getByTestId('balance')).toContainText(/^1\s*demande disponible/);
-  expect(await user.getJson('/me')).toMatchObject({ creditCount: 1 });
+  expect(await getCreditCount(user)).toBe(1);
 });
 
 test('a bounced request continues by post without spending a credit', async ({
@@ -26,7 +33,7 @@ test('a bounced request continues by post without spending a credit', async ({
   dev,
 }) => {
   const { id } = await dev.createRequest(user.email, { parcelId: PARCEL_IDS.bouncing });
-  const { creditCount } = await user.getJson('/me');
+  const creditCount = await getCreditCount(user);
   await page.goto(`/requests/${id}`);
   await expect(page.getByText('Votre crédit vous a été rendu.')).toBeVisible();
 
@@ -36,7 +43,7 @@ test('a bounced request continues by post without spending a credit', async ({
 
   await expectStatus(page, 'Postée');
   await expect(page.getByText(/Réponse attendue vers le .+ \(estimation\)/)).toBeVisible();
-  expect(await user.getJson('/me')).toMatchObject({ creditCount });
+  expect(await getCreditCount(user)).toBe(creditCount);
 });
 
 test('the latest step can be undone once', async ({ page, user, dev }) => {
@@ -103,25 +110,12 @@ test('a request links to its parcel on the map', async ({ page, user, dev }) => 
   await expectSelectedParcel(page, 'AD 48');
 });
 
-async function signOut(page) {
-  await openTab(page, 'Compte');
-  await tapButton(page, 'Se déconnecter');
-}
-
-async function signIn(page, dev, email) {
-  await page.getByLabel('Adresse e-mail').fill(email);
-  await tapButton(page, 'Recevoir mon code');
-  await expect(page.getByLabel('Code à 6 chiffres')).toBeAttached();
-  const [message] = await dev.listMessages(email);
-  await page.getByLabel('Code à 6 chiffres').fill(message.subject.slice(0, 6));
-}
-
 test('drafts, photos and requests belong to one account of the phone', async ({
   page,
   user,
   dev,
 }) => {
-  const otherEmail = `other.${user.email}`;
+  const otherEmail = createEmail();
   await dev.createAccount(otherEmail);
   await dev.createRequest(user.email, { parcelId: PARCEL_IDS.postal, steps: ['posted'] });
   await createDraft(page, PARCEL_IDS.email);

@@ -1,14 +1,10 @@
-import {
-  answerSandbox,
-  changeZone,
-  lapseSubscription,
-  openWatchlist,
-  watchParcels,
-} from './support/account';
-import { getButton, goOffline, openTab, tapButton } from './support/actions';
+import { answerSandbox, getButton, openTab, tapButton } from './support/actions';
 import { expect, test } from './support/fixtures';
 import { expectSelectedParcel } from './support/map';
-import { API_URL, DEV_URL } from './support/urls';
+import { goOffline } from './support/network';
+import { presetStorage } from './support/storage';
+import { API_URL } from './support/urls';
+import { changeZone, expireSubscription, openWatchlist, watchParcels } from './support/watch';
 
 const PARCEL_ID = '33063000AB0150';
 const UNWATCH_LABEL = 'Ne plus surveiller Bordeaux · AB 150';
@@ -16,7 +12,7 @@ const UNWATCH_LABEL = 'Ne plus surveiller Bordeaux · AB 150';
 const getWatchRow = (page) => getButton(page, /^Bordeaux · AB 150 Vérifiée/);
 const listWatches = async (user) => (await user.getJson('/watches')).watches;
 
-test('check 10: Watch needs a subscription', async ({ page, user }) => {
+test('check 10: a parcel is watched once the user subscribes', async ({ page, user }) => {
   await page.goto(`/parcels/${PARCEL_ID}`);
   await tapButton(page, 'Surveiller');
   await expect(page.getByText(/2,99\s€ par mois/)).toBeVisible();
@@ -29,7 +25,7 @@ test('check 10: Watch needs a subscription', async ({ page, user }) => {
   expect(await listWatches(user)).toMatchObject([{ parcelId: PARCEL_ID, active: true }]);
 });
 
-test('check 11: Zoning change alert', async ({ page, user, dev }) => {
+test('check 11: a zoning change sends a push and an alert', async ({ page, user, dev }) => {
   await dev.subscribe(user.email);
   await page.goto(`/parcels/${PARCEL_ID}`);
   const registration = page.waitForResponse(`${API_URL}/me/push-token`);
@@ -48,9 +44,8 @@ test('check 11: Zoning change alert', async ({ page, user, dev }) => {
   await expectSelectedParcel(page, 'AB 150');
 });
 
-test('a tap on an alert that launches the app opens its parcel', async ({ page, user: _user }) => {
-  const url = `lopin://parcels/${PARCEL_ID}`;
-  await page.addInitScript((launchUrl) => localStorage.setItem('dev.launchUrl', launchUrl), url);
+test('a tap on a push that launches the app opens its parcel', async ({ page }) => {
+  await presetStorage(page, { 'dev.launchUrl': `lopin://parcels/${PARCEL_ID}` });
   await page.goto('/');
 
   await expectSelectedParcel(page, 'AB 150');
@@ -114,7 +109,7 @@ test('watches and alerts open offline', async ({ page, user, dev }) => {
 
 test('a lapsed watch is paused until the user renews', async ({ page, user, dev }) => {
   await watchParcels(dev, user, [PARCEL_ID]);
-  await lapseSubscription(dev);
+  await expireSubscription(dev);
   await openWatchlist(page);
   await expect(page.getByText(/^En pause/)).toBeVisible();
   await tapButton(page, 'Renouveler l’abonnement');
@@ -124,21 +119,11 @@ test('a lapsed watch is paused until the user renews', async ({ page, user, dev 
   await expect(getWatchRow(page)).toBeVisible();
 });
 
-test('a renewal by the store reaches the server at launch', async ({
-  page,
-  user,
-  dev,
-  request,
-}) => {
+test('a renewal by the store reaches the server at launch', async ({ page, user, dev }) => {
   await watchParcels(dev, user, [PARCEL_ID]);
-  await lapseSubscription(dev);
-  const payment = await request.post(`${DEV_URL}/store/purchases`, {
-    data: { productId: 'watch_monthly' },
-  });
-  await page.addInitScript(
-    ({ receipt }) => localStorage.setItem('dev.receipts', JSON.stringify([receipt])),
-    await payment.json(),
-  );
+  await expireSubscription(dev);
+  const { receipt } = await dev.buyProduct('watch_monthly');
+  await presetStorage(page, { 'dev.receipts': JSON.stringify([receipt]) });
   await openWatchlist(page);
 
   await expect(getWatchRow(page)).toBeVisible();

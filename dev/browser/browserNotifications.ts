@@ -19,6 +19,7 @@ const LAUNCH_URL_KEY = 'dev.launchUrl';
 async function fetchNewPushes(devUrl: string): Promise<Push[]> {
   const token = localStorage.getItem(PUSH_TOKEN_KEY);
   if (!token || !navigator.onLine || readPermission('notifications') !== 'granted') return [];
+  // The dev server may be restarting. The next poll returns the same pushes.
   const pushes: Push[] = await fetch(`${devUrl}/pushes?${new URLSearchParams({ token })}`)
     .then((response) => (response.ok ? response.json() : []))
     .catch(() => []);

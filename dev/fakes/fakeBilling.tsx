@@ -60,6 +60,7 @@ export function createFakeBilling(devUrl: string): Billing {
 
     restore: readReceipts,
 
+    // The fake store never refunds an unacknowledged purchase.
     validate: async () => {},
   };
 }

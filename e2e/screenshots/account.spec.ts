@@ -1,15 +1,11 @@
-import {
-  answerSandbox,
-  dropCalls,
-  openAccount,
-  openCredits,
-  reachWeeklyLimit,
-} from '../support/account';
-import { goOffline, openTab, tapButton } from '../support/actions';
-import { test } from '../support/fixtures';
-import { enableLargeText } from '../support/largeText';
-import { SMALL_VIEWPORT } from '../support/screenshots';
-import { createStateSaver, SIZES } from '../support/states';
+import { openAccount, openCredits } from '../support/account';
+import { answerSandbox, openTab, tapButton } from '../support/actions';
+import { expect, test } from '../support/fixtures';
+import { enableLargeText, SIZES, SMALL_VIEWPORT } from '../support/layouts';
+import { dropCalls, goOffline, holdCalls } from '../support/network';
+import { reachWeeklyLimit } from '../support/requests';
+import { createStateSaver } from '../support/screenshots';
+import { presetStorage } from '../support/storage';
 import { API_URL } from '../support/urls';
 
 const LEGAL_PAGES = [
@@ -24,7 +20,7 @@ for (const { suffix, viewport } of SIZES) {
   test.describe(`${viewport.width} dp`, () => {
     test.use({ viewport });
 
-    test('account, profile, settings and deletion', async ({ page, user: _user }) => {
+    test('account, profile, settings and deletion', async ({ page }) => {
       const saveState = createStateSaver(page, suffix);
       await openAccount(page);
       await saveState('account-new', /^Offerte/);
@@ -78,14 +74,14 @@ for (const { suffix, viewport } of SIZES) {
   });
 }
 
-test('purchase history before the first purchase', async ({ page, user: _user }) => {
+test('purchase history before the first purchase', async ({ page }) => {
   const saveState = createStateSaver(page);
   const url = `${API_URL}/purchases?*`;
   await openAccount(page);
   await page.route(url, (route) => route.abort());
   await tapButton(page, /Achats et abonnement/);
   await saveState('purchases-error', 'Pas de connexion');
-  await page.route(url, () => {});
+  await holdCalls(page, url);
   await tapButton(page, 'Réessayer');
   await saveState('purchases-loading', page.getByRole('progressbar', { name: 'Chargement' }));
   await page.unrouteAll();
@@ -96,7 +92,7 @@ test('purchase history before the first purchase', async ({ page, user: _user })
 
 test('legal limit', async ({ page, user, dev }) => {
   const saveState = createStateSaver(page);
-  await reachWeeklyLimit(dev, user);
+  await reachWeeklyLimit(dev, user.email);
   await page.goto('/');
   await tapButton(page, /disponible/);
   await saveState('credits-limit', /Prochaine demande possible/);
@@ -105,9 +101,9 @@ test('legal limit', async ({ page, user, dev }) => {
   await saveState('account-limit', /Prochaine demande possible/);
 });
 
-test('without a billing or ad vendor', async ({ page, user: _user }) => {
+test('without a billing or ad vendor', async ({ page }) => {
   const saveState = createStateSaver(page, '-unavailable');
-  await page.addInitScript(() => localStorage.setItem('dev.commerce', 'unavailable'));
+  await presetStorage(page, { 'dev.commerce': 'unavailable' });
   await openCredits(page);
   await saveState('credits', /Achats et vidéos indisponibles/);
   await tapButton(page, 'Retour');
@@ -118,7 +114,7 @@ test('without a billing or ad vendor', async ({ page, user: _user }) => {
   await saveState('paywall', /restent gratuites/);
 });
 
-test('large text', async ({ page, user: _user }) => {
+test('large text', async ({ page }) => {
   const saveState = createStateSaver(page, '-large-text');
   await enableLargeText(page);
   await openAccount(page);
@@ -136,7 +132,7 @@ test('large text', async ({ page, user: _user }) => {
   await saveState('paywall', 'par mois');
 });
 
-test('legal pages', async ({ page, user: _user }) => {
+test('legal pages', async ({ page }) => {
   const saveState = createStateSaver(page);
   await openAccount(page);
   await tapButton(page, /Mentions légales/);
@@ -156,7 +152,7 @@ test.describe('English', () => {
     const fullName = 'Marie-Charlotte Exemple de La Tour-Saint-Barthélemy du Grand-Modèle';
     const { address, postcode, city } = await user.getJson('/me');
     const data = { fullName, address, postcode, city, acceptedTerms: true };
-    await user.fetch('/me', { method: 'PUT', data });
+    await expect(await user.fetch('/me', { method: 'PUT', data })).toBeOK();
     await page.goto('/');
     await openTab(page, 'Account');
     await saveState('account-long-name', fullName);

@@ -1,6 +1,6 @@
-import { getButton, goOffline, tapButton } from '../support/actions';
+import { getButton, tapButton } from '../support/actions';
 import { expect, test } from '../support/fixtures';
-import { enableLargeText } from '../support/largeText';
+import { enableLargeText, REGULAR_VIEWPORT, SIZES, SMALL_VIEWPORT } from '../support/layouts';
 import {
   expectSelectedParcel,
   getParcel,
@@ -10,22 +10,21 @@ import {
   submitReference,
   typeSearch,
 } from '../support/map';
-import { saveScreenshot, SMALL_VIEWPORT } from '../support/screenshots';
-import { createStateSaver } from '../support/states';
+import { goOffline, holdCalls } from '../support/network';
+import { createStateSaver, saveScreenshot } from '../support/screenshots';
 
 const TILE_URLS = '**/tiles/parcels/**';
 const LAYOUTS = [
-  { title: 'regular screen', suffix: '' },
-  { title: 'small screen', suffix: '-small', viewport: SMALL_VIEWPORT },
-  { title: 'large text', suffix: '-large-text', hasLargeText: true },
+  ...SIZES,
+  { suffix: '-large-text', viewport: REGULAR_VIEWPORT, hasLargeText: true },
 ];
 
-for (const { title, suffix, viewport, hasLargeText } of LAYOUTS) {
-  test.describe(title, () => {
-    if (viewport) test.use({ viewport });
+for (const { suffix, viewport, hasLargeText } of LAYOUTS) {
+  test.describe(hasLargeText ? 'large text' : `${viewport.width} dp`, () => {
+    test.use({ viewport });
     if (hasLargeText) test.beforeEach(({ page }) => enableLargeText(page));
 
-    test('map', async ({ page, user: _user }) => {
+    test('map', async ({ page }) => {
       const saveState = createStateSaver(page, suffix);
       await openMap(page);
       await saveState('map-street', 'Touchez une parcelle');
@@ -46,12 +45,12 @@ for (const { title, suffix, viewport, hasLargeText } of LAYOUTS) {
       await saveState('search-offline', 'Pas de connexion');
     });
 
-    test('map failures', async ({ page, user: _user }) => {
+    test('map failures', async ({ page }) => {
       const saveState = createStateSaver(page, suffix);
       await page.route(TILE_URLS, (route) => route.abort());
       await page.goto('/');
       await saveState('map-tiles-failed', /n’ont pas pu être chargées/);
-      await page.route(TILE_URLS, () => {});
+      await holdCalls(page, TILE_URLS);
       await tapButton(page, 'Réessayer');
       await saveState('map-loading', 'Chargement des parcelles');
       await tapButton(page, 'Me situer');
@@ -61,7 +60,7 @@ for (const { title, suffix, viewport, hasLargeText } of LAYOUTS) {
       await saveScreenshot(page, `map-parcel-not-found${suffix}`);
     });
 
-    test('search', async ({ page, user: _user }) => {
+    test('search', async ({ page }) => {
       const saveState = createStateSaver(page, suffix);
       await openMap(page);
       await openSearch(page);
@@ -97,7 +96,7 @@ for (const { title, suffix, viewport, hasLargeText } of LAYOUTS) {
 test.describe('English', () => {
   test.use({ locale: 'en-GB', viewport: SMALL_VIEWPORT });
 
-  test('map and reference form', async ({ page, user: _user }) => {
+  test('map and reference form', async ({ page }) => {
     await openMap(page);
     await saveScreenshot(page, 'map-street-small-en');
     await tapButton(page, /^Search for an address/);

@@ -1,16 +1,17 @@
 import { addMinutes } from 'date-fns';
 
-import { getButton, goOffline, tapButton } from '../support/actions';
+import { getButton, tapButton } from '../support/actions';
 import { expect, test } from '../support/fixtures';
-import { enableLargeText } from '../support/largeText';
+import { enableLargeText, SMALL_VIEWPORT } from '../support/layouts';
+import { editResponse, goOffline, holdCalls } from '../support/network';
 import {
-  editResponse,
   expandSheet,
   getBlock,
   openExpandedSheet,
   scrollToBlock,
+  waitForBlocks,
 } from '../support/parcelSheet';
-import { saveScreenshot, SMALL_VIEWPORT } from '../support/screenshots';
+import { saveScreenshot } from '../support/screenshots';
 import { API_URL } from '../support/urls';
 
 const PARCEL_ID = '33063000AB0123';
@@ -18,24 +19,13 @@ const PARCEL_PATH = `/parcels/${PARCEL_ID}`;
 const BLOCK_URL = new RegExp(`^${API_URL}/parcels/\\w+/(address|sales|zoning|risks)`);
 const SHOW_ALL_LABEL = /^(Voir les|See all) \d+/;
 
-// Requesting the fixture signs the page in.
-test.beforeEach(({ user: _user }) => {});
-
-/** Leaves the calls to `url` pending. The returned function fails them, and all later ones. */
-async function holdCalls(page, url) {
-  let failCalls;
-  const hasFailed = new Promise((resolve) => (failCalls = resolve));
-  await page.route(url, (route) => hasFailed.then(() => route.abort()));
-  return failCalls;
-}
-
 async function saveBlock(page, block, name) {
-  await expect(page.getByRole('progressbar')).toHaveCount(0);
+  await waitForBlocks(page);
   await scrollToBlock(page, block);
   await saveScreenshot(page, `sheet-${name}`);
 }
 
-async function saveTour(page, suffix) {
+async function saveSheetStates(page, suffix) {
   await page.goto(PARCEL_PATH);
   await expect(getButton(page, SHOW_ALL_LABEL)).toBeVisible();
   await saveScreenshot(page, `sheet-low${suffix}`);
@@ -53,7 +43,7 @@ async function saveTour(page, suffix) {
 }
 
 test('filled', async ({ page }) => {
-  await saveTour(page, '');
+  await saveSheetStates(page, '');
   await page.getByRole('radio', { name: /^Terrains/ }).click();
   await expect(page.getByTestId('sale-row').first()).toContainText('Terrain · ');
   await saveScreenshot(page, 'sales-list-filtered');
@@ -70,39 +60,39 @@ test('small screen with long names and an unknown area', async ({ page }) => {
   await editResponse(page, `${PARCEL_PATH}/address`, () => ({
     nearestAddress: '1250 bis avenue du Maréchal Jean de Lattre de Tassigny',
   }));
-  await saveTour(page, '-small');
+  await saveSheetStates(page, '-small');
 });
 
 test('large text', async ({ page }) => {
   await enableLargeText(page);
-  await saveTour(page, '-large-text');
+  await saveSheetStates(page, '-large-text');
 });
 
 test.describe('in English', () => {
   test.use({ locale: 'en-GB' });
-  test('filled', ({ page }) => saveTour(page, '-english'));
+  test('filled', ({ page }) => saveSheetStates(page, '-english'));
 });
 
 test('loading, then unavailable', async ({ page }) => {
-  const failCalls = await holdCalls(page, BLOCK_URL);
+  const settleCalls = await holdCalls(page, BLOCK_URL);
   await openExpandedSheet(page, PARCEL_ID);
   await expect(page.getByRole('progressbar')).toHaveCount(3);
   await saveScreenshot(page, 'sheet-loading');
 
-  failCalls();
+  settleCalls('abort');
   await expect(page.getByText('Données indisponibles')).toHaveCount(3);
   await saveScreenshot(page, 'sheet-unavailable');
 });
 
 test('sales list: loading, then failed', async ({ page }) => {
-  const failCalls = await holdCalls(page, /\/sales\?.*offset=/);
+  const settleCalls = await holdCalls(page, /\/sales\?.*offset=/);
   await openExpandedSheet(page, PARCEL_ID);
   await tapButton(page, SHOW_ALL_LABEL);
   await page.getByRole('radio', { name: /^Terrains/ }).click();
   await expect(page.getByRole('progressbar')).toBeInViewport();
   await saveScreenshot(page, 'sales-list-loading');
 
-  failCalls();
+  settleCalls('abort');
   await expect(getButton(page, 'Réessayer')).toBeInViewport();
   await saveScreenshot(page, 'sales-list-failed');
 });
@@ -123,7 +113,7 @@ test('watched, then offline', async ({ page, dev, user }) => {
   await page.goto(PARCEL_PATH);
   await tapButton(page, 'Surveiller');
   await expect(getButton(page, /^Surveillée/)).toBeVisible();
-  await expect(page.getByRole('progressbar')).toHaveCount(0);
+  await waitForBlocks(page);
   await saveScreenshot(page, 'sheet-watched');
 
   await goOffline(page);

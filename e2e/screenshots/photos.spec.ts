@@ -1,9 +1,8 @@
-import { getButton, tapButton } from '../support/actions';
+import { answerSandbox, getButton, tapButton } from '../support/actions';
 import { expect, test } from '../support/fixtures';
-import { saveScreenshot, SMALL_VIEWPORT } from '../support/screenshots';
-import { NOTIFIED_STEPS, PARCEL_IDS, takePhotos } from '../support/tracking';
-
-const NOTIFIED_REQUEST = { parcelId: PARCEL_IDS.postal, daysAgo: 20, steps: NOTIFIED_STEPS };
+import { SMALL_VIEWPORT } from '../support/layouts';
+import { NOTIFIED_REQUEST, PARCEL_IDS, takePhotos } from '../support/requests';
+import { saveScreenshot } from '../support/screenshots';
 
 async function openReplies(page) {
   await page.goto(`/parcels/${PARCEL_IDS.postal}`);
@@ -16,7 +15,7 @@ async function openCamera(page, permission) {
   await tapButton(page, /Photographier la réponse/);
 }
 
-test('replies of a parcel without a request', async ({ page, user: _ }) => {
+test('replies of a parcel without a request', async ({ page }) => {
   await openReplies(page);
   await saveScreenshot(page, 'replies-no-request');
 });
@@ -36,7 +35,7 @@ test('camera in every permission state', async ({ page, user, dev }) => {
   await saveScreenshot(page, 'camera-blocked');
 
   await tapButton(page, 'Ouvrir les réglages');
-  await page.getByTestId('sandbox-succeed').click();
+  await answerSandbox(page, 'succeed');
   await expect(getButton(page, 'Prendre la photo')).toBeEnabled();
   await saveScreenshot(page, 'camera-ready');
 

@@ -1,9 +1,9 @@
-import { goOffline, openTab, tapButton } from '../support/actions';
+import { openTab, tapButton } from '../support/actions';
 import { expect, test } from '../support/fixtures';
-import { enableLargeText } from '../support/largeText';
-import { waitForPdf } from '../support/pdf';
-import { saveScreenshot, SMALL_VIEWPORT } from '../support/screenshots';
-import { createDraft, EMPTY_LIST_TEXT, expectStatus, PARCEL_IDS } from '../support/tracking';
+import { enableLargeText, SMALL_VIEWPORT } from '../support/layouts';
+import { editResponse, goOffline } from '../support/network';
+import { createDraft, EMPTY_LIST_TEXT, expectStatus, PARCEL_IDS } from '../support/requests';
+import { saveScreenshot, waitForPdf } from '../support/screenshots';
 import { API_URL } from '../support/urls';
 
 const LIST_URL = `${API_URL}/requests?*`;
@@ -81,14 +81,7 @@ async function openRequest(page, text) {
   await page.getByTestId('request-card').filter({ hasText: text }).click();
 }
 
-/** Rewrites the server's answer, for a state that the dev data does not have. */
-async function patchRequest(page, id, patch) {
-  await page.route(`${API_URL}/requests/${id}`, async (route) =>
-    route.fulfill({ json: patch(await (await route.fetch()).json()) }),
-  );
-}
-
-test('list without requests', async ({ page, user: _ }) => {
+test('list without requests', async ({ page }) => {
   const heldRoute = new Promise((resolve) => page.route(LIST_URL, resolve, { times: 1 }));
   await page.goto('/');
   await openTab(page, 'Demandes');
@@ -151,7 +144,7 @@ test('email before its delivery report', async ({ page, user, dev }) => {
   await saveScreenshot(page, 'request-sent');
 
   // The server sends a queued email at once.
-  await patchRequest(page, sent.id, (request) => ({
+  await editResponse(page, `/requests/${sent.id}`, (request) => ({
     ...request,
     sentAt: undefined,
     deadline: undefined,
@@ -202,7 +195,7 @@ test.describe('in English', () => {
 
   test('overdue request with long names', async ({ page, user, dev }) => {
     const { id } = await dev.createRequest(user.email, { parcelId: PARCEL_IDS.email, daysAgo: 40 });
-    await patchRequest(page, id, (request) => ({
+    await editResponse(page, `/requests/${id}`, (request) => ({
       ...request,
       parcel: { ...request.parcel, communeName: 'Saint-Remy-en-Bouzemont-Saint-Genest-et-Isson' },
     }));

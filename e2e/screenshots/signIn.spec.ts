@@ -1,10 +1,9 @@
-import { randomUUID } from 'node:crypto';
-
-import { dropCalls } from '../support/account';
+import { createEmail, readSignInCode } from '../support/account';
 import { tapButton } from '../support/actions';
-import { test } from '../support/fixtures';
-import { enableLargeText } from '../support/largeText';
-import { createStateSaver, SIZES } from '../support/states';
+import { signedOutTest as test } from '../support/fixtures';
+import { enableLargeText, SIZES } from '../support/layouts';
+import { dropCalls } from '../support/network';
+import { createStateSaver } from '../support/screenshots';
 
 for (const { suffix, viewport } of SIZES) {
   test.describe(`${viewport.width} dp`, () => {
@@ -12,7 +11,7 @@ for (const { suffix, viewport } of SIZES) {
 
     test('onboarding and sign-in', async ({ page, dev }) => {
       const saveState = createStateSaver(page, suffix);
-      const email = `camille.${randomUUID().slice(0, 6)}@lopin.example`;
+      const email = createEmail();
       await page.goto('/');
       await saveState('onboarding-explore', 'À qui est');
       await tapButton(page, 'Suivant');
@@ -34,7 +33,7 @@ for (const { suffix, viewport } of SIZES) {
       await tapButton(page, 'Recevoir mon code');
 
       await saveState('signIn-code', 'Saisissez votre code');
-      const code = (await dev.listMessages(email))[0].subject.slice(0, 6);
+      const code = await readSignInCode(dev, email);
       await page.getByLabel('Code à 6 chiffres').fill(code === '000000' ? '111111' : '000000');
       await saveState('signIn-code-wrong', page.getByRole('alert'));
       await page.getByLabel('Code à 6 chiffres').fill(code);

@@ -1,24 +1,17 @@
-import {
-  answerSandbox,
-  changeZone,
-  dropCalls,
-  lapseSubscription,
-  openWatchlist,
-  watchParcels,
-} from '../support/account';
-import { goOffline, openTab, tapButton } from '../support/actions';
+import { answerSandbox, openTab, tapButton } from '../support/actions';
 import { test } from '../support/fixtures';
-import { enableLargeText } from '../support/largeText';
-import { SMALL_VIEWPORT } from '../support/screenshots';
-import { createStateSaver, SIZES } from '../support/states';
+import { enableLargeText, SIZES, SMALL_VIEWPORT } from '../support/layouts';
+import { dropCalls, goOffline, holdCalls } from '../support/network';
+import { createStateSaver } from '../support/screenshots';
+import { changeZone, expireSubscription, openWatchlist, watchParcels } from '../support/watch';
 
-const PARCEL_IDS = ['33063000AB0150', '13100000BI0078', '480920000A0316'];
+const WATCHED_IDS = ['33063000AB0150', '13100000BI0078', '480920000A0316'];
 
 async function createAlerts(dev, user) {
-  await watchParcels(dev, user, PARCEL_IDS);
-  await changeZone(dev, PARCEL_IDS[0]);
-  await changeZone(dev, PARCEL_IDS[1]);
-  await dev.publishSale(PARCEL_IDS[2]);
+  await watchParcels(dev, user, WATCHED_IDS);
+  await changeZone(dev, WATCHED_IDS[0]);
+  await changeZone(dev, WATCHED_IDS[1]);
+  await dev.publishSale(WATCHED_IDS[2]);
   await dev.runDailyJob();
 }
 
@@ -26,9 +19,9 @@ for (const { suffix, viewport } of SIZES) {
   test.describe(`${viewport.width} dp`, () => {
     test.use({ viewport });
 
-    test('paywall', async ({ page, user: _user }) => {
+    test('paywall', async ({ page }) => {
       const saveState = createStateSaver(page, suffix);
-      await page.goto(`/parcels/${PARCEL_IDS[0]}`);
+      await page.goto(`/parcels/${WATCHED_IDS[0]}`);
       await tapButton(page, 'Surveiller');
       await saveState('paywall-offer', 'par mois');
       await tapButton(page, 'S’abonner');
@@ -64,7 +57,7 @@ for (const { suffix, viewport } of SIZES) {
       await saveState('watchlist-undo', /n’est plus surveillée/);
       await tapButton(page, 'Annuler');
 
-      await lapseSubscription(dev);
+      await expireSubscription(dev);
       await page.evaluate(() => {
         const queryKeys = Object.keys(localStorage).filter((key) => key.includes('/query'));
         queryKeys.forEach((key) => localStorage.removeItem(key));
@@ -84,7 +77,7 @@ test('loading and failure', async ({ page, user, dev }) => {
   const skeleton = page.getByRole('progressbar', { name: 'Chargement' });
   const urlPattern = /\/(watches|alerts\?.*)$/;
   await dev.subscribe(user.email);
-  await page.route(urlPattern, () => {});
+  await holdCalls(page, urlPattern);
   await openWatchlist(page);
   await saveState('watchlist-loading', skeleton);
   await tapButton(page, 'Alertes');

@@ -1,6 +1,4 @@
-import type { Page } from '@playwright/test';
-
-import { API_URL } from './urls';
+import { expect, type Page } from '@playwright/test';
 
 export function getButton(page: Page, name: string | RegExp) {
   return page.getByRole('button', { name, exact: true });
@@ -10,18 +8,16 @@ export async function tapButton(page: Page, name: string | RegExp) {
   await getButton(page, name).click();
 }
 
-export async function openTab(page: Page, name: string) {
-  await page.getByRole('tablist').getByLabel(name).click();
+export function getTab(page: Page, name: string) {
+  return page.getByRole('tablist').getByLabel(name);
 }
 
-/** Cuts the API and tells the app, while the bundler stays reachable for a restart. */
-export async function goOffline(page: Page) {
-  const reportOffline = () => {
-    Object.defineProperty(navigator, 'onLine', { value: false, configurable: true });
-    navigator.connection?.dispatchEvent(new Event('change'));
-    window.dispatchEvent(new Event('offline'));
-  };
-  await page.route(`${API_URL}/**`, (route) => route.abort('internetdisconnected'));
-  await page.addInitScript(reportOffline);
-  await page.evaluate(reportOffline);
+export async function openTab(page: Page, name: string) {
+  await getTab(page, name).click();
+}
+
+/** Answers the sheet that stands in for the store, the ad provider or the phone's settings. */
+export async function answerSandbox(page: Page, answer: 'succeed' | 'cancel' | 'fail') {
+  await page.getByTestId(`sandbox-${answer}`).click();
+  await expect(page.getByTestId(`sandbox-${answer}`)).toBeHidden();
 }

@@ -16,16 +16,16 @@ export function createDevControls(request: APIRequestContext) {
     subscribe: (email) => post('/subscriptions', { email }),
     /** `past` is `{parcelId, daysAgo?, reason?, steps?, isUnreported?}`. Returns `{id}`. */
     createRequest: (email, past) => post('/requests', { email, ...past }),
-    /** Without a date, returns to the real time. */
-    setClock: (now?) => post('/clock', { now }),
+    setClock: (now) => post('/clock', { now }),
     setZone: (parcelId, code, type) => post('/zones', { parcelId, code, type }),
     publishSale: (parcelId) => post('/sales', { parcelId }),
     setFailure: (provider, failure) => post('/failures', { provider, failure }),
-    setSmtpRefusal: (refusal) => post('/smtp', { refusal }),
+    /** Buys at the store, without telling the API. Returns `{receipt}`. */
+    buyProduct: (productId) => post('/store/purchases', { productId }),
     runDailyJob: () => post('/daily-job'),
-    /** Ends the clock change, provider failures and SMTP refusal. */
+    /** Ends the clock change and the provider failures. */
     reset: () => post('/reset'),
-    listMessages: async (to = '') =>
+    listMessages: async (to) =>
       (await request.get(`${DEV_URL}/messages`, { params: { to } })).json(),
   };
 }

@@ -1,14 +1,13 @@
 import { expect, type Page } from '@playwright/test';
 
 import { getButton } from './actions';
-import { API_URL } from './urls';
 
 export const getBlock = (page: Page, name: 'sales' | 'zoning' | 'risks') =>
   page.getByTestId(`${name}-block`);
 
 export async function expandSheet(page: Page) {
   const button = getButton(page, /^(Agrandir la fiche|Expand the parcel sheet)$/);
-  await expect(button).toBeInViewport({ ratio: 1, timeout: 30_000 });
+  await expect(button).toBeInViewport({ ratio: 1 });
   // While the sheet slides in, `click` would scroll its clipped container, as no finger can.
   await button.dispatchEvent('click');
   await expect(getButton(page, /^(Réduire la fiche|Collapse the parcel sheet)$/)).toBeVisible();
@@ -19,6 +18,12 @@ export async function openExpandedSheet(page: Page, parcelId: string) {
   await expandSheet(page);
 }
 
+/** The blocks, and their progress bars, mount one frame after the sheet. */
+export async function waitForBlocks(page: Page) {
+  await expect(getBlock(page, 'risks')).toBeAttached();
+  await expect(page.getByRole('progressbar')).toHaveCount(0);
+}
+
 /** Scrolls the sheet until the block is at its top. */
 export async function scrollToBlock(page: Page, name: Parameters<typeof getBlock>[1]) {
   await getBlock(page, name).evaluate((element) => {
@@ -27,15 +32,4 @@ export async function scrollToBlock(page: Page, name: Parameters<typeof getBlock
     container.scrollTop +=
       element.getBoundingClientRect().top - container.getBoundingClientRect().top;
   });
-}
-
-/** Edits the server's answers at `path`, for the cases that the dev town does not have. */
-export async function editResponse(page: Page, path: string, edit: (body) => object) {
-  await page.route(
-    (url) => url.origin === API_URL && url.pathname === path,
-    async (route) => {
-      const response = await route.fetch();
-      await route.fulfill({ response, json: edit(await response.json()) });
-    },
-  );
 }

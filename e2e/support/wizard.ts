@@ -68,10 +68,3 @@ export async function goToSubmitStep(page: Page, parcelId: string) {
   await expect(page.getByTestId('pdf-view')).toBeVisible();
   await continueToStep(page, 6);
 }
-
-/** Files one request for each age, on distinct Bordeaux parcels. */
-export async function createPastRequests(dev, email: string, agesInDays: number[]) {
-  for (const [index, daysAgo] of agesInDays.entries()) {
-    await dev.createRequest(email, { parcelId: `33063000AB00${10 + index}`, daysAgo });
-  }
-}

@@ -23,13 +23,13 @@ function getOrientedBox(ring: Point[]) {
   });
   const longest = edges.reduce((a, b) => (Math.hypot(b.x, b.y) > Math.hypot(a.x, a.y) ? b : a));
   const angle = Math.atan2(longest.y, longest.x);
-  const along = ring.map(({ x, y }) => x * Math.cos(angle) + y * Math.sin(angle));
-  const across = ring.map(({ x, y }) => y * Math.cos(angle) - x * Math.sin(angle));
-  const [left, top] = [Math.min(...along), Math.min(...across)];
+  const rotatedXs = ring.map(({ x, y }) => x * Math.cos(angle) + y * Math.sin(angle));
+  const rotatedYs = ring.map(({ x, y }) => y * Math.cos(angle) - x * Math.sin(angle));
+  const [left, top] = [Math.min(...rotatedXs), Math.min(...rotatedYs)];
   return {
     transform: `rotate(${(angle * 180) / Math.PI}) translate(${left} ${top})`,
-    length: Math.max(...along) - left,
-    width: Math.max(...across) - top,
+    length: Math.max(...rotatedXs) - left,
+    width: Math.max(...rotatedYs) - top,
   };
 }
 

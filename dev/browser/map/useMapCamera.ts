@@ -17,10 +17,10 @@ const WHEEL_PIXELS_PER_ZOOM = 300;
 const WHEEL_IDLE_DELAY_MS = 150;
 
 function interpolateCamera(from: Camera, to: Camera, progress: number): Camera {
-  const mix = (a: number, b: number) => a + (b - a) * (1 - (1 - progress) ** 3);
+  const interpolate = (a: number, b: number) => a + (b - a) * (1 - (1 - progress) ** 3);
   return {
-    center: from.center.map((value, index) => mix(value, to.center[index] ?? value)),
-    zoom: mix(from.zoom, to.zoom),
+    center: from.center.map((value, index) => interpolate(value, to.center[index] ?? value)),
+    zoom: interpolate(from.zoom, to.zoom),
   };
 }
 

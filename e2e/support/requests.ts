@@ -12,9 +12,24 @@ export const PARCEL_IDS = {
   withSeveralOffices: '69384000AV0059',
 };
 
-export const NOTIFIED_STEPS = ['posted', 'taken_in_charge', 'notified'];
+export const NOTIFIED_REQUEST = {
+  parcelId: PARCEL_IDS.postal,
+  daysAgo: 20,
+  steps: ['posted', 'taken_in_charge', 'notified'],
+};
 
 export const EMPTY_LIST_TEXT = 'Aucune demande : choisissez une parcelle sur la carte.';
+
+/** Files one request for each age, on distinct Bordeaux parcels. */
+export async function createPastRequests(dev, email: string, agesInDays: number[]) {
+  for (const [index, daysAgo] of agesInDays.entries()) {
+    await dev.createRequest(email, { parcelId: `33063000AB00${10 + index}`, daysAgo });
+  }
+}
+
+export async function reachWeeklyLimit(dev, email: string) {
+  await createPastRequests(dev, email, [5, 4, 3, 2, 1]);
+}
 
 /** Waits for the status in the summary of Request Detail. */
 export async function expectStatus(page: Page, label: string) {
