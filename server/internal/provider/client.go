@@ -81,7 +81,7 @@ func (c *Client) GetJSON(ctx context.Context, path string, query url.Values, res
 	if err != nil {
 		return err
 	}
-	return c.Fail(decodeJSON(body, result))
+	return c.Fail(DecodeJSON(body, result))
 }
 
 // PostJSON sends payload to path and decodes the response into result. It merges and retries calls as Get does.
@@ -94,7 +94,7 @@ func (c *Client) PostJSON(ctx context.Context, path string, payload, result any)
 	if err != nil {
 		return err
 	}
-	return c.Fail(decodeJSON(body, result))
+	return c.Fail(DecodeJSON(body, result))
 }
 
 // Download streams the file at an absolute URL. Only ctx bounds its duration, and nothing bounds its size.
@@ -140,14 +140,18 @@ func (c *Client) fetch(ctx context.Context, method, path string, payload []byte)
 }
 
 func (c *Client) send(ctx context.Context, method, requestURL string, payload []byte) (io.ReadCloser, error) {
-	request, err := retryablehttp.NewRequestWithContext(ctx, method, requestURL, payload)
+	request, err := retryablehttp.NewRequestWithContext(ctx, method, requestURL, nil)
 	if err != nil {
 		return nil, err
 	}
 	maps.Copy(request.Header, c.config.Header)
 	request.Header.Set("User-Agent", "Lopin")
+	// retryablehttp would send a nil payload as an empty body.
 	if payload != nil {
 		request.Header.Set("Content-Type", "application/json")
+		if err := request.SetBody(payload); err != nil {
+			return nil, err
+		}
 	}
 	response, err := c.http.Do(request)
 	if err != nil {
@@ -159,9 +163,9 @@ func (c *Client) send(ctx context.Context, method, requestURL string, payload []
 	return response.Body, nil
 }
 
-// decodeJSON recovers because the GeoJSON decoder panics on a null member of a collection,
+// DecodeJSON is json.Unmarshal with recovery: the GeoJSON decoder panics on a null member of a collection,
 // and callers decode in goroutines, where a panic would end the process.
-func decodeJSON(body []byte, result any) (err error) {
+func DecodeJSON(body []byte, result any) (err error) {
 	defer func() {
 		if recovered := recover(); recovered != nil {
 			err = fmt.Errorf("decode response: panic: %v", recovered)

@@ -149,3 +149,12 @@ func TestGeometryThatPanicsItsDecoderIsAFailure(t *testing.T) {
 
 	assert.ErrorIs(t, client.GetJSON(t.Context(), "/", nil, &geojson.Geometry{}), provider.ErrUnavailable)
 }
+
+// Over HTTP/2 an empty body has an unknown length, which some gateways refuse on a GET.
+func TestGetHasNoBody(t *testing.T) {
+	client := newClient(func(_ http.ResponseWriter, request *http.Request) { assert.Nil(t, request.Body) })
+
+	_, err := client.Get(t.Context(), "/", nil)
+
+	require.NoError(t, err)
+}

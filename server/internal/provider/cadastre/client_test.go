@@ -81,6 +81,7 @@ func TestBadFeatureIsSkippedWithoutFailingThePage(t *testing.T) {
 		"empty polygon":    formatFeature("38317000AO0001", `{"type":"MultiPolygon","coordinates":[[]]}`),
 		"collapsed ring":   formatFeature("38317000AO0001", `{"type":"Polygon","coordinates":[[[2,48],[3,48],[2,48],[2,48]]]}`),
 		"text coordinates": formatFeature("38317000AO0001", `{"type":"Polygon","coordinates":"none"}`),
+		"null member":      formatFeature("38317000AO0001", `{"type":"GeometryCollection","geometries":[null]}`),
 		"short ID":         formatFeature("383", triangle),
 		"repeated ID":      formatFeature("38317000AO0129", triangle),
 	} {

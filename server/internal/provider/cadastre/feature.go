@@ -1,7 +1,6 @@
 package cadastre
 
 import (
-	"encoding/json"
 	"fmt"
 	"regexp"
 	"slices"
@@ -11,6 +10,7 @@ import (
 	"github.com/paulmach/orb/planar"
 
 	"lopin/internal/geometry"
+	"lopin/internal/provider"
 	"lopin/internal/provider/commune"
 )
 
@@ -36,7 +36,7 @@ func decodeFeature(encoded []byte) (Feature, error) {
 			AreaM2      *int   `json:"contenance"`
 		} `json:"properties"`
 	}
-	if err := json.Unmarshal(encoded, &record); err != nil {
+	if err := provider.DecodeJSON(encoded, &record); err != nil {
 		return Feature{}, err
 	}
 	feature := Feature{
