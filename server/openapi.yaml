@@ -859,11 +859,9 @@ components:
       required: [coverage, totalCount, sales, statistics]
       properties:
         coverage:
-          {
-            type: string,
-            enum: [covered, not_covered],
-            description: 'The dataset excludes Alsace, Moselle and Mayotte.',
-          }
+          description: The dataset excludes Alsace, Moselle, Mayotte and the overseas collectivities.
+          type: string
+          enum: [covered, not_covered]
         periodStart: { type: string, format: date }
         periodEnd:
           { type: string, format: date, description: The last day that the release covers. }

@@ -3,6 +3,7 @@ package sale_test
 import (
 	"bytes"
 	"compress/gzip"
+	"context"
 	"strings"
 	"testing"
 	"time"
@@ -114,6 +115,18 @@ func TestDatabaseErrorStopsTheImport(t *testing.T) {
 	require.NoError(t, service.DB.Exec("ALTER TABLE sold_parcels ALTER price_eur TYPE smallint").Error)
 
 	assert.ErrorContains(t, importSales(t, service, newHouseSales(20_000)...), "out of range for type smallint")
+}
+
+func TestInterruptedImportReportsTheInterruption(t *testing.T) {
+	t.Parallel()
+	sales := newHouseSales(4)
+	paths := []string{writeFile(t, "a.csv", dvftest.FormatSales(1, sales[:2]...)), writeFile(t, "b.csv", dvftest.FormatSales(3, sales[2:]...))}
+	ctx, cancel := context.WithCancel(t.Context())
+	defer cancel()
+
+	_, err := newService(t).ImportFiles(ctx, paths, sale.ImportOptions{OnProgress: func(sale.Progress) { cancel() }})
+
+	assert.EqualError(t, err, "sales import interrupted: context canceled")
 }
 
 func TestMuchSmallerReleaseIsRefused(t *testing.T) {

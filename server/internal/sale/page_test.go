@@ -19,6 +19,15 @@ func TestAlsaceMoselleAndMayotteAreNotCovered(t *testing.T) {
 	}
 }
 
+func TestOverseasCollectivitiesAreNotCovered(t *testing.T) {
+	t.Parallel()
+	service := newService(t)
+	// The last two are the former codes of Saint-Barthélemy and Saint-Martin, under Guadeloupe.
+	for _, id := range []parcel.ID{"97502000AB0001", "97701000AB0001", "97801000AB0001", "97123000AB0001", "97127000AB0001"} {
+		assert.False(t, getPage(t, service, parcel.Parcel{ID: id}, sale.PageQuery{}).IsCovered, id)
+	}
+}
+
 func TestCoveredDepartmentWithNoSaleInRangeGivesAnEmptyPage(t *testing.T) {
 	t.Parallel()
 	service := newServiceWith(t, newSale("2025-01-01", 1, newHouse("97411000AB0001", 0, 900)))

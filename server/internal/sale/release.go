@@ -5,6 +5,7 @@ import (
 	"errors"
 	"fmt"
 	"slices"
+	"strings"
 	"time"
 
 	"gorm.io/gorm"
@@ -12,8 +13,14 @@ import (
 	"lopin/internal/parcel"
 )
 
-// excludedDepartments keep their own land register, which the dataset does not draw on.
-var excludedDepartments = []string{"57", "67", "68", "976"}
+// excludedCodePrefixes start the INSEE codes of the territories that the dataset omits.
+var excludedCodePrefixes = []string{
+	"57", "67", "68", // Moselle and Alsace
+	"975",          // Saint-Pierre-et-Miquelon
+	"976",          // Mayotte
+	"977", "97123", // Saint-Barthélemy, and its former code
+	"978", "97127", // Saint-Martin, and its former code
+}
 
 // Release is one import. A later import has a larger ID.
 type Release struct {
@@ -31,9 +38,9 @@ type Period struct {
 	Start, End time.Time
 }
 
-// IsCovered reports whether the dataset includes the department of id.
+// IsCovered reports whether the dataset includes the commune of id.
 func IsCovered(id parcel.ID) bool {
-	return !slices.Contains(excludedDepartments, id.DepartmentCode())
+	return !slices.ContainsFunc(excludedCodePrefixes, func(prefix string) bool { return strings.HasPrefix(id.InseeCode(), prefix) })
 }
 
 // GetRelease returns the current release, or ErrUnavailable before the first import.

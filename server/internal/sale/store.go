@@ -84,10 +84,15 @@ func (s *Service) importRelease(ctx context.Context, version string, files []fil
 			return swapInNextTable(ctx, tx)
 		})
 	})
-	if err != nil {
+	switch {
+	case err == nil:
+		return release, nil
+	case ctx.Err() != nil:
+		// err is only a consequence, such as a closed pipe.
+		return Release{}, fmt.Errorf("sales import interrupted: %w", ctx.Err())
+	default:
 		return Release{}, err
 	}
-	return release, nil
 }
 
 // lockCurrentRelease excludes other imports. It returns the zero Release before the first import.
