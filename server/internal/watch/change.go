@@ -87,7 +87,7 @@ func (c Change) buildNotification(target parcel.Parcel) push.Notification {
 func (c Change) buildMessage() (key string, data map[string]any) {
 	switch {
 	case c.ParcelSales != nil:
-		return "alert_parcel_sales", map[string]any{"Count": c.ParcelSales.Count, "Date": c.ParcelSales.LatestDate.Format("02/01/2006")}
+		return "alert_parcel_sales", map[string]any{"Count": c.ParcelSales.Count, "Dates": formatDates(c.ParcelSales.LatestDate)}
 	case c.NearbySales != nil:
 		return "alert_nearby_sales", map[string]any{"Count": c.NearbySales.Count}
 	}

@@ -7,8 +7,10 @@ import (
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
+	"lopin/internal/locale"
 	"lopin/internal/provider"
 	"lopin/internal/sale"
+	"lopin/internal/watch"
 )
 
 func TestZoningChangeRightAfterCreationAlertsOnce(t *testing.T) {
@@ -105,7 +107,7 @@ func TestSaleOfTheParcelSendsAPushWithoutItsPrice(t *testing.T) {
 	f.checkAll()
 
 	assert.Equal(t, []pushMessage{
-		{Title: "Nouvelle vente · Exempleville · B 712", Body: "Vente sur cette parcelle le 12/05/2026", URL: "lopin://parcels/012900000B0712"},
+		{Title: "Nouvelle vente · Exempleville · B 712", Body: "Vente sur cette parcelle le 12\u00a0mai 2026", URL: "lopin://parcels/012900000B0712"},
 	}, f.listPushMessages())
 }
 
@@ -118,7 +120,15 @@ func TestReleaseGivesOneAlertForTheParcelAndOneForItsSurroundings(t *testing.T) 
 	)
 	f.checkAll()
 
-	assert.Equal(t, []string{"2 ventes sur cette parcelle, la dernière le 12/05/2026", "3 nouvelles ventes à moins de 500\u00a0m"}, f.checkAndSummarize())
+	assert.Equal(t, []string{"2 ventes sur cette parcelle, la dernière le 12\u00a0mai 2026", "3 nouvelles ventes à moins de 500\u00a0m"}, f.checkAndSummarize())
+}
+
+func TestSaleDateIsWrittenInTheLanguageOfTheReader(t *testing.T) {
+	t.Parallel()
+	change := watch.Change{ParcelSales: &watch.SaleChange{Count: 1, LatestDate: time.Date(2026, time.August, 1, 0, 0, 0, 0, time.UTC)}}
+
+	assert.Equal(t, "Vente sur cette parcelle le 1er\u00a0août 2026", change.Summarize(locale.French))
+	assert.Equal(t, "Sale on this parcel on 1\u00a0August 2026", change.Summarize(locale.English))
 }
 
 func TestSaleIDKeepsAllItsDigitsInTheBaseline(t *testing.T) {
@@ -166,7 +176,7 @@ func TestSaleAlertsDespiteAZoningFailure(t *testing.T) {
 	f.zoningErr = provider.ErrUnavailable
 	f.publishRelease(newParcelSale(1, "2026-05-12"))
 
-	assert.Equal(t, []string{"Vente sur cette parcelle le 12/05/2026"}, f.checkAndSummarize())
+	assert.Equal(t, []string{"Vente sur cette parcelle le 12\u00a0mai 2026"}, f.checkAndSummarize())
 }
 
 func TestZoningChangeKeepsTheKnownSales(t *testing.T) {

@@ -50,5 +50,5 @@ func TestImportedSaleOlderThanTheKnownOnesAlerts(t *testing.T) {
 
 	f.importRelease(1, newPublishedSale(2024), newPublishedSale(2025))
 
-	assert.Equal(t, []string{"Vente sur cette parcelle le 22/09/2024"}, f.checkAndSummarize())
+	assert.Equal(t, []string{"Vente sur cette parcelle le 22\u00a0septembre 2024"}, f.checkAndSummarize())
 }
