@@ -117,3 +117,21 @@ func TestCancelledSearchIsNotAServerError(t *testing.T) {
 
 	assert.Equal(t, 499, recorder.Code)
 }
+
+// BenchmarkCachedParcel compares the two routes that return a parcel, through the whole router.
+func BenchmarkCachedParcel(b *testing.B) {
+	server := apptest.Start(b)
+	header := server.CreateUser(accountEmail).Header
+	header.Set("Accept-Encoding", "gzip")
+	for name, path := range map[string]string{"by ID": "/parcels/33063000AB0123", "by reference": "/parcels?insee=33063&section=AB&number=123"} {
+		b.Run(name, func(b *testing.B) {
+			b.ReportAllocs()
+			for b.Loop() {
+				request, recorder := httptest.NewRequest(http.MethodGet, path, nil), httptest.NewRecorder()
+				request.Header = header
+				server.Handler.ServeHTTP(recorder, request)
+				require.Equal(b, http.StatusOK, recorder.Code)
+			}
+		})
+	}
+}

@@ -44,7 +44,7 @@ const selectCoveringRelease = `
 
 // nearbySales is a consistent view of one release.
 type nearbySales struct {
-	// Thousands of pointers are appended and sorted much faster than as many values.
+	// sales has the newest first. Thousands of pointers are appended and sorted much faster than as many values.
 	sales   []*Sale
 	release Release
 	period  Period
@@ -58,7 +58,7 @@ func (s *Service) ListNearby(ctx context.Context, target parcel.Parcel) ([]Sale,
 		return nil, release, err
 	}
 	nearby, err := s.loadNearby(ctx, target)
-	return copySales(nearby.sales), nearby.release, err
+	return copySales(listParcelSalesFirst(nearby.sales)), nearby.release, err
 }
 
 func (s *Service) loadNearby(ctx context.Context, target parcel.Parcel) (nearbySales, error) {
@@ -91,7 +91,7 @@ func (s *Service) loadNearby(ctx context.Context, target parcel.Parcel) (nearbyS
 	if !isCovered {
 		return nearbySales{}, ErrUnavailable
 	}
-	slices.SortFunc(nearby.sales, compareSales)
+	slices.SortFunc(nearby.sales, compareNewestFirst)
 	return nearby, nil
 }
 
@@ -134,16 +134,23 @@ func isNearer(a, b *Sale) bool {
 	return cmp.Or(cmp.Compare(*a.DistanceM, *b.DistanceM), cmp.Compare(a.ParcelID, b.ParcelID)) < 0
 }
 
-// compareSales is a total order, so that pages neither repeat nor skip a sale.
-func compareSales(a, b *Sale) int {
-	switch {
-	case a.IsOnParcel == b.IsOnParcel:
-		return cmp.Or(b.Date.Compare(a.Date), cmp.Compare(a.ID, b.ID))
-	case a.IsOnParcel:
-		return -1
-	default:
-		return 1
+// compareNewestFirst is a total order, so that pages neither repeat nor skip a sale.
+func compareNewestFirst(a, b *Sale) int {
+	return cmp.Or(cmp.Compare(b.Date.Unix(), a.Date.Unix()), cmp.Compare(a.ID, b.ID))
+}
+
+// listParcelSalesFirst keeps the order of sales within each of the two groups.
+func listParcelSalesFirst(sales []*Sale) []*Sale {
+	var onParcel []*Sale
+	others := make([]*Sale, 0, len(sales))
+	for _, sale := range sales {
+		if sale.IsOnParcel {
+			onParcel = append(onParcel, sale)
+		} else {
+			others = append(others, sale)
+		}
 	}
+	return append(onParcel, others...)
 }
 
 func copySales(sales []*Sale) []Sale {

@@ -36,7 +36,7 @@ func (s *Service) GetPage(ctx context.Context, target parcel.Parcel, query PageQ
 	}
 	page := Page{IsCovered: true, Period: nearby.period, Statistics: computeStatistics(nearby.sales)}
 
-	matches := nearby.sales
+	matches := listParcelSalesFirst(nearby.sales)
 	if query.Type != "" {
 		matches = slices.DeleteFunc(matches, func(sale *Sale) bool { return sale.Type != query.Type })
 	}

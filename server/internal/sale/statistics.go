@@ -26,7 +26,7 @@ type YearMedian struct {
 	PricedCount      int
 }
 
-// computeStatistics returns one item for each type in sales, largest PricedCount first.
+// computeStatistics takes the newest sales first. It returns one item for each type, largest PricedCount first.
 func computeStatistics(sales []*Sale) []Statistics {
 	saleCounts := map[Type]int{}
 	pricedSales := map[Type][]*Sale{}
@@ -82,12 +82,12 @@ func computeMedian(priced []*Sale) int {
 	return (lower + upper + 1) / 2
 }
 
-// samplePoints sorts priced by date, and keeps its first and last sales among the points.
+// samplePoints reverses the order of priced, and keeps its first and last sales among the points.
 func samplePoints(priced []*Sale) []Sale {
-	slices.SortFunc(priced, func(a, b *Sale) int { return cmp.Or(a.Date.Compare(b.Date), cmp.Compare(b.ID, a.ID)) })
 	points := make([]Sale, min(len(priced), maxPointCount))
+	lastIndex := len(priced) - 1
 	for index := range points {
-		points[index] = *priced[index*(len(priced)-1)/max(1, len(points)-1)]
+		points[index] = *priced[lastIndex-index*lastIndex/max(1, len(points)-1)]
 	}
 	return points
 }
