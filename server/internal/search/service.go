@@ -10,7 +10,6 @@ import (
 	"github.com/paulmach/orb"
 
 	"lopin/internal/parcel"
-	"lopin/internal/provider"
 	"lopin/internal/provider/commune"
 	"lopin/internal/provider/geocoder"
 )
@@ -26,7 +25,7 @@ type Service struct {
 
 type Response struct {
 	Results []Result
-	// IsPartial means that a provider failed while another found results.
+	// IsPartial means that a lookup failed while another found results.
 	IsPartial bool
 }
 
@@ -58,13 +57,12 @@ func (s *Service) Search(ctx context.Context, text string, near *orb.Point) (Res
 	if len(results) == 0 {
 		return Response{}, err
 	}
-	if err != nil && ctx.Err() == nil {
+	// An unknown Corsican code is a complete response of the commune list.
+	isPartial := err != nil && !errors.Is(err, parcel.ErrCorsicanCode)
+	if isPartial && ctx.Err() == nil {
 		slog.WarnContext(ctx, "search results are partial", "error", err)
 	}
-	return Response{
-		Results:   removeDuplicates(results, func(result Result) string { return result.ID }),
-		IsPartial: errors.Is(err, provider.ErrUnavailable),
-	}, nil
+	return Response{Results: removeDuplicates(results, func(result Result) string { return result.ID }), IsPartial: isPartial}, nil
 }
 
 func (s *Service) suggestCommunes(ctx context.Context, query communeQuery) ([]Result, error) {

@@ -10,6 +10,7 @@ import (
 	"lopin/dev/fakecadastre/parceltest"
 	"lopin/internal/parcel"
 	"lopin/internal/provider"
+	"lopin/internal/provider/providertest"
 	"lopin/internal/search"
 )
 
@@ -152,6 +153,34 @@ func TestGeocoderFindsACommuneWhileTheCommuneListIsDown(t *testing.T) {
 	fixture := newFixture(t)
 	fixture.Communes.IsDown.Store(true)
 	assert.Contains(t, searchTitles(t, fixture, "Marvejols", nil), "Marvejols")
+}
+
+// newFixtureWithAnAddress has a geocoder that finds one address for any text.
+func newFixtureWithAnAddress(t *testing.T) *parceltest.Fixture {
+	fixture := parceltest.New(t)
+	fixture.Geocoder = providertest.ServeBody(t, `{"features":[{"properties":{"id":"33063_0001","name":"Rue Colette"}}]}`)
+	fixture.Restart()
+	return fixture
+}
+
+func TestResultsArePartialWhenTheCacheFails(t *testing.T) {
+	t.Parallel()
+	fixture := newFixtureWithAnAddress(t)
+	require.NoError(t, fixture.DB.Exec("DROP TABLE cache_entries").Error)
+
+	response, err := fixture.Search.Search(t.Context(), "33063 AB 123", nil)
+
+	require.NoError(t, err)
+	assert.True(t, response.IsPartial)
+}
+
+func TestResultsAreNotPartialForAnUnknownCorsicanPostcode(t *testing.T) {
+	t.Parallel()
+
+	response, err := newFixtureWithAnAddress(t).Search.Search(t.Context(), "20362", nil)
+
+	require.NoError(t, err)
+	assert.False(t, response.IsPartial)
 }
 
 func TestProviderFailureIsNotAnEmptyList(t *testing.T) {
