@@ -43,8 +43,8 @@ type geocoder struct {
 // NewAddressHandler serves GET /search and GET /reverse.
 func NewAddressHandler() http.Handler {
 	router := gin.New()
-	router.GET("/search", getGeocoder().search)
-	router.GET("/reverse", getGeocoder().reverse)
+	router.GET("/search", getGeocoder().handleSearch)
+	router.GET("/reverse", getGeocoder().handleReverse)
 	return router
 }
 
@@ -54,17 +54,17 @@ var getGeocoder = sync.OnceValue(func() *geocoder { return newGeocoder(town.New(
 func newGeocoder(source *town.Town) *geocoder {
 	g := &geocoder{}
 	for _, commune := range source.Communes() {
-		g.add(commune, commune.Center, geojson.Properties{"type": "municipality", "id": commune.InseeCode, "name": commune.Name})
+		g.addLocation(commune, commune.Center, geojson.Properties{"type": "municipality", "id": commune.InseeCode, "name": commune.Name})
 		streetIDs := map[string]string{}
 		for _, address := range source.Addresses(commune.InseeCode) {
 			if streetIDs[address.Street] == "" {
 				streetIDs[address.Street] = fmt.Sprintf("%s_%04d", commune.InseeCode, len(streetIDs)+1)
-				g.add(commune, address.Point, geojson.Properties{
+				g.addLocation(commune, address.Point, geojson.Properties{
 					"type": "street", "id": streetIDs[address.Street], "name": address.Street, "street": address.Street,
 				})
 			}
 			houseNumber := strconv.Itoa(address.HouseNumber)
-			g.add(commune, address.Point, geojson.Properties{
+			g.addLocation(commune, address.Point, geojson.Properties{
 				"type": "housenumber", "id": fmt.Sprintf("%s_%05d", streetIDs[address.Street], address.HouseNumber),
 				"name": houseNumber + " " + address.Street, "street": address.Street, "housenumber": houseNumber,
 			})
@@ -73,7 +73,7 @@ func newGeocoder(source *town.Town) *geocoder {
 	return g
 }
 
-func (g *geocoder) add(commune town.Commune, point orb.Point, properties geojson.Properties) {
+func (g *geocoder) addLocation(commune town.Commune, point orb.Point, properties geojson.Properties) {
 	label := properties.MustString("name") + " " + commune.Postcode + " " + commune.Name
 	maps.Copy(properties, geojson.Properties{
 		"label": label, "postcode": commune.Postcode, "citycode": commune.InseeCode,
@@ -83,7 +83,7 @@ func (g *geocoder) add(commune town.Commune, point orb.Point, properties geojson
 	g.locations = append(g.locations, location{point: point, words: splitWords(label), houseNumber: houseNumber, properties: properties})
 }
 
-func (g *geocoder) search(c *gin.Context) {
+func (g *geocoder) handleSearch(c *gin.Context) {
 	text := strings.TrimSpace(c.Query("q"))
 	if !queryPattern.MatchString(text) {
 		refuseQuery(c, "q: must contain between 3 and 200 chars and start with a number or a letter")
@@ -99,7 +99,7 @@ func (g *geocoder) search(c *gin.Context) {
 	writeLocations(c, matches)
 }
 
-func (g *geocoder) reverse(c *gin.Context) {
+func (g *geocoder) handleReverse(c *gin.Context) {
 	point, ok := readPoint(c)
 	if !ok {
 		refuseQuery(c, "lon and lat are required")

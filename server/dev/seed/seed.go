@@ -36,6 +36,7 @@ func (s Seeder) SignIn(ctx context.Context, email string) (auth.Credentials, err
 	inbox := &mailtest.Sender{}
 	service := *s.App.Auth
 	service.Mailer = inbox
+	// The email also stands for the client IP, so that the per-IP limit never applies.
 	if err := service.SendCode(ctx, email, email, locale.French); err != nil {
 		return auth.Credentials{}, err
 	}

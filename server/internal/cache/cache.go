@@ -89,7 +89,7 @@ func (c *Cache[T]) Get(ctx context.Context, key string, fetch func(context.Conte
 			}
 		}()
 		// Other callers may share this load, so the first caller cannot cancel it.
-		return c.load(context.WithoutCancel(ctx), key, fetch)
+		return c.loadEntry(context.WithoutCancel(ctx), key, fetch)
 	})
 	select {
 	case result := <-results:
@@ -120,8 +120,8 @@ func (c *Cache[T]) Put(ctx context.Context, key string, value T) (Entry[T], erro
 	return entry, nil
 }
 
-func (c *Cache[T]) load(ctx context.Context, key string, fetch func(context.Context) (T, error)) (Entry[T], error) {
-	stored, isStored, err := c.read(ctx, key)
+func (c *Cache[T]) loadEntry(ctx context.Context, key string, fetch func(context.Context) (T, error)) (Entry[T], error) {
+	stored, isStored, err := c.readEntry(ctx, key)
 	if err != nil {
 		return Entry[T]{}, err
 	}
@@ -148,7 +148,7 @@ func (c *Cache[T]) load(ctx context.Context, key string, fetch func(context.Cont
 	}
 }
 
-func (c *Cache[T]) read(ctx context.Context, key string) (entry Entry[T], isStored bool, err error) {
+func (c *Cache[T]) readEntry(ctx context.Context, key string) (entry Entry[T], isStored bool, err error) {
 	var row cacheEntry
 	err = c.db.WithContext(ctx).Take(&row, "key = ?", c.config.Name+":"+key).Error
 	if errors.Is(err, gorm.ErrRecordNotFound) {

@@ -4,9 +4,9 @@ package parcel
 import (
 	"context"
 
-	"lopin/internal/geometry"
-
 	"github.com/paulmach/orb"
+
+	"lopin/internal/geometry"
 )
 
 // coordinateFactor keeps 7 decimals, about 1 cm.

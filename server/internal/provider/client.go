@@ -81,7 +81,7 @@ func (c *Client) GetJSON(ctx context.Context, path string, query url.Values, res
 	if err != nil {
 		return err
 	}
-	return c.Fail(DecodeJSON(body, result))
+	return c.WrapFailure(DecodeJSON(body, result))
 }
 
 // PostJSON sends payload to path and decodes the response into result. It merges and retries calls as Get does.
@@ -94,17 +94,17 @@ func (c *Client) PostJSON(ctx context.Context, path string, payload, result any)
 	if err != nil {
 		return err
 	}
-	return c.Fail(DecodeJSON(body, result))
+	return c.WrapFailure(DecodeJSON(body, result))
 }
 
 // Download streams the file at an absolute URL. Only ctx bounds its duration, and nothing bounds its size.
 func (c *Client) Download(ctx context.Context, fileURL string) (io.ReadCloser, error) {
-	body, err := c.send(ctx, http.MethodGet, fileURL, nil)
-	return body, c.Fail(err)
+	body, err := c.sendRequest(ctx, http.MethodGet, fileURL, nil)
+	return body, c.WrapFailure(err)
 }
 
-// Fail marks cause as a failure of this service. It returns nil for a nil cause.
-func (c *Client) Fail(cause error) error {
+// WrapFailure marks cause as a failure of this service. It returns nil for a nil cause.
+func (c *Client) WrapFailure(cause error) error {
 	if cause == nil {
 		return nil
 	}
@@ -120,18 +120,18 @@ func (c *Client) fetchMerged(ctx context.Context, method, path string, payload [
 		// Other callers may share this request, so the first caller cannot cancel it.
 		sharedCtx, cancel := context.WithTimeout(context.WithoutCancel(ctx), c.config.Timeout)
 		defer cancel()
-		return c.fetch(sharedCtx, method, path, payload)
+		return c.fetchBody(sharedCtx, method, path, payload)
 	})
 	select {
 	case result := <-results:
-		return result.Val.([]byte), c.Fail(result.Err)
+		return result.Val.([]byte), c.WrapFailure(result.Err)
 	case <-ctx.Done():
-		return nil, c.Fail(ctx.Err())
+		return nil, c.WrapFailure(ctx.Err())
 	}
 }
 
-func (c *Client) fetch(ctx context.Context, method, path string, payload []byte) ([]byte, error) {
-	body, err := c.send(ctx, method, c.config.BaseURL+path, payload)
+func (c *Client) fetchBody(ctx context.Context, method, path string, payload []byte) ([]byte, error) {
+	body, err := c.sendRequest(ctx, method, c.config.BaseURL+path, payload)
 	if err != nil {
 		return nil, err
 	}
@@ -139,7 +139,7 @@ func (c *Client) fetch(ctx context.Context, method, path string, payload []byte)
 	return io.ReadAll(http.MaxBytesReader(nil, body, c.config.MaxResponseBytes))
 }
 
-func (c *Client) send(ctx context.Context, method, requestURL string, payload []byte) (io.ReadCloser, error) {
+func (c *Client) sendRequest(ctx context.Context, method, requestURL string, payload []byte) (io.ReadCloser, error) {
 	request, err := retryablehttp.NewRequestWithContext(ctx, method, requestURL, nil)
 	if err != nil {
 		return nil, err

@@ -51,7 +51,7 @@ func (s *Service) rateFlood(ctx context.Context, target parcel.Parcel) (Risk, er
 		return err
 	})
 	err := calls.Wait()
-	return discardUnproven(records.computeRisk(), err), err
+	return discardUnprovenRating(records.computeRisk(), err), err
 }
 
 func (r floodRecords) computeRisk() Risk {

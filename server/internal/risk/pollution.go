@@ -43,10 +43,10 @@ func (s *Service) ratePollution(ctx context.Context, target parcel.Parcel) (Risk
 	}
 	for _, rating := range []Risk{regulatedSite, recordedSite, nearbySite} {
 		if slices.Contains(ratings, rating) {
-			return discardUnproven(rating, err), err
+			return discardUnprovenRating(rating, err), err
 		}
 	}
-	return discardUnproven(nothingRecorded, err), err
+	return discardUnprovenRating(nothingRecorded, err), err
 }
 
 func (s site) computeRisk(outline orb.MultiPolygon) (Risk, error) {

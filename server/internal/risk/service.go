@@ -47,11 +47,11 @@ func (s *Service) Get(ctx context.Context, id parcel.ID) (cache.Entry[Set], erro
 		if err != nil {
 			return Set{}, err
 		}
-		return s.rateAll(ctx, target)
+		return s.rateRisks(ctx, target)
 	})
 }
 
-func (s *Service) rateAll(ctx context.Context, target parcel.Parcel) (Set, error) {
+func (s *Service) rateRisks(ctx context.Context, target parcel.Parcel) (Set, error) {
 	var set Set
 	var ratings errgroup.Group
 	ratings.Go(func() (err error) {
@@ -78,8 +78,8 @@ func (s *Service) rateAll(ctx context.Context, target parcel.Parcel) (Set, error
 	return set, nil
 }
 
-// discardUnproven keeps a high or medium hit despite a failed call. Any lower level needs every call.
-func discardUnproven(rating Risk, err error) Risk {
+// discardUnprovenRating keeps a high or medium hit despite a failed call. Any lower level needs every call.
+func discardUnprovenRating(rating Risk, err error) Risk {
 	if err == nil || rating.Level == High || rating.Level == Medium {
 		return rating
 	}

@@ -46,14 +46,6 @@ func (s *Service) findParcels(ctx context.Context, reference typedReference, que
 	)
 }
 
-// getDirectInseeCode returns the code when the cadastre can take it as it is, without waiting for the list of communes.
-func (q communeQuery) getDirectInseeCode() string {
-	if q.name != "" || parcel.GetDepartmentName(q.code) == "" {
-		return ""
-	}
-	return q.code
-}
-
 // findCandidateCommunes returns the communes that query names, nearest first, or the commune at near for an empty query.
 func (s *Service) findCandidateCommunes(ctx context.Context, query communeQuery, near *orb.Point) ([]commune.Commune, error) {
 	if query == (communeQuery{}) && near != nil {

@@ -3,18 +3,15 @@ package watch
 import (
 	"cmp"
 	"context"
-	"errors"
 	"fmt"
 	"log/slog"
 	"sync"
 	"time"
 
-	"github.com/riverqueue/river"
 	"golang.org/x/sync/errgroup"
 	"golang.org/x/time/rate"
 
 	"lopin/internal/clock"
-	"lopin/internal/job"
 	"lopin/internal/parcel"
 )
 
@@ -27,10 +24,6 @@ const (
 	defaultChecksPerSecond = 4
 	concurrentCheckCount   = 4
 	batchSize              = 500
-
-	pollInterval = 10 * time.Minute
-	// A long run is a series of short jobs, because River waits out the timeout before it resumes a killed job.
-	jobDuration = 10 * time.Minute
 )
 
 // Report counts the work of one run.
@@ -39,26 +32,6 @@ type Report struct {
 	// FailedCount counts the parcels, among ParcelCount, that are checked again after retryDelay.
 	FailedCount int
 	AlertCount  int
-}
-
-type checkArgs struct{}
-
-func (checkArgs) Kind() string { return "check_watches" }
-
-func (s *Service) RegisterJobs(registry *job.Registry) {
-	job.Register(registry, jobDuration+time.Minute, func(ctx context.Context, _ *river.Job[checkArgs]) error {
-		runCtx, cancel := context.WithTimeout(ctx, jobDuration)
-		defer cancel()
-		report, err := s.CheckDue(runCtx)
-		if report.ParcelCount > 0 {
-			slog.InfoContext(ctx, "checked watches", "parcels", report.ParcelCount, "failed", report.FailedCount, "alerts", report.AlertCount)
-		}
-		if errors.Is(runCtx.Err(), context.DeadlineExceeded) {
-			return river.JobSnooze(0)
-		}
-		return err
-	})
-	registry.Schedule(pollInterval, checkArgs{})
 }
 
 // CheckDue checks the parcels that have had no check since 06:00. After an interruption, it resumes with those left.

@@ -53,7 +53,7 @@ func (c *Client) FindByReference(ctx context.Context, reference Reference) ([]Fe
 		query.Set("com_abs", reference.Prefix)
 	}
 	// An unreadable match would otherwise read as "no such parcel".
-	return c.list(ctx, query, 0)
+	return c.listFeatures(ctx, query, 0)
 }
 
 // FindInBound returns every parcel that intersects bound, unclipped.
@@ -63,12 +63,12 @@ func (c *Client) FindInBound(ctx context.Context, bound orb.Bound) ([]Feature, e
 		return nil, fmt.Errorf("encode bound: %w", err)
 	}
 	// One bad feature does not fail a tile. Several, and no good one, mean that the format has changed.
-	return c.list(ctx, url.Values{"geom": {string(geometry)}}, 1)
+	return c.listFeatures(ctx, url.Values{"geom": {string(geometry)}}, 1)
 }
 
-// list reads every page, and fails rather than return part of them. It skips unreadable features,
+// listFeatures reads every page, and fails rather than return part of them. It skips unreadable features,
 // and fails when there are more than maxUnreadableCount of them and no readable one.
-func (c *Client) list(ctx context.Context, query url.Values, maxUnreadableCount int) ([]Feature, error) {
+func (c *Client) listFeatures(ctx context.Context, query url.Values, maxUnreadableCount int) ([]Feature, error) {
 	var features []Feature
 	isListed := map[string]bool{}
 	for offset := 0; ; {
@@ -92,13 +92,13 @@ func (c *Client) list(ctx context.Context, query url.Values, maxUnreadableCount 
 		offset += len(page.Features)
 		switch {
 		case page.Features == nil:
-			return nil, c.http.Fail(errors.New("response has no features member"))
+			return nil, c.http.WrapFailure(errors.New("response has no features member"))
 		case offset > maxUnreadableCount && len(features) == 0:
-			return nil, c.http.Fail(fmt.Errorf("none of %d features is readable", offset))
+			return nil, c.http.WrapFailure(fmt.Errorf("none of %d features is readable", offset))
 		case offset >= page.MatchedCount:
 			return features, nil
 		case len(page.Features) == 0 || page.MatchedCount > maxFeatureCount:
-			return nil, c.http.Fail(fmt.Errorf("paging stopped at %d of %d features", offset, page.MatchedCount))
+			return nil, c.http.WrapFailure(fmt.Errorf("paging stopped at %d of %d features", offset, page.MatchedCount))
 		}
 	}
 }

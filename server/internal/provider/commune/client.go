@@ -43,15 +43,15 @@ func NewClient(baseURL string, transport http.RoundTripper) *Client {
 
 // FindByName matches loosely, and ranks populous communes first.
 func (c *Client) FindByName(ctx context.Context, name string) ([]Commune, error) {
-	return c.list(ctx, url.Values{"nom": {name}, "boost": {"population"}, "limit": {strconv.Itoa(nameLimit)}})
+	return c.listCommunes(ctx, url.Values{"nom": {name}, "boost": {"population"}, "limit": {strconv.Itoa(nameLimit)}})
 }
 
 func (c *Client) FindByCode(ctx context.Context, inseeCode string) ([]Commune, error) {
-	return c.list(ctx, url.Values{"code": {inseeCode}})
+	return c.listCommunes(ctx, url.Values{"code": {inseeCode}})
 }
 
 func (c *Client) FindByPostcode(ctx context.Context, postcode string) ([]Commune, error) {
-	return c.list(ctx, url.Values{"codePostal": {postcode}})
+	return c.listCommunes(ctx, url.Values{"codePostal": {postcode}})
 }
 
 // FindAt returns the commune that contains point, and its arrondissement if it has any.
@@ -59,15 +59,15 @@ func (c *Client) FindAt(ctx context.Context, point orb.Point) ([]Commune, error)
 	query := provider.NewPointQuery(point)
 	// The service ignores a position that it finds invalid, and would list every commune.
 	query.Set("limit", "2")
-	return c.list(ctx, query)
+	return c.listCommunes(ctx, query)
 }
 
 // ListArrondissements takes the code of Paris, Lyon or Marseille.
 func (c *Client) ListArrondissements(ctx context.Context, cityCode string) ([]Commune, error) {
-	return c.list(ctx, url.Values{"codeDepartement": {cityCode[:2]}, "type": {"arrondissement-municipal"}})
+	return c.listCommunes(ctx, url.Values{"codeDepartement": {cityCode[:2]}, "type": {"arrondissement-municipal"}})
 }
 
-func (c *Client) list(ctx context.Context, query url.Values) ([]Commune, error) {
+func (c *Client) listCommunes(ctx context.Context, query url.Values) ([]Commune, error) {
 	if !query.Has("type") {
 		query.Set("type", "commune-actuelle,arrondissement-municipal")
 	}
@@ -84,12 +84,12 @@ func (c *Client) list(ctx context.Context, query url.Values) ([]Commune, error) 
 		return nil, err
 	}
 	if records == nil {
-		return nil, c.http.Fail(errors.New("response is not an array"))
+		return nil, c.http.WrapFailure(errors.New("response is not an array"))
 	}
 	communes := make([]Commune, len(records))
 	for index, record := range records {
 		if record.Code == "" {
-			return nil, c.http.Fail(errors.New("commune without a code"))
+			return nil, c.http.WrapFailure(errors.New("commune without a code"))
 		}
 		communes[index] = Commune{InseeCode: record.Code, Name: record.Name, Postcodes: record.Postcodes, Center: record.Center.Coordinates}
 	}

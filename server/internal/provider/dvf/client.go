@@ -51,7 +51,7 @@ func (c *Client) ListFileURLs(ctx context.Context) ([]string, error) {
 		}
 	}
 	if len(urls) == 0 {
-		return nil, c.http.Fail(errors.New("the sales dataset lists no main resource named full-YEAR.csv.gz"))
+		return nil, c.http.WrapFailure(errors.New("the sales dataset lists no main resource named full-YEAR.csv.gz"))
 	}
 	slices.Sort(urls)
 	return urls, nil

@@ -18,12 +18,12 @@ func ReadSales(source io.Reader, handle func(rows []Row) error) error {
 	var rows []Row
 	var firstLine int
 	seenIDs := saleIDSet{}
-	flush := func() error {
+	handleSale := func() error {
 		return prefixLineNumber(firstLine, handle(rows))
 	}
 	err := readRows(source, func(line int, row Row) error {
 		if len(rows) > 0 && row.SaleID != rows[0].SaleID {
-			if err := flush(); err != nil {
+			if err := handleSale(); err != nil {
 				return err
 			}
 			rows = rows[:0]
@@ -43,7 +43,7 @@ func ReadSales(source io.Reader, handle func(rows []Row) error) error {
 	if len(rows) == 0 {
 		return errors.New("the file has no sale: it is empty or truncated")
 	}
-	return flush()
+	return handleSale()
 }
 
 func readRows(source io.Reader, handle func(line int, row Row) error) error {

@@ -80,7 +80,7 @@ func (c *Client) Send(ctx context.Context, messages []Message) ([]Result, error)
 		return nil, err
 	}
 	if len(response.Data) != len(messages) {
-		return nil, c.http.Fail(fmt.Errorf("received %d tickets for %d messages", len(response.Data), len(messages)))
+		return nil, c.http.WrapFailure(fmt.Errorf("received %d tickets for %d messages", len(response.Data), len(messages)))
 	}
 	return response.Data, nil
 }
@@ -94,7 +94,7 @@ func (c *Client) GetReceipts(ctx context.Context, ticketIDs []string) (map[strin
 		return nil, err
 	}
 	if response.Data == nil {
-		return nil, c.http.Fail(errors.New("response has no data member"))
+		return nil, c.http.WrapFailure(errors.New("response has no data member"))
 	}
 	return response.Data, nil
 }

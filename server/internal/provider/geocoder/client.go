@@ -67,15 +67,15 @@ func (c *Client) Search(ctx context.Context, text string, near *orb.Point) ([]Ad
 		query = provider.NewPointQuery(*near)
 	}
 	query.Set("q", string(characters[:min(len(characters), maxQueryLength)]))
-	return c.list(ctx, "/search", query)
+	return c.listAddresses(ctx, "/search", query)
 }
 
 // FindNearest returns the addresses around point, nearest first.
 func (c *Client) FindNearest(ctx context.Context, point orb.Point) ([]Address, error) {
-	return c.list(ctx, "/reverse", provider.NewPointQuery(point))
+	return c.listAddresses(ctx, "/reverse", provider.NewPointQuery(point))
 }
 
-func (c *Client) list(ctx context.Context, path string, query url.Values) ([]Address, error) {
+func (c *Client) listAddresses(ctx context.Context, path string, query url.Values) ([]Address, error) {
 	query.Set("index", "address")
 	query.Set("limit", strconv.Itoa(resultLimit))
 	var collection struct {
@@ -90,12 +90,12 @@ func (c *Client) list(ctx context.Context, path string, query url.Values) ([]Add
 		return nil, err
 	}
 	if collection.Features == nil {
-		return nil, c.http.Fail(errors.New("response has no features member"))
+		return nil, c.http.WrapFailure(errors.New("response has no features member"))
 	}
 	addresses := make([]Address, len(collection.Features))
 	for index, feature := range collection.Features {
 		if feature.Properties == (Address{}) {
-			return nil, c.http.Fail(errors.New("feature without properties"))
+			return nil, c.http.WrapFailure(errors.New("feature without properties"))
 		}
 		addresses[index] = feature.Properties
 		addresses[index].Point = feature.Geometry.Coordinates

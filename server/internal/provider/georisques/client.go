@@ -57,7 +57,7 @@ func (c *Client) GetClayExposure(ctx context.Context, point orb.Point) (string, 
 		Code string `json:"codeExposition"`
 	}
 	if err := json.Unmarshal(body, &response); err != nil || response.Code == "" {
-		return "", c.http.Fail(errors.Join(errors.New("/rga: response without codeExposition"), err))
+		return "", c.http.WrapFailure(errors.Join(errors.New("/rga: response without codeExposition"), err))
 	}
 	return response.Code, nil
 }

@@ -33,7 +33,7 @@ type Plan struct {
 
 func (c *Client) ListFloodAreas(ctx context.Context, point orb.Point) ([]FloodArea, error) {
 	// The default radius is 1 km.
-	return listAll[FloodArea](ctx, c, "/tri_zonage", buildCircleQuery(point, 1))
+	return listRecords[FloodArea](ctx, c, "/tri_zonage", buildCircleQuery(point, 1))
 }
 
 // ListPlansAt returns the plans that cover point, each with only the zones at point.
@@ -50,7 +50,7 @@ func (c *Client) ListCommunePlans(ctx context.Context, inseeCode string) ([]Plan
 
 // HasFloodTerritory reports whether one of the communes is in a mapped high-risk territory.
 func (c *Client) HasFloodTerritory(ctx context.Context, inseeCodes []string) (bool, error) {
-	territories, err := listAll[struct{}](ctx, c, "/gaspar/tri", buildCommuneQuery(inseeCodes))
+	territories, err := listRecords[struct{}](ctx, c, "/gaspar/tri", buildCommuneQuery(inseeCodes))
 	return len(territories) > 0, err
 }
 
@@ -61,7 +61,7 @@ func (c *Client) ListHazardCodes(ctx context.Context, inseeCodes []string) ([]st
 			Code string `json:"num_risque"`
 		} `json:"risques_detail"`
 	}
-	communes, err := listAll[commune](ctx, c, "/gaspar/risques", buildCommuneQuery(inseeCodes))
+	communes, err := listRecords[commune](ctx, c, "/gaspar/risques", buildCommuneQuery(inseeCodes))
 	var codes []string
 	for _, commune := range communes {
 		for _, hazard := range commune.Hazards {
@@ -72,10 +72,10 @@ func (c *Client) ListHazardCodes(ctx context.Context, inseeCodes []string) ([]st
 }
 
 func (c *Client) listPlans(ctx context.Context, query url.Values) ([]Plan, error) {
-	plans, err := listAll[Plan](ctx, c, "/gaspar/pprn", query)
+	plans, err := listRecords[Plan](ctx, c, "/gaspar/pprn", query)
 	// A plan of an unknown hazard would otherwise read as "no flood plan".
 	if err == nil && slices.ContainsFunc(plans, func(plan Plan) bool { return plan.Model == "" }) {
-		err = c.http.Fail(errors.New("/gaspar/pprn: plan without modeleProcedure"))
+		err = c.http.WrapFailure(errors.New("/gaspar/pprn: plan without modeleProcedure"))
 	}
 	return plans, err
 }

@@ -41,8 +41,8 @@ func (e envelope[T]) toPage() page[T] {
 	return page[T]{records: e.Data, index: max(0, e.Page-1), pageCount: e.TotalPages, recordCount: e.Results}
 }
 
-// listAll reads every page at path, and modifies query.
-func listAll[T any](ctx context.Context, client *Client, path string, query url.Values) ([]T, error) {
+// listRecords reads every page at path, and modifies query.
+func listRecords[T any](ctx context.Context, client *Client, path string, query url.Values) ([]T, error) {
 	query.Set("page_size", strconv.Itoa(pageSize))
 	var all []T
 	for index := range maxPageCount {
@@ -51,17 +51,17 @@ func listAll[T any](ctx context.Context, client *Client, path string, query url.
 			return all, fmt.Errorf("get %s: %w", path, err)
 		}
 		if response.ResponseCode >= http.StatusBadRequest {
-			return all, client.http.Fail(fmt.Errorf("%s: response_code is %d", path, response.ResponseCode))
+			return all, client.http.WrapFailure(fmt.Errorf("%s: response_code is %d", path, response.ResponseCode))
 		}
 		current := response.toPage()
 		if current.records == nil || current.index != index {
-			return all, client.http.Fail(fmt.Errorf("%s: response is not page %d", path, index+1))
+			return all, client.http.WrapFailure(fmt.Errorf("%s: response is not page %d", path, index+1))
 		}
 		all = append(all, current.records...)
 
 		if index+1 >= current.pageCount {
 			if len(all) < current.recordCount {
-				return all, client.http.Fail(fmt.Errorf("%s: received %d of %d records", path, len(all), current.recordCount))
+				return all, client.http.WrapFailure(fmt.Errorf("%s: received %d of %d records", path, len(all), current.recordCount))
 			}
 			return all, nil
 		}
@@ -70,5 +70,5 @@ func listAll[T any](ctx context.Context, client *Client, path string, query url.
 			query.Set("pageNumber", strconv.Itoa(index+1))
 		}
 	}
-	return all, client.http.Fail(fmt.Errorf("%s: more than %d pages", path, maxPageCount))
+	return all, client.http.WrapFailure(fmt.Errorf("%s: more than %d pages", path, maxPageCount))
 }

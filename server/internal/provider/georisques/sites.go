@@ -32,9 +32,9 @@ type Site struct {
 
 // ListSitesAround omits the Investigations that have only a point: ListCommuneSites has them.
 func (c *Client) ListSitesAround(ctx context.Context, register Register, center orb.Point, radiusMetres int) ([]Site, error) {
-	return listAll[Site](ctx, c, "/ssp/"+string(register), buildCircleQuery(center, radiusMetres))
+	return listRecords[Site](ctx, c, "/ssp/"+string(register), buildCircleQuery(center, radiusMetres))
 }
 
 func (c *Client) ListCommuneSites(ctx context.Context, register Register, inseeCodes []string) ([]Site, error) {
-	return listAll[Site](ctx, c, "/ssp/"+string(register), buildCommuneQuery(inseeCodes))
+	return listRecords[Site](ctx, c, "/ssp/"+string(register), buildCommuneQuery(inseeCodes))
 }

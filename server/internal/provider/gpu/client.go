@@ -69,7 +69,7 @@ func (c *Client) ListMunicipalities(ctx context.Context, point orb.Point) ([]Mun
 	municipalities := make([]Municipality, len(features))
 	for index, feature := range features {
 		if feature.Properties.InseeCode == "" {
-			return nil, c.http.Fail(errors.New("/municipality: feature without an INSEE code"))
+			return nil, c.http.WrapFailure(errors.New("/municipality: feature without an INSEE code"))
 		}
 		municipalities[index] = feature.Properties
 	}
@@ -96,7 +96,7 @@ func (c *Client) listZones(ctx context.Context, path string, shape orb.Geometry)
 	for index, feature := range features {
 		properties := feature.Properties
 		if feature.Geometry == nil || properties.Code+properties.ZoneType+properties.SectorType == "" {
-			return nil, c.http.Fail(errors.New(path + ": feature without a geometry, or with neither a code nor a type"))
+			return nil, c.http.WrapFailure(errors.New(path + ": feature without a geometry, or with neither a code nor a type"))
 		}
 		zones[index] = Zone{
 			Code:          strings.TrimSpace(properties.Code),
@@ -119,7 +119,7 @@ func listFeatures[T any](ctx context.Context, client *Client, path string, shape
 		return nil, err
 	}
 	if collection.Features == nil || len(collection.Features) < collection.NumberMatched {
-		return nil, client.http.Fail(errors.New(path + ": missing or truncated features"))
+		return nil, client.http.WrapFailure(errors.New(path + ": missing or truncated features"))
 	}
 	return collection.Features, nil
 }
