@@ -21,7 +21,6 @@ import (
 )
 
 func startMapUser(t *testing.T) *apptest.Client {
-	t.Parallel()
 	return apptest.Start(t).CreateUser("map@lopin.example")
 }
 
@@ -30,23 +29,35 @@ func getBordeauxTilePath() string {
 	return fmt.Sprintf("/tiles/parcels/%d/%d/%d", position.Z, position.X, position.Y)
 }
 
-func TestLookupAndSearchReturnTheParcelOfItsID(t *testing.T) {
+func TestLookupByReferenceReturnsTheParcelOfItsID(t *testing.T) {
+	t.Parallel()
 	client := startMapUser(t)
 	expected := apptest.Decode[api.Parcel](client.Get("/parcels/33063000AB0123"))
 	require.Equal(t, "Gironde", expected.DepartmentName)
 
 	lookup := apptest.Decode[api.FindParcels200JSONResponse](client.Get("/parcels?insee=33063&section=ab&number=123"))
+
 	assert.Equal(t, []api.Parcel{expected}, lookup.Parcels)
+}
+
+func TestSearchForAReferenceReturnsTheParcelOfItsID(t *testing.T) {
+	t.Parallel()
+	client := startMapUser(t)
+	expected := apptest.Decode[api.Parcel](client.Get("/parcels/33063000AB0123"))
+
 	search := apptest.Decode[api.SearchLocations200JSONResponse](client.Get("/search?q=" + url.QueryEscape("Bordeaux section AB n° 123")))
+
 	require.Len(t, search.Results, 1)
 	assert.Equal(t, &expected, search.Results[0].Parcel)
 }
 
 func TestParcelHasItsNearestAddress(t *testing.T) {
+	t.Parallel()
 	assert.JSONEq(t, `{"nearestAddress":"12 rue des Tilleuls"}`, string(startMapUser(t).Get("/parcels/33063000AB0123/address").Body))
 }
 
 func TestAddressOnTheRoadOffersTheNearestParcels(t *testing.T) {
+	t.Parallel()
 	client := startMapUser(t)
 	search := apptest.Decode[api.SearchLocations200JSONResponse](client.Get("/search?q=14+rue+des+Tilleuls+Bordeaux"))
 	require.NotEmpty(t, search.Results)
@@ -58,6 +69,7 @@ func TestAddressOnTheRoadOffersTheNearestParcels(t *testing.T) {
 }
 
 func TestFormerCorsicanCodeIsExplained(t *testing.T) {
+	t.Parallel()
 	client := startMapUser(t)
 	for _, path := range []string{"/search?q=20004", "/communes?q=20004", "/parcels?insee=20004&section=A&number=1162"} {
 		refusal := client.Get(path).RequireRefusal(http.StatusBadRequest, "corsican_insee_code")
@@ -66,6 +78,7 @@ func TestFormerCorsicanCodeIsExplained(t *testing.T) {
 }
 
 func TestEmptySearchGivesEmptyLists(t *testing.T) {
+	t.Parallel()
 	client := startMapUser(t)
 	assert.JSONEq(t, `{"results":[],"isPartial":false}`, string(client.Get("/search?q=").Body))
 	assert.JSONEq(t, `{"communes":[]}`, string(client.Get("/communes?q=").Body))
@@ -83,6 +96,7 @@ func TestSearchIsPartialOnlyWhileAProviderIsDown(t *testing.T) {
 }
 
 func TestTileIsTheSameWithAndWithoutCompression(t *testing.T) {
+	t.Parallel()
 	client := startMapUser(t)
 	// The HTTP client asks for gzip, and decompresses, unless Accept-Encoding is set.
 	compressed := apptest.Decode[api.ParcelTile](client.Get(getBordeauxTilePath()))
@@ -93,6 +107,7 @@ func TestTileIsTheSameWithAndWithoutCompression(t *testing.T) {
 }
 
 func TestTileIsNotSentAgainForItsETag(t *testing.T) {
+	t.Parallel()
 	client := startMapUser(t)
 	client.Header.Set("If-None-Match", client.Get(getBordeauxTilePath()).Header.Get("ETag"))
 	response := client.Get(getBordeauxTilePath())

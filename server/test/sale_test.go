@@ -16,7 +16,6 @@ import (
 const salesPath = "/parcels/33063000AB0123/sales"
 
 func startWithSales(t *testing.T) *apptest.Client {
-	t.Parallel()
 	server := apptest.Start(t)
 	_, err := server.Sales.ImportLatest(t.Context(), sale.ImportOptions{})
 	require.NoError(t, err)
@@ -41,6 +40,7 @@ func TestScheduledJobImportsTheSales(t *testing.T) {
 }
 
 func TestSalesPageStartsWithTheSaleOfTheParcel(t *testing.T) {
+	t.Parallel()
 	page := apptest.Decode[api.SalesPage](startWithSales(t).Get(salesPath))
 
 	require.Len(t, page.Sales, 50)
@@ -49,6 +49,7 @@ func TestSalesPageStartsWithTheSaleOfTheParcel(t *testing.T) {
 }
 
 func TestSalesPageStatesItsPeriod(t *testing.T) {
+	t.Parallel()
 	page := apptest.Decode[api.SalesPage](startWithSales(t).Get(salesPath))
 
 	assert.Equal(t, api.SalesPageCoverageCovered, page.Coverage)
@@ -57,6 +58,7 @@ func TestSalesPageStatesItsPeriod(t *testing.T) {
 }
 
 func TestSalesArePagedWithinOneType(t *testing.T) {
+	t.Parallel()
 	user := startWithSales(t)
 
 	first := apptest.Decode[api.SalesPage](user.Get(salesPath + "?type=Terrain&limit=4"))
@@ -67,6 +69,7 @@ func TestSalesArePagedWithinOneType(t *testing.T) {
 }
 
 func TestMissingSalePriceIsAbsentAndNeverZero(t *testing.T) {
+	t.Parallel()
 	page := apptest.Decode[api.SalesPage](startWithSales(t).Get(salesPath + "?limit=100"))
 
 	var prices []*int64
@@ -78,6 +81,7 @@ func TestMissingSalePriceIsAbsentAndNeverZero(t *testing.T) {
 }
 
 func TestSalesInAlsaceAreNotCovered(t *testing.T) {
+	t.Parallel()
 	response := startWithSales(t).Get("/parcels/67482000640001/sales")
 
 	assert.JSONEq(t, `{"coverage": "not_covered", "totalCount": 0, "sales": [], "statistics": []}`, string(response.Body))

@@ -18,7 +18,6 @@ var watchBody = api.CreateWatchJSONBody{ParcelID: watchedParcelID}
 
 // startWithRezonedWatch returns a subscriber whose parcel went from zone A to AUc after the watch was created.
 func startWithRezonedWatch(t *testing.T) (*apptest.Server, *apptest.Client) {
-	t.Parallel()
 	server := apptest.Start(t)
 	user := server.CreateUser(accountEmail)
 	require.NoError(t, server.Seeder.Subscribe(t.Context(), user.UserID))
@@ -47,12 +46,14 @@ func TestWatchIsRefusedWithoutASubscription(t *testing.T) {
 }
 
 func TestWatchOfAnUnknownParcelIsRefused(t *testing.T) {
+	t.Parallel()
 	_, user := startWithRezonedWatch(t)
 
 	assert.Equal(t, http.StatusNotFound, user.Post("/watches", api.CreateWatchJSONBody{ParcelID: "012900000Z9999"}).Status)
 }
 
 func TestWatchTurnsInactiveWhenTheSubscriptionLapses(t *testing.T) {
+	t.Parallel()
 	server, user := startWithRezonedWatch(t)
 	require.True(t, listWatches(user)[0].Active)
 
@@ -61,7 +62,8 @@ func TestWatchTurnsInactiveWhenTheSubscriptionLapses(t *testing.T) {
 	assert.False(t, listWatches(user)[0].Active)
 }
 
-func TestDeletedWatchLeavesTheList(t *testing.T) {
+func TestDeletedWatchIsNotListed(t *testing.T) {
+	t.Parallel()
 	_, user := startWithRezonedWatch(t)
 
 	require.Equal(t, http.StatusNoContent, user.Send(http.MethodDelete, "/watches/"+listWatches(user)[0].ID.String(), nil).Status)
@@ -70,6 +72,7 @@ func TestDeletedWatchLeavesTheList(t *testing.T) {
 }
 
 func TestZoningChangeReachesThePhone(t *testing.T) {
+	t.Parallel()
 	const token = "ExponentPushToken[watcher]"
 	server, user := startWithRezonedWatch(t)
 	require.Equal(t, http.StatusNoContent, user.Send(http.MethodPut, "/me/push-token", map[string]string{"token": token}).Status)
@@ -84,6 +87,7 @@ func TestZoningChangeReachesThePhone(t *testing.T) {
 }
 
 func TestAlertSummaryFollowsTheLanguageOfTheReader(t *testing.T) {
+	t.Parallel()
 	server, user := startWithRezonedWatch(t)
 	checkWatches(t, server)
 
@@ -93,6 +97,7 @@ func TestAlertSummaryFollowsTheLanguageOfTheReader(t *testing.T) {
 }
 
 func TestSheetShowsTheZoneThatAnAlertAnnounces(t *testing.T) {
+	t.Parallel()
 	server, user := startWithRezonedWatch(t)
 	require.Equal(t, "A", getZoning(user, watchedParcelID).Zones[0].Code)
 
@@ -102,6 +107,7 @@ func TestSheetShowsTheZoneThatAnAlertAnnounces(t *testing.T) {
 }
 
 func TestProviderFailureCreatesNoAlert(t *testing.T) {
+	t.Parallel()
 	server, user := startWithRezonedWatch(t)
 	require.NoError(t, server.StandIns.SetFailure("zoning", standin.Garbage))
 
@@ -110,7 +116,8 @@ func TestProviderFailureCreatesNoAlert(t *testing.T) {
 	assert.Empty(t, listAlerts(user).Alerts)
 }
 
-func TestReadAlertLeavesTheUnreadCount(t *testing.T) {
+func TestReadAlertIsNotCountedAsUnread(t *testing.T) {
+	t.Parallel()
 	server, user := startWithRezonedWatch(t)
 	checkWatches(t, server)
 	page := listAlerts(user)

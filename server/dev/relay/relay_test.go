@@ -21,7 +21,8 @@ func startReportServer(t *testing.T) (url string, reports chan mail.Report) {
 	reports = make(chan mail.Report, 1)
 	server := httptest.NewServer(http.HandlerFunc(func(writer http.ResponseWriter, request *http.Request) {
 		assert.Equal(t, "Bearer "+reportSecret, request.Header.Get("Authorization"))
-		report, _ := mail.ParseReport(request.Header.Get("X-Envelope-Recipient"), request.Body)
+		report, isReport := mail.ParseReport(request.Header.Get("X-Envelope-Recipient"), request.Body)
+		assert.True(t, isReport)
 		reports <- report
 		writer.WriteHeader(http.StatusNoContent)
 	}))

@@ -23,7 +23,6 @@ var config = cache.Config[string]{
 }
 
 func newCacheWithEntry(t *testing.T) (*cache.Cache[string], *clocktest.Clock) {
-	t.Parallel()
 	clock := clocktest.New()
 	entries := cache.New(cachetest.NewDB(t), clock, config)
 	_, err := entries.Put(t.Context(), "key", "stored")
@@ -49,12 +48,14 @@ func TestFreshEntryIsSharedBetweenInstances(t *testing.T) {
 }
 
 func TestExpiredEntryIsFetchedAgain(t *testing.T) {
+	t.Parallel()
 	entries, clock := newCacheWithEntry(t)
 	clock.Advance(time.Hour)
 	assert.Equal(t, "fetched", getEntry(t, entries, "key", stubFetch("fetched", nil)).Value)
 }
 
 func TestExpiredEntryIsServedWithItsDateWhenTheProviderIsDown(t *testing.T) {
+	t.Parallel()
 	entries, clock := newCacheWithEntry(t)
 	storedAt := clock.Now()
 	clock.Advance(time.Hour)
@@ -67,6 +68,7 @@ func TestExpiredEntryIsServedWithItsDateWhenTheProviderIsDown(t *testing.T) {
 }
 
 func TestExpiredEntryDoesNotHideNotFound(t *testing.T) {
+	t.Parallel()
 	entries, clock := newCacheWithEntry(t)
 	clock.Advance(time.Hour)
 	_, err := entries.Get(t.Context(), "key", stubFetch("", apperror.ErrNotFound))
@@ -74,12 +76,14 @@ func TestExpiredEntryDoesNotHideNotFound(t *testing.T) {
 }
 
 func TestPartialAnswerIsReturnedButNotStored(t *testing.T) {
+	t.Parallel()
 	entries, _ := newCacheWithEntry(t)
 	assert.Equal(t, "partial", getEntry(t, entries, "other", stubFetch("partial", nil)).Value)
 	assert.Equal(t, "complete", getEntry(t, entries, "other", stubFetch("complete", nil)).Value)
 }
 
 func TestCancelledCallerDoesNotWaitForItsFetch(t *testing.T) {
+	t.Parallel()
 	entries, _ := newCacheWithEntry(t)
 	ctx, cancel := context.WithCancel(t.Context())
 
@@ -93,6 +97,7 @@ func TestCancelledCallerDoesNotWaitForItsFetch(t *testing.T) {
 }
 
 func TestPanicInFetchBecomesAnError(t *testing.T) {
+	t.Parallel()
 	entries, _ := newCacheWithEntry(t)
 	_, err := entries.Get(t.Context(), "other", func(context.Context) (string, error) { panic("invalid geometry") })
 	assert.ErrorContains(t, err, "invalid geometry")

@@ -20,11 +20,6 @@ const (
 	pastTTL   = 31 * 24 * time.Hour
 )
 
-func newFixture(t *testing.T) *parceltest.Fixture {
-	t.Parallel()
-	return parceltest.New(t)
-}
-
 func getIDs(entries []cache.Entry[parcel.Parcel]) []parcel.ID {
 	var ids []parcel.ID
 	for _, entry := range entries {
@@ -34,7 +29,8 @@ func getIDs(entries []cache.Entry[parcel.Parcel]) []parcel.ID {
 }
 
 func TestParcelMatchesItsCadastreRecord(t *testing.T) {
-	fixture := newFixture(t)
+	t.Parallel()
+	fixture := parceltest.New(t)
 	for _, id := range []parcel.ID{centralID, "69384000AV0059", "2A0040000A1162", "49228073AL0104", town.MultiPolygonID, town.ParcelWithoutAreaID} {
 		expected, err := town.New().Get(t.Context(), id)
 		require.NoError(t, err)
@@ -45,7 +41,8 @@ func TestParcelMatchesItsCadastreRecord(t *testing.T) {
 }
 
 func TestUnknownOrMalformedIDIsNotFound(t *testing.T) {
-	fixture := newFixture(t)
+	t.Parallel()
+	fixture := parceltest.New(t)
 	for _, id := range []parcel.ID{"33063000ZZ9999", "2A004000A11196", "69123000AV0059", "330"} {
 		_, err := fixture.Parcels.Get(t.Context(), id)
 		assert.ErrorIs(t, err, parcel.ErrNotFound, id)
@@ -53,13 +50,15 @@ func TestUnknownOrMalformedIDIsNotFound(t *testing.T) {
 }
 
 func TestMergedCommuneGivesOneParcelForEachPrefix(t *testing.T) {
-	entries, err := newFixture(t).Parcels.Find(t.Context(), parcel.Reference{InseeCode: "49228", Section: "AL", Number: "0104"})
+	t.Parallel()
+	entries, err := parceltest.New(t).Parcels.Find(t.Context(), parcel.Reference{InseeCode: "49228", Section: "AL", Number: "0104"})
 	require.NoError(t, err)
 	assert.Equal(t, []parcel.ID{"49228000AL0104", "49228073AL0104"}, getIDs(entries))
 }
 
 func TestIDsThatLookLikeNumbersSurviveTheCache(t *testing.T) {
-	fixture := newFixture(t)
+	t.Parallel()
+	fixture := parceltest.New(t)
 	for _, id := range []parcel.ID{"614600000E0012", "67482000640001"} {
 		fixture.Cadastre = providertest.ServeBody(t, `{"numberMatched":1,"features":[{"properties":{"idu":"`+string(id)+`"},
 			"geometry":{"type":"Polygon","coordinates":[[[0,48],[1,48],[0,49],[0,48]]]}}]}`)
@@ -74,7 +73,8 @@ func TestIDsThatLookLikeNumbersSurviveTheCache(t *testing.T) {
 }
 
 func TestExpiredParcelIsServedWithItsDateWhileTheCadastreIsDown(t *testing.T) {
-	fixture := newFixture(t)
+	t.Parallel()
+	fixture := parceltest.New(t)
 	fetchedAt := fixture.Clock.Now()
 	_, err := fixture.Parcels.Get(t.Context(), centralID)
 	require.NoError(t, err)
@@ -89,32 +89,48 @@ func TestExpiredParcelIsServedWithItsDateWhileTheCadastreIsDown(t *testing.T) {
 }
 
 func TestCadastreFailureIsNotReportedAsNotFound(t *testing.T) {
-	fixture := newFixture(t)
+	t.Parallel()
+	fixture := parceltest.New(t)
 	fixture.Cadastre.IsDown.Store(true)
 	_, err := fixture.Parcels.Get(t.Context(), centralID)
 	assert.ErrorIs(t, err, provider.ErrUnavailable)
 }
 
-func TestNearestAddressIsChosenAndFormatted(t *testing.T) {
-	for name, testCase := range map[string]struct{ properties, expected string }{
-		"street":        {`"name":"3 bis Allée Colette","housenumber":"3 bis","street":"Allée Colette","citycode":"33063"`, "3 bis allée Colette"},
-		"hamlet":        {`"name":"3 Le Bourg","housenumber":"3","street":"Le Bourg","citycode":"33063"`, "3 Le Bourg"},
-		"too far":       {`"name":"Rue Colette","citycode":"33063","distance":600`, ""},
-		"other commune": {`"name":"Rue Colette","citycode":"33522"`, ""},
-	} {
-		t.Run(name, func(t *testing.T) {
-			fixture := newFixture(t)
-			fixture.Geocoder = providertest.ServeBody(t, `{"features":[{"properties":{`+testCase.properties+`}}]}`)
-			fixture.Restart()
-			address, err := fixture.Parcels.GetNearestAddress(t.Context(), centralID)
-			require.NoError(t, err)
-			assert.Equal(t, testCase.expected, address)
-		})
-	}
+// getNearestAddress has the geocoder find one address, with these JSON properties.
+func getNearestAddress(t *testing.T, properties string) string {
+	t.Helper()
+	fixture := parceltest.New(t)
+	fixture.Geocoder = providertest.ServeBody(t, `{"features":[{"properties":{`+properties+`}}]}`)
+	fixture.Restart()
+	address, err := fixture.Parcels.GetNearestAddress(t.Context(), centralID)
+	require.NoError(t, err)
+	return address
+}
+
+func TestNearestAddressHasItsStreetTypeInLowerCase(t *testing.T) {
+	t.Parallel()
+	address := getNearestAddress(t, `"name":"3 bis Allée Colette","housenumber":"3 bis","street":"Allée Colette","citycode":"33063"`)
+	assert.Equal(t, "3 bis allée Colette", address)
+}
+
+func TestNearestAddressKeepsTheCapitalsOfAHamlet(t *testing.T) {
+	t.Parallel()
+	assert.Equal(t, "3 Le Bourg", getNearestAddress(t, `"name":"3 Le Bourg","housenumber":"3","street":"Le Bourg","citycode":"33063"`))
+}
+
+func TestDistantAddressIsIgnored(t *testing.T) {
+	t.Parallel()
+	assert.Empty(t, getNearestAddress(t, `"name":"Rue Colette","citycode":"33063","distance":600`))
+}
+
+func TestAddressOfAnotherCommuneIsIgnored(t *testing.T) {
+	t.Parallel()
+	assert.Empty(t, getNearestAddress(t, `"name":"Rue Colette","citycode":"33522"`))
 }
 
 func TestGeocoderFailureIsNotCachedAsNoAddress(t *testing.T) {
-	fixture := newFixture(t)
+	t.Parallel()
+	fixture := parceltest.New(t)
 	fixture.Geocoder.IsDown.Store(true)
 	_, err := fixture.Parcels.GetNearestAddress(t.Context(), centralID)
 	require.ErrorIs(t, err, provider.ErrUnavailable)

@@ -35,8 +35,9 @@ func decodeTile(t testing.TB, tile parcel.Tile) []*geojson.Feature {
 }
 
 func TestTileHoldsEveryParcelCenteredInItUnclipped(t *testing.T) {
+	t.Parallel()
 	geometries := map[any]orb.Geometry{}
-	for _, feature := range decodeTile(t, getTile(t, newFixture(t), centralPoint)) {
+	for _, feature := range decodeTile(t, getTile(t, parceltest.New(t), centralPoint)) {
 		geometries[feature.ID] = feature.Geometry
 	}
 	require.Contains(t, geometries, string(centralID))
@@ -48,7 +49,8 @@ func TestTileHoldsEveryParcelCenteredInItUnclipped(t *testing.T) {
 }
 
 func TestTileIsFetchedOnceAcrossRestarts(t *testing.T) {
-	fixture := newFixture(t)
+	t.Parallel()
+	fixture := parceltest.New(t)
 	first := getTile(t, fixture, centralPoint)
 	fixture.Restart()
 	assert.Equal(t, first, getTile(t, fixture, centralPoint))
@@ -56,7 +58,8 @@ func TestTileIsFetchedOnceAcrossRestarts(t *testing.T) {
 }
 
 func TestParcelOfAServedTileNeedsNoProviderCall(t *testing.T) {
-	fixture := newFixture(t)
+	t.Parallel()
+	fixture := parceltest.New(t)
 	getTile(t, fixture, centralPoint)
 	fixture.Restart()
 	getTile(t, fixture, centralPoint)
@@ -68,7 +71,8 @@ func TestParcelOfAServedTileNeedsNoProviderCall(t *testing.T) {
 }
 
 func TestParcelOfAnExpiredTileIsStaleWhileTheCadastreIsDown(t *testing.T) {
-	fixture := newFixture(t)
+	t.Parallel()
+	fixture := parceltest.New(t)
 	getTile(t, fixture, centralPoint)
 	fixture.Clock.Advance(pastTTL)
 	fixture.Cadastre.IsDown.Store(true)
@@ -79,20 +83,23 @@ func TestParcelOfAnExpiredTileIsStaleWhileTheCadastreIsDown(t *testing.T) {
 }
 
 func TestCadastreFailureIsNotAnEmptyTile(t *testing.T) {
-	fixture := newFixture(t)
+	t.Parallel()
+	fixture := parceltest.New(t)
 	fixture.Cadastre.IsDown.Store(true)
 	_, err := fixture.Parcels.GetTile(t.Context(), maptile.At(centralPoint, parcel.TileZoom))
 	assert.ErrorIs(t, err, provider.ErrUnavailable)
 }
 
 func TestTileAbroadIsEmptyWithoutAProviderCall(t *testing.T) {
-	fixture := newFixture(t)
+	t.Parallel()
+	fixture := parceltest.New(t)
 	assert.Empty(t, decodeTile(t, getTile(t, fixture, orb.Point{-3.7038, 40.4168})))
 	assert.Empty(t, fixture.Cadastre.GetQueries())
 }
 
 func TestTilesOfIslandsAndOverseasDepartmentsAreFetched(t *testing.T) {
-	fixture := newFixture(t)
+	t.Parallel()
+	fixture := parceltest.New(t)
 	points := []orb.Point{{-5.09, 48.46}, {9.45, 42.7}, {-61.53, 16.24}, {-61.07, 14.6}, {-52.33, 4.93}, {55.45, -20.88}, {45.23, -12.78}}
 	for _, point := range points {
 		getTile(t, fixture, point)
@@ -101,14 +108,16 @@ func TestTilesOfIslandsAndOverseasDepartmentsAreFetched(t *testing.T) {
 }
 
 func TestPointInAParcelGivesThatParcelAlone(t *testing.T) {
-	nearby, err := newFixture(t).Parcels.FindNearby(t.Context(), centralPoint)
+	t.Parallel()
+	nearby, err := parceltest.New(t).Parcels.FindNearby(t.Context(), centralPoint)
 	require.NoError(t, err)
 	assert.True(t, nearby.ContainsPoint)
 	assert.Equal(t, []parcel.ID{centralID}, getIDs(nearby.Parcels))
 }
 
 func TestPointOnARoadGivesTheNearestParcels(t *testing.T) {
-	nearby, err := newFixture(t).Parcels.FindNearby(t.Context(), roadPoint)
+	t.Parallel()
+	nearby, err := parceltest.New(t).Parcels.FindNearby(t.Context(), roadPoint)
 	require.NoError(t, err)
 	assert.False(t, nearby.ContainsPoint)
 	require.Len(t, nearby.Parcels, 5)
@@ -116,7 +125,8 @@ func TestPointOnARoadGivesTheNearestParcels(t *testing.T) {
 }
 
 func TestPointOnACommuneBorderGivesBothOverlappingParcels(t *testing.T) {
-	nearby, err := newFixture(t).Parcels.FindNearby(t.Context(), orb.Point{-0.5792, 44.83254})
+	t.Parallel()
+	nearby, err := parceltest.New(t).Parcels.FindNearby(t.Context(), orb.Point{-0.5792, 44.83254})
 	require.NoError(t, err)
 	assert.True(t, nearby.ContainsPoint)
 	assert.Equal(t, []parcel.ID{"33063000AG0080", "33522000AE0013"}, getIDs(nearby.Parcels))

@@ -28,7 +28,7 @@ func newService(t *testing.T) *sale.Service {
 	return &sale.Service{DB: databasetest.New(t), Clock: clocktest.New()}
 }
 
-func newServiceWith(t *testing.T, sales ...dvftest.Sale) *sale.Service {
+func newServiceWithSales(t *testing.T, sales ...dvftest.Sale) *sale.Service {
 	t.Helper()
 	service := newService(t)
 	require.NoError(t, importSales(t, service, sales...))

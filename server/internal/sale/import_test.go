@@ -50,7 +50,7 @@ func TestImportReadsPlainAndGzippedFilesIntoOneRelease(t *testing.T) {
 
 func TestImportReplacesThePreviousRelease(t *testing.T) {
 	t.Parallel()
-	service := newServiceWith(t, newSale("2025-01-01", 1, newHouse(neighbourID, 0, 10)))
+	service := newServiceWithSales(t, newSale("2025-01-01", 1, newHouse(neighbourID, 0, 10)))
 
 	require.NoError(t, importSales(t, service, newSale("2025-01-01", 2, newHouse(neighbourID, 0, 10))))
 
@@ -61,7 +61,7 @@ func TestEqualFlatsSoldOnOneDayStayDistinct(t *testing.T) {
 	t.Parallel()
 	flat := newSale("2025-01-01", 90_000, newFlat(30, 0))
 
-	assert.Len(t, listSales(t, newServiceWith(t, flat, flat, flat), target), 3)
+	assert.Len(t, listSales(t, newServiceWithSales(t, flat, flat, flat), target), 3)
 }
 
 func TestFileGivenTwiceIsReadOnce(t *testing.T) {
@@ -89,6 +89,7 @@ func TestBadFileIsNamedAndLeavesThePreviousReleaseServing(t *testing.T) {
 	t.Parallel()
 	text := dvftest.FormatSales(1, newHouseSales(700)...)
 	compressed := compressText(t, text)
+	service := newServiceWithSales(t, newHouseSales(2)...)
 	for name, test := range map[string]struct{ content, expected string }{
 		"truncated.csv":      {text[:len(text)-40], `line 701: .*truncated`},
 		"truncated.csv.gz":   {compressed[:len(compressed)/2], `line \d+: the file is truncated`},
@@ -97,9 +98,6 @@ func TestBadFileIsNamedAndLeavesThePreviousReleaseServing(t *testing.T) {
 		"no-price.csv":       {strings.Replace(text, "valeur_fonciere", "prix", 1), `line 1: header lacks column valeur_fonciere`},
 	} {
 		t.Run(name, func(t *testing.T) {
-			t.Parallel()
-			service := newServiceWith(t, newHouseSales(2)...)
-
 			err := importFiles(t, service, writeFile(t, name, test.content))
 
 			require.Error(t, err)
@@ -131,7 +129,7 @@ func TestInterruptedImportReportsTheInterruption(t *testing.T) {
 
 func TestMuchSmallerReleaseIsRefused(t *testing.T) {
 	t.Parallel()
-	service := newServiceWith(t, newHouseSales(10)...)
+	service := newServiceWithSales(t, newHouseSales(10)...)
 
 	require.ErrorIs(t, importSales(t, service, newHouseSales(8)...), sale.ErrReleaseTooSmall)
 
@@ -140,7 +138,7 @@ func TestMuchSmallerReleaseIsRefused(t *testing.T) {
 
 func TestForceAcceptsAMuchSmallerRelease(t *testing.T) {
 	t.Parallel()
-	service := newServiceWith(t, newHouseSales(10)...)
+	service := newServiceWithSales(t, newHouseSales(10)...)
 	path := writeFile(t, "small.csv", dvftest.FormatSales(1, newHouseSales(1)...))
 
 	_, err := service.ImportFiles(t.Context(), []string{path}, sale.ImportOptions{Force: true})
@@ -151,7 +149,7 @@ func TestForceAcceptsAMuchSmallerRelease(t *testing.T) {
 
 func TestReadersSeeThePreviousReleaseDuringAnImport(t *testing.T) {
 	t.Parallel()
-	service := newServiceWith(t, newHouseSales(2)...)
+	service := newServiceWithSales(t, newHouseSales(2)...)
 	var sales []sale.Sale
 
 	require.NoError(t, importWithHook(t, service, func() { sales = listSales(t, service, target) }))
@@ -171,7 +169,7 @@ func TestSecondImportIsRefusedWhileOneRuns(t *testing.T) {
 
 func TestKilledImportDoesNotBreakTheNextOne(t *testing.T) {
 	t.Parallel()
-	service := newServiceWith(t, newHouseSales(2)...)
+	service := newServiceWithSales(t, newHouseSales(2)...)
 	const terminateImport = `SELECT pg_terminate_backend(pid, 5000) FROM pg_locks
 		WHERE locktype = 'advisory' AND database = (SELECT oid FROM pg_database WHERE datname = current_database())`
 	require.Error(t, importWithHook(t, service, func() { require.NoError(t, service.DB.Exec(terminateImport).Error) }))
@@ -183,7 +181,7 @@ func TestKilledImportDoesNotBreakTheNextOne(t *testing.T) {
 
 func TestReadersAreServedWhileTheSwapWaitsForALongTransaction(t *testing.T) {
 	t.Parallel()
-	service := newServiceWith(t, newHouseSales(2)...)
+	service := newServiceWithSales(t, newHouseSales(2)...)
 	backup := service.DB.Begin()
 	require.NoError(t, backup.Exec("LOCK sold_parcels IN ACCESS SHARE MODE").Error)
 	result := make(chan error, 1)

@@ -14,7 +14,7 @@ import (
 
 func TestSaleKeepsItsFiguresThroughTheDatabase(t *testing.T) {
 	t.Parallel()
-	service := newServiceWith(t, newSale("2025-03-04", 245_000, addLand(newHouse(neighbourID, 90, 120), "S", 300)))
+	service := newServiceWithSales(t, newSale("2025-03-04", 245_000, addLand(newHouse(neighbourID, 90, 120), "S", 300)))
 
 	sales := listSales(t, service, target)
 
@@ -33,7 +33,7 @@ func TestRangeIsACircleOf500Metres(t *testing.T) {
 			newSale("2025-01-01", 1, newHouse(neighbourID, bearing, 499.8)),
 			newSale("2025-01-01", 2, newHouse(neighbourID, bearing, 500.2)))
 	}
-	service := newServiceWith(t, sales...)
+	service := newServiceWithSales(t, sales...)
 
 	assert.Equal(t, []int64{1, 1, 1, 1, 1, 1, 1, 1}, listPrices(listSales(t, service, target)))
 }
@@ -41,7 +41,7 @@ func TestRangeIsACircleOf500Metres(t *testing.T) {
 func TestRangeIsTheLastFiveYears(t *testing.T) {
 	t.Parallel()
 	house := newHouse(neighbourID, 0, 100)
-	service := newServiceWith(t,
+	service := newServiceWithSales(t,
 		newSale("2022-01-14", 1, house), newSale("2022-01-15", 2, house), newSale("2027-01-15", 3, house), newSale("2027-01-16", 4, house))
 
 	assert.Equal(t, []int64{3, 2}, listPrices(listSales(t, service, target)))
@@ -49,7 +49,7 @@ func TestRangeIsTheLastFiveYears(t *testing.T) {
 
 func TestSaleAcrossCommunesIsListedOnceAtItsNearestParcel(t *testing.T) {
 	t.Parallel()
-	service := newServiceWith(t, newSale("2025-01-01", 1,
+	service := newServiceWithSales(t, newSale("2025-01-01", 1,
 		newHouse("33063000ZZ0001", 0, 900), newHouse("33522000AE0020", 0, 300), newHouse(neighbourID, 0, 400)))
 
 	sales := listSales(t, service, target)
@@ -61,7 +61,7 @@ func TestSaleAcrossCommunesIsListedOnceAtItsNearestParcel(t *testing.T) {
 
 func TestSalesOfTheParcelComeFirstThenTheNewest(t *testing.T) {
 	t.Parallel()
-	service := newServiceWith(t,
+	service := newServiceWithSales(t,
 		newSale("2023-01-01", 1, newHouse(neighbourID, 0, 5), newHouse(target.ID, 0, 20)),
 		newSale("2024-01-01", 2, newHouse(neighbourID, 0, 5)),
 		newSale("2025-01-01", 3, newHouse(neighbourID, 0, 5)))
@@ -74,14 +74,14 @@ func TestSalesOfTheParcelComeFirstThenTheNewest(t *testing.T) {
 
 func TestSaleOfTheParcelIsListedAtAnyDistance(t *testing.T) {
 	t.Parallel()
-	service := newServiceWith(t, newSale("2025-01-01", 1, newHouse(target.ID, 0, 800)))
+	service := newServiceWithSales(t, newSale("2025-01-01", 1, newHouse(target.ID, 0, 800)))
 
 	assert.Len(t, listSales(t, service, target), 1)
 }
 
 func TestSaleWithoutCoordinatesIsListedForItsParcel(t *testing.T) {
 	t.Parallel()
-	service := newServiceWith(t, newSale("2025-01-01", 1, dvftest.Row{ParcelID: target.ID}))
+	service := newServiceWithSales(t, newSale("2025-01-01", 1, dvftest.Row{ParcelID: target.ID}))
 
 	sales := listSales(t, service, target)
 
@@ -92,7 +92,7 @@ func TestSaleWithoutCoordinatesIsListedForItsParcel(t *testing.T) {
 
 func TestSaleWithoutCoordinatesIsNotPlacedAtTheOrigin(t *testing.T) {
 	t.Parallel()
-	service := newServiceWith(t, newSale("2025-01-01", 1, dvftest.Row{ParcelID: neighbourID}))
+	service := newServiceWithSales(t, newSale("2025-01-01", 1, dvftest.Row{ParcelID: neighbourID}))
 
 	assert.Empty(t, listSales(t, service, parcel.Parcel{ID: target.ID, Center: orb.Point{0, 0}}))
 }
@@ -106,7 +106,7 @@ func TestSalesAreUnavailableBeforeTheFirstImport(t *testing.T) {
 
 func TestSalesAreUnavailableInADepartmentThatTheReleaseLacks(t *testing.T) {
 	t.Parallel()
-	service := newServiceWith(t, newSale("2025-01-01", 1, newHouse("01053000AD0048", 0, 10)))
+	service := newServiceWithSales(t, newSale("2025-01-01", 1, newHouse("01053000AD0048", 0, 10)))
 
 	_, _, err := service.ListNearby(t.Context(), target)
 
@@ -115,7 +115,7 @@ func TestSalesAreUnavailableInADepartmentThatTheReleaseLacks(t *testing.T) {
 
 func TestSalesAreUnavailableWhenTheReleaseIsOlderThanFiveYears(t *testing.T) {
 	t.Parallel()
-	service := newServiceWith(t, newSale("2021-12-31", 1, newHouse(neighbourID, 0, 10)))
+	service := newServiceWithSales(t, newSale("2021-12-31", 1, newHouse(neighbourID, 0, 10)))
 
 	_, _, err := service.ListNearby(t.Context(), target)
 

@@ -30,7 +30,7 @@ func TestOverseasCollectivitiesAreNotCovered(t *testing.T) {
 
 func TestCoveredDepartmentWithNoSaleInRangeGivesAnEmptyPage(t *testing.T) {
 	t.Parallel()
-	service := newServiceWith(t, newSale("2025-01-01", 1, newHouse("97411000AB0001", 0, 900)))
+	service := newServiceWithSales(t, newSale("2025-01-01", 1, newHouse("97411000AB0001", 0, 900)))
 
 	page := getPage(t, service, parcel.Parcel{ID: "97411000AB0002", Center: target.Center}, sale.PageQuery{Limit: 10})
 
@@ -41,7 +41,7 @@ func TestCoveredDepartmentWithNoSaleInRangeGivesAnEmptyPage(t *testing.T) {
 func TestPeriodRunsFromFiveYearsAgoToTheDepartmentsLastMonth(t *testing.T) {
 	t.Parallel()
 	house := newHouse(neighbourID, 0, 100)
-	service := newServiceWith(t,
+	service := newServiceWithSales(t,
 		newSale("2021-07-05", 1, house), newSale("2026-06-28", 2, house), newSale("2026-12-01", 3, newHouse("01053000AD0048", 0, 900)))
 
 	page := getPage(t, service, target, sale.PageQuery{})
@@ -51,7 +51,7 @@ func TestPeriodRunsFromFiveYearsAgoToTheDepartmentsLastMonth(t *testing.T) {
 
 func TestPageSkipsOffsetSalesAndStopsAtLimit(t *testing.T) {
 	t.Parallel()
-	page := getPage(t, newServiceWith(t, newHouseSales(5)...), target, sale.PageQuery{Offset: 1, Limit: 2})
+	page := getPage(t, newServiceWithSales(t, newHouseSales(5)...), target, sale.PageQuery{Offset: 1, Limit: 2})
 
 	assert.Equal(t, []int64{100_300, 100_200}, listPrices(page.Sales))
 	assert.Equal(t, 5, page.TotalCount)
@@ -59,12 +59,12 @@ func TestPageSkipsOffsetSalesAndStopsAtLimit(t *testing.T) {
 
 func TestPagePastTheEndIsEmpty(t *testing.T) {
 	t.Parallel()
-	assert.Empty(t, getPage(t, newServiceWith(t, newHouseSales(2)...), target, sale.PageQuery{Offset: math.MaxInt, Limit: 50}).Sales)
+	assert.Empty(t, getPage(t, newServiceWithSales(t, newHouseSales(2)...), target, sale.PageQuery{Offset: math.MaxInt, Limit: 50}).Sales)
 }
 
 func TestTypeFiltersTheSalesButNotTheStatistics(t *testing.T) {
 	t.Parallel()
-	service := newServiceWith(t, append(newHouseSales(2), newSale("2025-06-01", 90_000, newFlat(30, 1)))...)
+	service := newServiceWithSales(t, append(newHouseSales(2), newSale("2025-06-01", 90_000, newFlat(30, 1)))...)
 
 	page := getPage(t, service, target, sale.PageQuery{Type: sale.Apartment, Limit: 50})
 
@@ -77,7 +77,7 @@ func TestTypeFiltersTheSalesButNotTheStatistics(t *testing.T) {
 func TestMediansLeaveOutBulkAndUnpricedSales(t *testing.T) {
 	t.Parallel()
 	flat := newFlat(50, 1)
-	service := newServiceWith(t,
+	service := newServiceWithSales(t,
 		newSale("2024-02-01", 100_000, flat), newSale("2024-03-01", 150_000, flat), newSale("2025-02-01", 500_000, flat),
 		newSale("2025-03-01", 0, flat), newSale("2025-04-01", 900_000, flat, newFlat(60, 2)))
 
@@ -92,7 +92,7 @@ func TestMediansLeaveOutBulkAndUnpricedSales(t *testing.T) {
 
 func TestPointsAre120SalesEvenlySampledFromOldestToNewest(t *testing.T) {
 	t.Parallel()
-	prices := listPrices(getPage(t, newServiceWith(t, newHouseSales(239)...), target, sale.PageQuery{}).Statistics[0].Points)
+	prices := listPrices(getPage(t, newServiceWithSales(t, newHouseSales(239)...), target, sale.PageQuery{}).Statistics[0].Points)
 
 	require.Len(t, prices, 120)
 	assert.Equal(t, []int64{100_000, 100_200, 123_800}, []int64{prices[0], prices[1], prices[119]})

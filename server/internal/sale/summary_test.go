@@ -21,13 +21,13 @@ func TestRowsOfASaleGiveItsTypeAndFigures(t *testing.T) {
 		change(&row)
 		return row
 	}
-	withLand := func(row dvf.Row, use string, areaM2 int) dvf.Row {
+	addLand := func(row dvf.Row, use string, areaM2 int) dvf.Row {
 		return editRow(row, func(row *dvf.Row) { row.LandUse, row.LandAreaM2 = use, areaM2 })
 	}
-	withNature := func(row dvf.Row, nature string) dvf.Row {
+	setNature := func(row dvf.Row, nature string) dvf.Row {
 		return editRow(row, func(row *dvf.Row) { row.Nature = nature })
 	}
-	withPrice := func(row dvf.Row, cents int64) dvf.Row {
+	setPrice := func(row dvf.Row, cents int64) dvf.Row {
 		return editRow(row, func(row *dvf.Row) { row.PriceCents = cents })
 	}
 	house, outbuilding, noPremises := newRow(dvf.House, 70, ""), newRow(dvf.Outbuilding, 0, ""), newRow(dvf.NoPremises, 0, "")
@@ -37,11 +37,11 @@ func TestRowsOfASaleGiveItsTypeAndFigures(t *testing.T) {
 		expected Sale
 	}{
 		"a house repeated for each land use counts once": {
-			[]dvf.Row{withLand(house, "S", 991), withLand(house, "AG", 392)},
+			[]dvf.Row{addLand(house, "S", 991), addLand(house, "AG", 392)},
 			Sale{Type: House, PriceEur: 135_000, UnitCount: 1, BuiltAreaM2: 70, LandAreaM2: 1383, PricePerM2: 1929},
 		},
 		"land repeated for each building counts once": {
-			[]dvf.Row{withLand(outbuilding, "S", 300), withLand(house, "S", 300)},
+			[]dvf.Row{addLand(outbuilding, "S", 300), addLand(house, "S", 300)},
 			Sale{Type: House, PriceEur: 135_000, UnitCount: 1, BuiltAreaM2: 70, LandAreaM2: 300, PricePerM2: 1929},
 		},
 		"a block price gives no price per m²": {
@@ -57,7 +57,7 @@ func TestRowsOfASaleGiveItsTypeAndFigures(t *testing.T) {
 			Sale{Type: Mixed, PriceEur: 135_000, UnitCount: 3, BuiltAreaM2: 100},
 		},
 		"a missing price gives no price per m²": {
-			[]dvf.Row{withPrice(house, 0)},
+			[]dvf.Row{setPrice(house, 0)},
 			Sale{Type: House, UnitCount: 1, BuiltAreaM2: 70},
 		},
 		"a missing built area gives no price per m²": {
@@ -65,21 +65,21 @@ func TestRowsOfASaleGiveItsTypeAndFigures(t *testing.T) {
 			Sale{Type: Commercial, PriceEur: 135_000, UnitCount: 1},
 		},
 		"an exchange gives no price per m²": {
-			[]dvf.Row{withNature(house, "Echange")},
+			[]dvf.Row{setNature(house, "Echange")},
 			Sale{Type: House, PriceEur: 135_000, UnitCount: 1, BuiltAreaM2: 70},
 		},
 		"an auction gives a price per m²": {
-			[]dvf.Row{withNature(house, dvf.NatureAuction)},
+			[]dvf.Row{setNature(house, dvf.NatureAuction)},
 			Sale{Type: House, PriceEur: 135_000, UnitCount: 1, BuiltAreaM2: 70, PricePerM2: 1929},
 		},
 		"100,000 € per m² is discarded": {
-			[]dvf.Row{withPrice(house, 7_000_000_00)},
+			[]dvf.Row{setPrice(house, 7_000_000_00)},
 			Sale{Type: House, PriceEur: 7_000_000, UnitCount: 1, BuiltAreaM2: 70},
 		},
-		"cents are rounded":         {[]dvf.Row{withPrice(outbuilding, 9_999_50)}, Sale{Type: Outbuilding, PriceEur: 10_000}},
-		"land alone is a land sale": {[]dvf.Row{withLand(noPremises, "T", 4000)}, Sale{Type: Land, PriceEur: 135_000, LandAreaM2: 4000}},
+		"cents are rounded":         {[]dvf.Row{setPrice(outbuilding, 9_999_50)}, Sale{Type: Outbuilding, PriceEur: 10_000}},
+		"land alone is a land sale": {[]dvf.Row{addLand(noPremises, "T", 4000)}, Sale{Type: Land, PriceEur: 135_000, LandAreaM2: 4000}},
 		"an off-plan sale without premises is not a land sale": {
-			[]dvf.Row{withNature(withLand(noPremises, "S", 250), dvf.NatureOffPlan)},
+			[]dvf.Row{setNature(addLand(noPremises, "S", 250), dvf.NatureOffPlan)},
 			Sale{Type: Other, PriceEur: 135_000, LandAreaM2: 250},
 		},
 	} {

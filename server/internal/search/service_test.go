@@ -14,11 +14,6 @@ import (
 	"lopin/internal/search"
 )
 
-func newFixture(t *testing.T) *parceltest.Fixture {
-	t.Parallel()
-	return parceltest.New(t)
-}
-
 func searchTitles(t *testing.T, fixture *parceltest.Fixture, text string, near *orb.Point) []string {
 	response, err := fixture.Search.Search(t.Context(), text, near)
 	require.NoError(t, err, text)
@@ -40,7 +35,8 @@ func findCommuneNames(t *testing.T, fixture *parceltest.Fixture, text string) []
 }
 
 func TestEverySpellingOfAReferenceFindsTheSameParcel(t *testing.T) {
-	fixture := newFixture(t)
+	t.Parallel()
+	fixture := parceltest.New(t)
 	for _, text := range []string{
 		"33063 AB 123", "33063000ab0123", "33063-000-AB-0123", "Bordeaux AB 123", "bordeaux ab123",
 		"Bordeaux section AB n° 123", "33000 AB 123", "33000 Bordeaux AB 123", "AB 123 Bordeaux",
@@ -50,29 +46,34 @@ func TestEverySpellingOfAReferenceFindsTheSameParcel(t *testing.T) {
 }
 
 func TestOneLetterFindsThePaddedSection(t *testing.T) {
-	assert.Equal(t, []string{"Pérouges · B 712"}, searchTitles(t, newFixture(t), "PEROUGES b 712", nil))
+	t.Parallel()
+	assert.Equal(t, []string{"Pérouges · B 712"}, searchTitles(t, parceltest.New(t), "PEROUGES b 712", nil))
 }
 
 func TestReferenceWithoutACommuneUsesTheMapPosition(t *testing.T) {
-	assert.Equal(t, []string{"Gap · AB 12"}, searchTitles(t, newFixture(t), "AB 12", &orb.Point{6.0794, 44.5594}))
+	t.Parallel()
+	assert.Equal(t, []string{"Gap · AB 12"}, searchTitles(t, parceltest.New(t), "AB 12", &orb.Point{6.0794, 44.5594}))
 }
 
 func TestCityLeadsToTheParcelOfItsArrondissement(t *testing.T) {
-	fixture := newFixture(t)
+	t.Parallel()
+	fixture := parceltest.New(t)
 	for _, text := range []string{"69384 AV 59", "69123 AV 59", "69004 AV 59", "Lyon AV 59", "Lyon 4ème AV 59", "lyon 4 av 59"} {
 		assert.Equal(t, []string{"Lyon 4e Arrondissement · AV 59"}, searchTitles(t, fixture, text, nil), text)
 	}
 }
 
 func TestCityIsListedAsItsArrondissements(t *testing.T) {
-	fixture := newFixture(t)
+	t.Parallel()
+	fixture := parceltest.New(t)
 	for _, text := range []string{"69123", "Lyon", "69004", "Lyon 4"} {
 		assert.Equal(t, []string{"Lyon 4e Arrondissement"}, findCommuneNames(t, fixture, text), text)
 	}
 }
 
 func TestFormerCorsicanCodeIsRefusedBeforeAnyCall(t *testing.T) {
-	fixture := newFixture(t)
+	t.Parallel()
+	fixture := parceltest.New(t)
 	for _, text := range []string{"20004", "20004 A 1162", "200040000A1162"} {
 		_, err := fixture.Search.Search(t.Context(), text, nil)
 		assert.ErrorIs(t, err, parcel.ErrCorsicanCode, text)
@@ -83,59 +84,70 @@ func TestFormerCorsicanCodeIsRefusedBeforeAnyCall(t *testing.T) {
 }
 
 func TestUnknownCorsicanPostcodeIsExplained(t *testing.T) {
-	_, err := newFixture(t).Search.FindCommunes(t.Context(), "20362")
+	t.Parallel()
+	_, err := parceltest.New(t).Search.FindCommunes(t.Context(), "20362")
 	assert.ErrorIs(t, err, parcel.ErrCorsicanCode)
 }
 
 func TestCorsicanPostcodeAndInseeCodeFindTheParcel(t *testing.T) {
-	fixture := newFixture(t)
+	t.Parallel()
+	fixture := parceltest.New(t)
 	for _, text := range []string{"20000 A 1162", "2a004 a 1162", "Ajaccio A 1162"} {
 		assert.Equal(t, []string{"Ajaccio · A 1162"}, searchTitles(t, fixture, text, nil), text)
 	}
 }
 
 func TestCodeThatIsAlsoAPostcodeOffersBothParcels(t *testing.T) {
+	t.Parallel()
 	expected := []string{"Saint-Rémy-de-Provence · BI 78", "Aix-en-Provence · BI 78"}
-	assert.Equal(t, expected, searchTitles(t, newFixture(t), "13100 BI 78", nil))
+	assert.Equal(t, expected, searchTitles(t, parceltest.New(t), "13100 BI 78", nil))
 }
 
 func TestCodeThatIsAlsoAPostcodeOffersBothCommunes(t *testing.T) {
-	assert.Equal(t, []string{"Saint-Rémy-de-Provence", "Aix-en-Provence"}, findCommuneNames(t, newFixture(t), "13100"))
+	t.Parallel()
+	assert.Equal(t, []string{"Saint-Rémy-de-Provence", "Aix-en-Provence"}, findCommuneNames(t, parceltest.New(t), "13100"))
 }
 
 func TestFullIDIsNeverReadAsAPostcode(t *testing.T) {
-	assert.Equal(t, []string{"Saint-Rémy-de-Provence · BI 78"}, searchTitles(t, newFixture(t), "13100000BI0078", nil))
+	t.Parallel()
+	assert.Equal(t, []string{"Saint-Rémy-de-Provence · BI 78"}, searchTitles(t, parceltest.New(t), "13100000BI0078", nil))
 }
 
 func TestNameSettlesAnAmbiguousCode(t *testing.T) {
-	assert.Equal(t, []string{"Aix-en-Provence · BI 78"}, searchTitles(t, newFixture(t), "13100 Aix BI 78", nil))
+	t.Parallel()
+	assert.Equal(t, []string{"Aix-en-Provence · BI 78"}, searchTitles(t, parceltest.New(t), "13100 Aix BI 78", nil))
 }
 
 func TestEachPrefixIsAResult(t *testing.T) {
+	t.Parallel()
 	expected := []string{"Noyant-Villages · AL 104", "Noyant-Villages · 073 AL 104"}
-	assert.Equal(t, expected, searchTitles(t, newFixture(t), "Noyant-Villages AL 104", nil))
+	assert.Equal(t, expected, searchTitles(t, parceltest.New(t), "Noyant-Villages AL 104", nil))
 }
 
 func TestAddressThatLooksLikeAReferenceIsFound(t *testing.T) {
-	assert.Contains(t, searchTitles(t, newFixture(t), "Bordeaux rue des Tilleuls à 12", nil), "12 Rue des Tilleuls")
+	t.Parallel()
+	assert.Contains(t, searchTitles(t, parceltest.New(t), "Bordeaux rue des Tilleuls à 12", nil), "12 Rue des Tilleuls")
 }
 
 func TestAddressesNearTheMapComeFirst(t *testing.T) {
+	t.Parallel()
 	laon := orb.Point{3.6244, 49.5641}
-	response, err := newFixture(t).Search.Search(t.Context(), "12 rue des tilleuls", &laon)
+	response, err := parceltest.New(t).Search.Search(t.Context(), "12 rue des tilleuls", &laon)
 	require.NoError(t, err)
 	first := response.Results[0]
 	assert.Equal(t, search.Result{Kind: search.KindAddress, ID: first.ID, Title: "12 Rue des Tilleuls", Subtitle: "02000 Laon", Center: laon}, first)
 }
 
 func TestCommuneComesFirstAndOnce(t *testing.T) {
-	titles := searchTitles(t, newFixture(t), "bourg en br", nil)
+	t.Parallel()
+	titles := searchTitles(t, parceltest.New(t), "bourg en br", nil)
 	assert.Equal(t, "Bourg-en-Bresse", titles[0])
 	assert.NotContains(t, titles[1:], "Bourg-en-Bresse")
 }
 
 func TestShortTextGivesAnEmptyList(t *testing.T) {
-	fixture := newFixture(t)
+	t.Parallel()
+	fixture := parceltest.New(t)
 	for _, text := range []string{"", " ", "b", "12", "?!%"} {
 		assert.Empty(t, searchTitles(t, fixture, text, nil), text)
 		assert.Empty(t, findCommuneNames(t, fixture, text), text)
@@ -143,14 +155,16 @@ func TestShortTextGivesAnEmptyList(t *testing.T) {
 }
 
 func TestParcelIsFoundWhileTheOtherProvidersAreDown(t *testing.T) {
-	fixture := newFixture(t)
+	t.Parallel()
+	fixture := parceltest.New(t)
 	fixture.Geocoder.IsDown.Store(true)
 	fixture.Communes.IsDown.Store(true)
 	assert.Equal(t, []string{"Bordeaux · AB 123"}, searchTitles(t, fixture, "33063 AB 123", nil))
 }
 
 func TestGeocoderFindsACommuneWhileTheCommuneListIsDown(t *testing.T) {
-	fixture := newFixture(t)
+	t.Parallel()
+	fixture := parceltest.New(t)
 	fixture.Communes.IsDown.Store(true)
 	assert.Contains(t, searchTitles(t, fixture, "Marvejols", nil), "Marvejols")
 }
@@ -184,14 +198,16 @@ func TestResultsAreNotPartialForAnUnknownCorsicanPostcode(t *testing.T) {
 }
 
 func TestProviderFailureIsNotAnEmptyList(t *testing.T) {
-	fixture := newFixture(t)
+	t.Parallel()
+	fixture := parceltest.New(t)
 	fixture.Cadastre.IsDown.Store(true)
 	_, err := fixture.Search.Search(t.Context(), "Bordeaux AB 123", nil)
 	assert.ErrorIs(t, err, provider.ErrUnavailable)
 }
 
 func TestSearchTextIsNotStored(t *testing.T) {
-	fixture := newFixture(t)
+	t.Parallel()
+	fixture := parceltest.New(t)
 	for _, text := range []string{"12 rue des Tilleuls", "Bordeaux", "Bordeaux ZZ 9"} {
 		searchTitles(t, fixture, text, nil)
 	}

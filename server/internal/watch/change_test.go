@@ -7,6 +7,7 @@ import (
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
+	"lopin/internal/database/databasetest"
 	"lopin/internal/locale"
 	"lopin/internal/provider"
 	"lopin/internal/sale"
@@ -53,7 +54,8 @@ func TestOnlyARealZoningChangeAlerts(t *testing.T) {
 	setPointZone := func(zone string) step { return func(s *sources) { s.setPointZone(zone) } }
 	failZoning := func(s *sources) { s.setZones(); s.zoningErr = provider.ErrUnavailable }
 
-	// The watch is created at the first step, and checked after each of the others.
+	// Each case has its own user, whose watch is created at the first step and checked after each of the others.
+	databaseURL := databasetest.NewURL(t)
 	for name, testCase := range map[string]struct {
 		steps    []step
 		expected []string
@@ -72,8 +74,7 @@ func TestOnlyARealZoningChangeAlerts(t *testing.T) {
 		"a return to the first zone is a change": {[]step{setZones("A/A"), setZones("N/N"), setZones("A/A")}, []string{"N devient A", "A devient N"}},
 	} {
 		t.Run(name, func(t *testing.T) {
-			t.Parallel()
-			f := newFixture(t)
+			f := newFixtureWithDatabase(t, databaseURL)
 			testCase.steps[0](f.sources)
 			f.createWatch(f.userID, parcelID)
 
@@ -89,7 +90,10 @@ func TestOnlyARealZoningChangeAlerts(t *testing.T) {
 }
 
 func newNearbySale(id sale.ID, date string) sale.Sale {
-	day, _ := time.Parse(time.DateOnly, date)
+	day, err := time.Parse(time.DateOnly, date)
+	if err != nil {
+		panic(err)
+	}
 	return sale.Sale{ID: id, Date: day, PriceEur: 245_000}
 }
 
@@ -111,7 +115,7 @@ func TestSaleOfTheParcelSendsAPushWithoutItsPrice(t *testing.T) {
 	}, f.listPushMessages())
 }
 
-func TestReleaseGivesOneAlertForTheParcelAndOneForItsSurroundings(t *testing.T) {
+func TestReleaseGivesOneAlertForTheParcelAndOneForNearbySales(t *testing.T) {
 	t.Parallel()
 	f := newWatchingFixture(t)
 	f.publishRelease(

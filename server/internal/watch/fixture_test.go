@@ -99,7 +99,10 @@ type fixture struct {
 }
 
 func newFixture(t testing.TB) *fixture {
-	databaseURL := databasetest.NewURL(t)
+	return newFixtureWithDatabase(t, databasetest.NewURL(t))
+}
+
+func newFixtureWithDatabase(t testing.TB, databaseURL string) *fixture {
 	db, clock := databasetest.Open(t, databaseURL), clocktest.New()
 	queue, err := job.NewQueue(db)
 	require.NoError(t, err)

@@ -23,7 +23,8 @@ func TestZonesAreQueriedByOutlineAndNotByPartition(t *testing.T) {
 	f := newFixture(t)
 	bodies := make(chan []byte, 1)
 	f.portal.Handle("/zone-urba", func(writer http.ResponseWriter, request *http.Request) {
-		body, _ := io.ReadAll(request.Body)
+		body, err := io.ReadAll(request.Body)
+		assert.NoError(t, err)
 		bodies <- body
 		respondFeatures()(writer, request)
 	})
