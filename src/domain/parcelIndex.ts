@@ -74,7 +74,7 @@ export function selectVisibleParcels(index: IndexedParcel[], visibleBounds: Boun
   const isTruncated = entries.length > MAX_DRAWN_PARCELS;
   if (isTruncated) entries.sort((a, b) => getDistance(a) - getDistance(b));
   const parcels = entries.slice(0, MAX_DRAWN_PARCELS).map(({ parcel }) => parcel);
-  // A stable order spares React from moving native views when the camera moves.
+  // With a stable order, a camera move reorders no native view. On iOS, that would erase its polygon.
   parcels.sort((a, b) => (a.id < b.id ? -1 : 1));
   return { parcels, isTruncated };
 }

@@ -23,7 +23,7 @@ export function useSelectParcel() {
   );
 
   /** Opens the only match, or lets the user choose. A parcel that is merely near is no match. */
-  const selectAmong = useCallback(
+  const selectMatches = useCallback(
     (parcels: Parcel[], reason: ChoiceReason, framing: Framing) => {
       const [first, second] = parcels;
       if (first && !second && reason !== 'nearest') return selectParcel(first, framing);
@@ -33,5 +33,5 @@ export function useSelectParcel() {
     [haptics, selectParcel],
   );
 
-  return { selectParcel, selectAmong };
+  return { selectParcel, selectMatches };
 }

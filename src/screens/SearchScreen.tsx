@@ -22,7 +22,7 @@ import { palettes, spacing } from '../theme';
 export function SearchScreen({ navigation }: ScreenProps<'Search'>) {
   const { t } = useTranslation('search');
   const insets = useSafeAreaInsets();
-  const { selectAmong } = useSelectParcel();
+  const { selectMatches } = useSelectParcel();
   const [segment, setSegment] = useState<'text' | 'reference'>('text');
   const [text, setText] = useState('');
   const [near] = useState(() => useMapStore.getState().camera?.center);
@@ -39,7 +39,7 @@ export function SearchScreen({ navigation }: ScreenProps<'Search'>) {
   function openParcels(parcels: Parcel[]) {
     returnToMap(() => {
       resetMapSelection();
-      selectAmong(parcels, 'prefix', 'frame');
+      selectMatches(parcels, 'prefix', 'frame');
     });
   }
 

@@ -73,7 +73,7 @@ export function MapControls({ location }: { location: UserLocation }) {
       <Control
         icon="crosshairs-gps"
         label={t('locateMe')}
-        onPress={() => void location.locate()}
+        onPress={() => void location.locateUser()}
         isBusy={location.isPending}
       />
     </Pill>

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
 
 import { isParcelZoom } from '../../domain/camera';
-import type { ParcelTiles } from '../../services/tiles';
+import type { ParcelTiles } from '../../services/parcelTiles';
 import { useRecentParcelsStore } from '../../stores/recentParcels';
 import { colors, maxFontScales, radius, shadows, spacing } from '../../theme';
 import { Icon, Text, type IconName } from '../ui';

@@ -7,7 +7,7 @@ import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useDescribeError } from '../../hooks/useDescribeError';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { ApiError } from '../../services/errors';
-import type { ParcelTiles } from '../../services/tiles';
+import type { ParcelTiles } from '../../services/parcelTiles';
 import { clearSelection } from '../../stores/mapSelection';
 import { radius, shadows, spacing } from '../../theme';
 import { Button, Notice, type IconName } from '../ui';
@@ -69,7 +69,7 @@ export function MapNotice({ tiles, lookup, location }: Props) {
   if (tiles.hasFailed) {
     return (
       <FloatingNotice icon="alert-outline" message={t('notice.tilesFailed')}>
-        <Action label={t('common:retry')} onPress={tiles.retry} />
+        <Action label={t('common:retry')} onPress={tiles.refetchMissing} />
       </FloatingNotice>
     );
   }

@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 
 import { useAdapters } from '../../adapters';
-import type { ParcelTiles } from '../../services/tiles';
+import type { ParcelTiles } from '../../services/parcelTiles';
 import { selectIsSheetOpen, useMapSelectionStore } from '../../stores/mapSelection';
 import { spacing } from '../../theme';
 import { CreditBadge } from './CreditBadge';

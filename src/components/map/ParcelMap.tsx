@@ -8,8 +8,9 @@ import { isCadastreTileZoom, isParcelZoom, zoomTowardParcels } from '../../domai
 import { findParcelsAt, indexParcel, mergeTiles } from '../../domain/parcelIndex';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useSelectParcel } from '../../hooks/useSelectParcel';
+import { useParcelTiles } from '../../services/parcelTiles';
+import { useRasterTileDownload } from '../../services/rasterTiles';
 import { createTileCache } from '../../services/tileCache';
-import { useParcelTiles, useRasterTileDownload } from '../../services/tiles';
 import { useMapStore } from '../../stores/map';
 import {
   clearSelection,
@@ -32,7 +33,7 @@ export function ParcelMap() {
   const selection = useMapSelectionStore((state) => state.selection);
   const markerPosition = useMapSelectionStore((state) => state.markerPosition);
   const isSheetOpen = useMapSelectionStore(selectIsSheetOpen);
-  const { selectAmong } = useSelectParcel();
+  const { selectMatches } = useSelectParcel();
   const [layout, setLayout] = useState<LayoutRectangle>();
   const [isMoving, setIsMoving] = useState(false);
 
@@ -63,7 +64,7 @@ export function ParcelMap() {
       mergeTiles([tiles.index, highlighted.map(indexParcel)]),
       position,
     );
-    if (parcels.length > 0) selectAmong(parcels, 'overlap', 'reveal');
+    if (parcels.length > 0) selectMatches(parcels, 'overlap', 'reveal');
     else if (selection || isParcelZoom(camera.zoom)) clearSelection();
     else showArea(zoomTowardParcels(position, camera.zoom), markerPosition);
   }

@@ -31,7 +31,7 @@ export function useLocateUser() {
     if (result.status === 'denied') showArea(FRANCE_CAMERA);
   });
 
-  return { locate: runAction, isPending, failure, dismissFailure: () => setFailure(undefined) };
+  return { locateUser: runAction, isPending, failure, dismissFailure: () => setFailure(undefined) };
 }
 
 export type UserLocation = ReturnType<typeof useLocateUser>;

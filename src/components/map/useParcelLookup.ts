@@ -7,7 +7,7 @@ import { useMapSelectionStore } from '../../stores/mapSelection';
 /** Turns an ID or an address into a selection. Returns the lookup's state until it has one. */
 export function useParcelLookup() {
   const selection = useMapSelectionStore((state) => state.selection);
-  const { selectParcel, selectAmong } = useSelectParcel();
+  const { selectParcel, selectMatches } = useSelectParcel();
   const parcelQuery = useParcel(selection?.kind === 'idLookup' ? selection.id : undefined);
   const nearbyQuery = useNearbyParcels(
     selection?.kind === 'addressLookup' ? selection.position : undefined,
@@ -21,8 +21,8 @@ export function useParcelLookup() {
 
   useEffect(() => {
     if (!nearby?.parcels.length) return;
-    selectAmong(nearby.parcels, nearby.containsPoint ? 'overlap' : 'nearest', 'frame');
-  }, [nearby, selectAmong]);
+    selectMatches(nearby.parcels, nearby.containsPoint ? 'overlap' : 'nearest', 'frame');
+  }, [nearby, selectMatches]);
 
   const { error, isFetching, refetch } = selection?.kind === 'idLookup' ? parcelQuery : nearbyQuery;
   return { error, isFetching, refetch, isEmpty: nearby?.parcels.length === 0 };

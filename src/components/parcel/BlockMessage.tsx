@@ -2,7 +2,7 @@ import { View } from 'react-native';
 
 import { Text } from '../ui';
 
-/** Stands in a block for data that is missing, with the reason. */
+/** A title and its explanation inside a data block, such as why the data is missing. */
 export function BlockMessage({ title, message }: { title: string; message: string }) {
   return (
     <View accessible>

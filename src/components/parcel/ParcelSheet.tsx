@@ -11,8 +11,8 @@ import { spacing } from '../../theme';
 import { DarkSheet, FULL_SNAP_INDEX, LOW_SNAP_INDEX } from './DarkSheet';
 import { Glossary } from './Glossary';
 import { ParcelActions } from './ParcelActions';
+import { ParcelFacts } from './ParcelFacts';
 import { ParcelIdentity } from './ParcelIdentity';
-import { ParcelTiles } from './ParcelTiles';
 import { RequestFooter } from './RequestFooter';
 import { RisksBlock } from './RisksBlock';
 import { SalesBlock } from './sales/SalesBlock';
@@ -80,7 +80,7 @@ export function ParcelSheet({ parcel, onClose }: Props) {
         enableFooterMarginAdjustment
         contentContainerStyle={styles.content}
       >
-        <ParcelTiles parcel={parcel} />
+        <ParcelFacts parcel={parcel} />
         <ParcelActions parcel={parcel} />
         <DataBlocks parcelId={parcel.id} />
       </BottomSheetScrollView>

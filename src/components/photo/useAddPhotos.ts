@@ -14,7 +14,7 @@ export function useAddPhotos({ requestId, parcelId }: PhotoTarget) {
   const addPhoto = useReplyPhotoStore((state) => state.addPhoto);
   const reportFailure = () => showSnackbar(t('saveFailed'));
 
-  async function addFrom(getTemporaryUris: () => Promise<string[]>): Promise<number> {
+  async function addPhotos(getTemporaryUris: () => Promise<string[]>): Promise<number> {
     let storedCount = 0;
     const uris = await getTemporaryUris().catch(reportFailure);
     // One at a time: it keeps the page order, and a decoded photo takes tens of megabytes.
@@ -30,8 +30,8 @@ export function useAddPhotos({ requestId, parcelId }: PhotoTarget) {
   }
 
   return {
-    addFromLibrary: () => addFrom(photos.pickFromLibrary),
+    addFromLibrary: () => addPhotos(photos.pickFromLibrary),
     addFromCamera: (takePicture: () => Promise<string>) =>
-      addFrom(async () => [await takePicture()]),
+      addPhotos(async () => [await takePicture()]),
   };
 }

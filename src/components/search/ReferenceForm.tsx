@@ -25,7 +25,7 @@ export function ReferenceForm({ form }: { form: ReferenceFormState }) {
         name="commune"
         label={t('reference.commune')}
         hint={commune ? describeCommune(commune) : communeHint}
-        onChangeText={form.forgetCommune}
+        onChangeText={form.clearCommune}
         maxLength={MAX_SEARCH_LENGTH}
         autoFocus={!commune}
         autoCapitalize="words"
@@ -76,7 +76,7 @@ export function ReferenceForm({ form }: { form: ReferenceFormState }) {
           inputMode="numeric"
           autoComplete="off"
           enterKeyHint="search"
-          onSubmitEditing={() => void form.submit()}
+          onSubmitEditing={() => void form.submitForm()}
           style={styles.column}
         />
       </View>
@@ -85,7 +85,7 @@ export function ReferenceForm({ form }: { form: ReferenceFormState }) {
         label={t('reference.submit')}
         icon="magnify"
         isLoading={form.isSubmitting}
-        onPress={form.submit}
+        onPress={form.submitForm}
       />
     </View>
   );

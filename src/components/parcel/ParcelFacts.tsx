@@ -7,12 +7,12 @@ import { useFormat } from '../../hooks/useFormat';
 import { radius, spacing, usePalette } from '../../theme';
 import { Text } from '../ui';
 
-function Tile({ label, value }: { label: string; value: string }) {
+function Fact({ label, value }: { label: string; value: string }) {
   const palette = usePalette();
   return (
     <View
       accessible
-      style={[styles.tile, { backgroundColor: palette.card, borderColor: palette.border }]}
+      style={[styles.fact, { backgroundColor: palette.card, borderColor: palette.border }]}
     >
       <Text variant="small" color="secondary">
         {label}
@@ -22,18 +22,18 @@ function Tile({ label, value }: { label: string; value: string }) {
   );
 }
 
-export function ParcelTiles({ parcel }: { parcel: Parcel }) {
+export function ParcelFacts({ parcel }: { parcel: Parcel }) {
   const { t } = useTranslation('parcel');
   const { formatArea } = useFormat();
   const section = stripPadding(parcel.section);
   return (
-    <View style={styles.tiles}>
-      <Tile
+    <View style={styles.facts}>
+      <Fact
         label={t('section')}
         value={parcel.prefix === '000' ? section : `${parcel.prefix} ${section}`}
       />
-      <Tile label={t('number')} value={stripPadding(parcel.number)} />
-      <Tile
+      <Fact label={t('number')} value={stripPadding(parcel.number)} />
+      <Fact
         label={t('area')}
         value={parcel.areaM2 === undefined ? t('unknownArea') : formatArea(parcel.areaM2)}
       />
@@ -42,8 +42,8 @@ export function ParcelTiles({ parcel }: { parcel: Parcel }) {
 }
 
 const styles = StyleSheet.create({
-  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  tile: {
+  facts: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  fact: {
     flexGrow: 1,
     minWidth: 76,
     gap: 2,

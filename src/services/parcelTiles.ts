@@ -1,5 +1,5 @@
 import { queryOptions, useQueries, type UseQueryResult } from '@tanstack/react-query';
-import { useEffect, useMemo } from 'react';
+import { useMemo } from 'react';
 
 import type { ParcelFeature } from '../domain/api.gen';
 import { getVisibleBounds, isParcelZoom, type Viewport } from '../domain/camera';
@@ -12,14 +12,10 @@ import {
 import {
   FILE_NAME_TEMPLATES,
   fillTileTemplate,
-  IGN_URL_TEMPLATES,
-  listRasterTiles,
   listTiles,
   PARCEL_TILE_ZOOM,
-  type BaseLayer,
   type Tile,
 } from '../domain/tiles';
-import { useIsOnline } from '../hooks/useIsOnline';
 import type { Api } from './client';
 import { PARCEL_STALE_TIME_MS } from './parcels';
 import { useApi } from './SessionProvider';
@@ -74,7 +70,7 @@ function combineTileQueries(queries: UseQueryResult<IndexedParcel[]>[]) {
     isEmpty: queries.length > 0 && queries.every(({ data }) => data?.length === 0),
     isLoading: missing.some(({ isFetching }) => isFetching),
     hasFailed: missing.some(({ isError, isFetching }) => isError && !isFetching),
-    retry: () => Promise.all(missing.map(({ refetch }) => refetch())),
+    refetchMissing: () => Promise.all(missing.map(({ refetch }) => refetch())),
   };
 }
 
@@ -108,29 +104,3 @@ export function useParcelTiles(cache: TileCache, viewport: Viewport | undefined)
 }
 
 export type ParcelTiles = ReturnType<typeof useParcelTiles>;
-
-/** Saves IGN's tiles of `viewport` for offline use, one at a time, until the camera moves on. */
-export function useRasterTileDownload(
-  cache: TileCache,
-  viewport: Viewport | undefined,
-  layer: BaseLayer,
-) {
-  const isOnline = useIsOnline();
-  useEffect(() => {
-    if (!viewport || !isOnline) return;
-    let isCancelled = false;
-    async function downloadTiles(tiles: Tile[]) {
-      for (const tile of tiles) {
-        if (isCancelled) return;
-        await cache.downloadFile(
-          fillTileTemplate(FILE_NAME_TEMPLATES[layer], tile),
-          fillTileTemplate(IGN_URL_TEMPLATES[layer], tile),
-        );
-      }
-    }
-    void downloadTiles(listRasterTiles(getVisibleBounds(viewport), viewport.camera.zoom));
-    return () => {
-      isCancelled = true;
-    };
-  }, [cache, viewport, layer, isOnline]);
-}
