@@ -22,7 +22,7 @@ export type CameraRequest = { kind: 'move'; camera: Camera } | { kind: Framing; 
 type MapSelectionState = {
   selection?: Selection;
   markerPosition?: Position;
-  /** Held until the map has been laid out and can execute it. */
+  /** The latest request. The map executes it as soon as it has been laid out. */
   cameraRequest?: CameraRequest;
 };
 
@@ -63,10 +63,6 @@ export function lookUpParcelId(id: string) {
 
 export function clearSelection() {
   setState({ selection: undefined });
-}
-
-export function clearCameraRequest() {
-  setState({ cameraRequest: undefined });
 }
 
 export function resetMapSelection() {

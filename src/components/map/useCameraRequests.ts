@@ -3,11 +3,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 
 import type { MapViewHandle } from '../../adapters/map/types';
 import { frameBounds, revealBounds, type Viewport } from '../../domain/camera';
-import {
-  clearCameraRequest,
-  useMapSelectionStore,
-  type CameraRequest,
-} from '../../stores/mapSelection';
+import { useMapSelectionStore, type CameraRequest } from '../../stores/mapSelection';
 
 const DURATIONS_MS = { move: 700, frame: 700, reveal: 300 };
 
@@ -23,17 +19,18 @@ function resolveCamera(request: CameraRequest, viewport: Viewport, coveredHeight
 }
 
 /**
- * Executes the store's camera requests on the map that receives the returned ref.
+ * Executes each camera request of the store once, on the map that receives the returned ref.
  * `coveredHeight` is the part of `viewport` that an open sheet hides.
  */
 export function useCameraRequests(viewport: Viewport | undefined, coveredHeight: number) {
   const mapRef = useRef<MapViewHandle>(null);
+  const executedRequest = useRef<CameraRequest>(undefined);
   const request = useMapSelectionStore((state) => state.cameraRequest);
   const isMotionReduced = useReducedMotion();
 
   useEffect(() => {
-    if (!request || !viewport) return;
-    clearCameraRequest();
+    if (!request || !viewport || request === executedRequest.current) return;
+    executedRequest.current = request;
     const camera = resolveCamera(request, viewport, coveredHeight);
     if (camera)
       mapRef.current?.moveCamera(camera, isMotionReduced ? 0 : DURATIONS_MS[request.kind]);
