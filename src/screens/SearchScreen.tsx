@@ -54,7 +54,8 @@ export function SearchScreen({ navigation }: ScreenProps<'Search'>) {
 
   function openOnlyResult() {
     const [first, second] = search.results;
-    if (first && !second && isSearchable(text) && !search.isSearching) openResult(first);
+    const isComplete = isSearchable(text) && !search.isSearching && !search.isPartial;
+    if (first && !second && isComplete) openResult(first);
   }
 
   const referenceForm = useReferenceForm(openParcels);

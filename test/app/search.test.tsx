@@ -16,6 +16,8 @@ function createResult(kind: SearchResult['kind'], title: string): SearchResult {
   return { kind, id: title, title, subtitle: 'Gironde', center: BORDEAUX };
 }
 
+const createAnswer = (...results: SearchResult[]) => ({ results, isPartial: false });
+
 function createCommune(inseeCode: string, name: string, center = BORDEAUX): Commune {
   return { inseeCode, name, departmentName: 'Département', postcodes: [], center };
 }
@@ -33,7 +35,7 @@ async function renderSearch() {
 describe('free text', () => {
   test('a reference opens its parcel on the map', async () => {
     const { server } = await renderSearch();
-    server.on('GET /search', { results: [{ ...createResult('parcel', 'AB 123'), parcel }] });
+    server.on('GET /search', createAnswer({ ...createResult('parcel', 'AB 123'), parcel }));
 
     typeText(FIELD, 'Bordeaux AB 123');
     await pressButton(/^AB 123/);
@@ -44,7 +46,7 @@ describe('free text', () => {
 
   test('a commune moves the camera', async () => {
     const { server, map } = await renderSearch();
-    server.on('GET /search', { results: [createResult('commune', 'Bordeaux')] });
+    server.on('GET /search', createAnswer(createResult('commune', 'Bordeaux')));
 
     typeText(FIELD, 'bordeaux');
     await pressButton(/^Bordeaux/);
@@ -54,7 +56,7 @@ describe('free text', () => {
 
   async function chooseAddress(nearby) {
     const { server } = await renderSearch();
-    server.on('GET /search', { results: [createResult('address', '12 Rue des Tilleuls')] });
+    server.on('GET /search', createAnswer(createResult('address', '12 Rue des Tilleuls')));
     server.on('GET /parcels/nearby', nearby);
     typeText(FIELD, '12 tilleuls');
     await pressButton(/^12 Rue des Tilleuls/);
@@ -85,14 +87,14 @@ describe('free text', () => {
     server.on('GET /search', ({ query }) =>
       query.q === 'bor'
         ? new Promise((resolve) => (answerFirstCall = resolve))
-        : { results: [createResult('commune', 'Bordeaux')] },
+        : createAnswer(createResult('commune', 'Bordeaux')),
     );
     typeText(FIELD, 'bor');
     await waitFor(() => expect(answerFirstCall).toBeDefined());
     typeText(FIELD, 'bordeaux');
     await screen.findByText('Bordeaux');
 
-    await act(async () => answerFirstCall({ results: [createResult('commune', 'Borgo')] }));
+    await act(async () => answerFirstCall(createAnswer(createResult('commune', 'Borgo'))));
 
     expect(screen.queryByText('Borgo')).toBeNull();
   });
@@ -109,7 +111,7 @@ describe('free text', () => {
 
   test('no result leads to the reference form', async () => {
     const { server } = await renderSearch();
-    server.on('GET /search', { results: [] });
+    server.on('GET /search', createAnswer());
 
     typeText(FIELD, 'zzzz');
     await pressButton('Chercher par référence');
@@ -122,11 +124,68 @@ describe('free text', () => {
     server.on('GET /search', dropConnection);
     typeText(FIELD, 'bordeaux');
     await screen.findByText('Pas de connexion');
-    server.on('GET /search', { results: [createResult('commune', 'Bordeaux')] });
+    server.on('GET /search', createAnswer(createResult('commune', 'Bordeaux')));
 
     await pressButton('Réessayer');
 
     expect(await screen.findByText('Bordeaux')).toBeOnTheScreen();
+  });
+});
+
+describe("the keyboard's search key", () => {
+  async function submitText(answer) {
+    const app = await renderSearch();
+    app.server.on('GET /search', answer);
+    typeText(FIELD, 'bordeaux');
+    await screen.findByText('Bordeaux');
+    await act(async () => fireEvent(screen.getByLabelText(FIELD), 'submitEditing'));
+  }
+
+  test('opens the only result', async () => {
+    await submitText(createAnswer(createResult('commune', 'Bordeaux')));
+
+    expect(getCurrentRoute().name).toBe('Map');
+  });
+
+  test('does not open the only result of a partial answer', async () => {
+    await submitText({ results: [createResult('commune', 'Bordeaux')], isPartial: true });
+
+    expect(getCurrentRoute().name).toBe('Search');
+  });
+});
+
+describe('a partial answer', () => {
+  const NOTICE = /il peut manquer des résultats/;
+  const commune = createResult('commune', 'Bordeaux');
+
+  async function renderPartialAnswer(results: SearchResult[]) {
+    const app = await renderSearch();
+    app.server.on('GET /search', { results, isPartial: true });
+    typeText(FIELD, 'bordeaux');
+    await screen.findByText(NOTICE);
+    return app;
+  }
+
+  test('keeps its results under the notice', async () => {
+    await renderPartialAnswer([commune]);
+
+    expect(screen.getByText('Bordeaux')).toBeOnTheScreen();
+  });
+
+  test('is never shown as "no result"', async () => {
+    await renderPartialAnswer([]);
+
+    expect(screen.queryByText('Aucun résultat')).toBeNull();
+  });
+
+  test('is replaced by the complete answer on retry', async () => {
+    const { server } = await renderPartialAnswer([commune]);
+    server.on('GET /search', createAnswer(commune, createResult('street', 'Rue de Bordeaux')));
+
+    await pressButton('Réessayer');
+
+    expect(await screen.findByText('Rue de Bordeaux')).toBeOnTheScreen();
+    expect(screen.queryByText(NOTICE)).toBeNull();
   });
 });
 

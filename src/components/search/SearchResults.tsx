@@ -12,6 +12,7 @@ import {
   ErrorState,
   ListRow,
   ListSkeleton,
+  Notice,
   RowsCard,
   type IconName,
 } from '../ui';
@@ -25,6 +26,28 @@ const ICONS: Record<SearchResult['kind'], IconName> = {
 /** The size of the icon tile of the other rows. */
 const THUMBNAIL_SIZE = 40;
 
+function ResultRow({ result, onPress }: { result: SearchResult; onPress: () => void }) {
+  const { kind, title, subtitle, parcel } = result;
+  return (
+    <ListRow
+      title={title}
+      subtitle={subtitle}
+      icon={ICONS[kind]}
+      leading={parcel && <ParcelThumbnail geometry={parcel.geometry} size={THUMBNAIL_SIZE} />}
+      onPress={onPress}
+    />
+  );
+}
+
+function PartialNotice({ onRetry }: { onRetry: () => unknown }) {
+  const { t } = useTranslation(['search', 'common']);
+  return (
+    <Notice tone="warning" message={t('partial')}>
+      <Button variant="text" isCompact label={t('common:retry')} onPress={onRetry} />
+    </Notice>
+  );
+}
+
 type Props = {
   search: LocationSearch;
   onChoose: (result: SearchResult) => void;
@@ -33,34 +56,31 @@ type Props = {
 
 export function SearchResults({ search, onChoose, onUseReference }: Props) {
   const { t } = useTranslation('search');
-  const { results, error, isSearching, refetch } = search;
+  const { results, isPartial, error, isSearching, refetch } = search;
   const summary = results.length ? t('resultCount', { count: results.length }) : t('empty.title');
-  useAnnouncement(isSearching || error ? undefined : summary);
+  useAnnouncement(isSearching || error ? undefined : isPartial ? t('partial') : summary);
 
   if (results.length > 0) {
     return (
-      <RowsCard>
-        {results.map((result) => (
-          <ListRow
-            key={`${result.kind}/${result.id}`}
-            title={result.title}
-            subtitle={result.subtitle}
-            icon={ICONS[result.kind]}
-            leading={
-              result.parcel && (
-                <ParcelThumbnail geometry={result.parcel.geometry} size={THUMBNAIL_SIZE} />
-              )
-            }
-            onPress={() => onChoose(result)}
-          />
-        ))}
-      </RowsCard>
+      <>
+        {isPartial && <PartialNotice onRetry={refetch} />}
+        <RowsCard>
+          {results.map((result) => (
+            <ResultRow
+              key={`${result.kind}/${result.id}`}
+              result={result}
+              onPress={() => onChoose(result)}
+            />
+          ))}
+        </RowsCard>
+      </>
     );
   }
   if (isSearching) return <ListSkeleton />;
   // A refusal says how to correct the text, so a retry would not help.
   if (error instanceof ApiError && error.status < 500) return <ErrorNotice error={error} />;
   if (error) return <ErrorState error={error} onRetry={refetch} />;
+  if (isPartial) return <PartialNotice onRetry={refetch} />;
   return (
     <EmptyState icon="magnify" title={t('empty.title')} message={t('empty.message')}>
       <Button variant="secondary" label={t('empty.action')} onPress={onUseReference} />

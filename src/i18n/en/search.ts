@@ -8,6 +8,7 @@ export const search: typeof french = {
   searching: 'Searching',
   showMap: 'Pick on the map',
   offline: 'Search needs a connection. Your recent parcels are still available.',
+  partial: 'One source did not answer, so results may be missing.',
   resultCount_one: '{{count}} result',
   resultCount_other: '{{count}} results',
   segments: { label: 'Search type', text: 'Address', reference: 'Reference' },

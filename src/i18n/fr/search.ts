@@ -6,6 +6,7 @@ export const search = {
   searching: 'Recherche en cours',
   showMap: 'Choisir sur la carte',
   offline: 'La recherche demande une connexion. Vos parcelles récentes restent accessibles.',
+  partial: 'Une source n’a pas répondu\u00a0: il peut manquer des résultats.',
   resultCount_one: '{{count}} résultat',
   resultCount_other: '{{count}} résultats',
   segments: { label: 'Type de recherche', text: 'Adresse', reference: 'Référence' },
