@@ -12,11 +12,18 @@ export function stripPadding(value: string): string {
   return value.replace(/^0+(?=.)/, '');
 }
 
-/** "AB 123", or "073 AL 104" when the prefix tells two parcels of a commune apart. */
+/**
+ * "AB 123", or "073 AL 104" when the prefix tells two parcels of a commune apart. The numeric
+ * sections of Alsace and Moselle are labelled, because "64 1" reads as one number.
+ */
 export function formatParcelReference(id: string): string {
-  const { prefix, section, number } = splitParcelId(id);
-  const reference = `${stripPadding(section)} ${stripPadding(number)}`;
-  return prefix === '000' ? reference : `${prefix} ${reference}`;
+  const parts = splitParcelId(id);
+  const section = stripPadding(parts.section);
+  const number = stripPadding(parts.number);
+  const reference = /^\d+$/.test(section)
+    ? `section ${section} n° ${number}`
+    : `${section} ${number}`;
+  return parts.prefix === '000' ? reference : `${parts.prefix} ${reference}`;
 }
 
 /** "Bordeaux · AB 123". No line breaks inside the reference. */

@@ -35,10 +35,13 @@ async function renderSearch() {
 describe('free text', () => {
   test('a reference opens its parcel on the map', async () => {
     const { server } = await renderSearch();
-    server.on('GET /search', createAnswer({ ...createResult('parcel', 'AB 123'), parcel }));
+    server.on(
+      'GET /search',
+      createAnswer({ ...createResult('parcel', 'Bordeaux · AB 123'), parcel }),
+    );
 
     typeText(FIELD, 'Bordeaux AB 123');
-    await pressButton(/^AB 123/);
+    await pressButton(/^Bordeaux · AB 123/);
 
     await waitForSelection(parcel);
     expect(getCurrentRoute().name).toBe('Map');
@@ -268,7 +271,9 @@ describe('commune, section and number', () => {
 
     await submitReference('33063', 'ZZ', '9');
 
-    expect(await screen.findByText(/Bordeaux n’a pas de parcelle ZZ\s9/)).toBeOnTheScreen();
+    expect(
+      await screen.findByText(/Bordeaux n’a pas de parcelle n°\s9 en section\sZZ/),
+    ).toBeOnTheScreen();
     expect(screen.getByLabelText('Section')).toHaveDisplayValue('ZZ');
   });
 

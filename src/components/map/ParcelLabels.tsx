@@ -9,7 +9,7 @@ import type { BaseLayer } from '../../domain/tiles';
 import { durations, fontFamilies } from '../../theme';
 import { parcelStyles } from '../../theme/mapStyles';
 
-const LABEL_WIDTH = 100;
+const LABEL_WIDTH = 180;
 const LABEL_HEIGHT = 16;
 
 type LabelProps = Omit<ParcelLabel, 'id'> & { baseLayer: BaseLayer };

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import type { SearchResult } from '../../domain/api.gen';
+import { formatParcelTitle } from '../../domain/parcelId';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { ApiError } from '../../services/errors';
 import type { LocationSearch } from '../../services/search';
@@ -30,7 +31,7 @@ function ResultRow({ result, onPress }: { result: SearchResult; onPress: () => v
   const { kind, title, subtitle, parcel } = result;
   return (
     <ListRow
-      title={title}
+      title={parcel ? formatParcelTitle(parcel.id, parcel.communeName) : title}
       subtitle={subtitle}
       icon={ICONS[kind]}
       leading={parcel && <ParcelThumbnail geometry={parcel.geometry} size={THUMBNAIL_SIZE} />}

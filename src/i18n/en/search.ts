@@ -45,6 +45,6 @@ export const search: typeof french = {
     unknownCommune: 'No commune matches. Check the name or the code.',
     ambiguousCommune: 'Several communes match. Choose from the list.',
     notFound:
-      '{{commune}} has no parcel {{section}} {{number}}. Check the reference: a divided parcel gets a new number.',
+      '{{commune}} has no parcel {{number}} in section {{section}}. Check the reference: a divided parcel gets a new number.',
   },
 };

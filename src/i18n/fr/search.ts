@@ -43,6 +43,6 @@ export const search = {
     unknownCommune: 'Aucune commune ne correspond. Vérifiez le nom ou le code.',
     ambiguousCommune: 'Plusieurs communes correspondent. Choisissez dans la liste.',
     notFound:
-      '{{commune}} n’a pas de parcelle {{section}} {{number}}. Vérifiez la référence : une parcelle divisée change de numéro.',
+      '{{commune}} n’a pas de parcelle n°\u00a0{{number}} en section\u00a0{{section}}. Vérifiez la référence : une parcelle divisée change de numéro.',
   },
 };
