@@ -1,16 +1,15 @@
-import { useEffect, useLayoutEffect } from 'react';
+import type BottomSheet from '@gorhom/bottom-sheet';
+import { useEffect, useLayoutEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { ParcelChooser } from '../components/map/ParcelChooser';
 import { ParcelMap } from '../components/map/ParcelMap';
-import { ParcelSheet } from '../components/parcel/ParcelSheet';
+import { SelectionSheet } from '../components/map/SelectionSheet';
 import { IsScreenCoveredContext } from '../components/parcel/sales/PriceGuard';
 import { Header } from '../components/ui';
 import { AlertsButton } from '../components/watch/AlertsButton';
 import { useAndroidBack } from '../hooks/useAndroidBack';
 import { useIsCovered } from '../hooks/useIsCovered';
-import { useSelectParcel } from '../hooks/useSelectParcel';
 import type { TabScreenProps } from '../navigation/types';
 import { useTabBarStyle } from '../navigation/useTabBarStyle';
 import {
@@ -24,14 +23,20 @@ import { colors } from '../theme';
 
 export function MapScreen({ navigation, route }: TabScreenProps<'Map'>) {
   const { t } = useTranslation();
-  const selection = useMapSelectionStore((state) => state.selection);
+  const hasSelection = useMapSelectionStore((state) => state.selection !== undefined);
   const isSheetOpen = useMapSelectionStore(selectIsSheetOpen);
   const tabBarStyle = useTabBarStyle();
-  const { selectParcel } = useSelectParcel();
+  const sheetRef = useRef<BottomSheet>(null);
   const parcelId = route.params?.parcelId;
   const isCovered = useIsCovered(navigation.getParent());
 
-  useAndroidBack(selection !== undefined, clearSelection);
+  /** An open sheet slides down first, then clears the selection itself. */
+  function dismissSelection() {
+    if (sheetRef.current) sheetRef.current.close();
+    else clearSelection();
+  }
+
+  useAndroidBack(hasSelection, dismissSelection);
 
   useLayoutEffect(() => {
     navigation.setOptions({ tabBarStyle: isSheetOpen ? styles.hidden : tabBarStyle });
@@ -50,20 +55,10 @@ export function MapScreen({ navigation, route }: TabScreenProps<'Map'>) {
   return (
     <View style={styles.screen}>
       <Header title={t('appName')} right={<AlertsButton />} />
-      <ParcelMap />
-      {selection?.kind === 'choice' && (
-        <ParcelChooser
-          parcels={selection.parcels}
-          reason={selection.reason}
-          onChoose={(parcel) => selectParcel(parcel, 'frame')}
-          onClose={clearSelection}
-        />
-      )}
-      {selection?.kind === 'parcel' && (
-        <IsScreenCoveredContext value={isCovered}>
-          <ParcelSheet parcel={selection.parcel} onClose={clearSelection} />
-        </IsScreenCoveredContext>
-      )}
+      <ParcelMap onDismissSelection={dismissSelection} />
+      <IsScreenCoveredContext value={isCovered}>
+        <SelectionSheet sheetRef={sheetRef} />
+      </IsScreenCoveredContext>
     </View>
   );
 }

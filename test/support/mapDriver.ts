@@ -31,6 +31,9 @@ export const moveMap = (camera: Camera) => act(async () => getMapProps().onCamer
 export const waitForParcels = (count: number) =>
   waitFor(() => expect(getMapProps().parcels).toHaveLength(count));
 
+export const waitForSelection = (expectedParcel: Parcel | undefined) =>
+  waitFor(() => expect(getMapProps().selectedParcel).toEqual(expectedParcel));
+
 type Options = Omit<Parameters<typeof renderApp>[0], 'adapters'> & {
   /** The content of every tile, unless `server` already answers tiles. */
   parcels?: Parcel[];

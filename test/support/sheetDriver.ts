@@ -1,10 +1,11 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { BottomSheetHandle } from '@gorhom/bottom-sheet';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import type { Parcel } from '../../src/domain/api.gen';
 import { createFakeServer } from './fakeServer';
 import { buildParcel } from './fixtures';
 import { buildRiskSet, buildSalesPage, buildZoning } from './parcelDataFixtures';
-import { navigateTo, renderApp } from './renderApp';
+import { advanceTimers, navigateTo, renderApp } from './renderApp';
 
 export function createSheetServer(parcel: Parcel = buildParcel()) {
   const server = createFakeServer();
@@ -18,6 +19,14 @@ export function createSheetServer(parcel: Parcel = buildParcel()) {
 
 export const getBlock = (name: 'sales' | 'zoning' | 'risks', options = {}) =>
   screen.getByTestId(`${name}-block`, options);
+
+/** Gives the sheet a size, without which it cannot slide, and lets it open. */
+export async function layOutSheet() {
+  const createEvent = (height: number) => ({ nativeEvent: { layout: { height } } });
+  fireEvent(screen.getByTestId('parcel-identity'), 'layout', createEvent(640));
+  fireEvent(screen.UNSAFE_getByType(BottomSheetHandle.type), 'layout', createEvent(20));
+  await advanceTimers(1000);
+}
 
 /** Selects a parcel, and waits until each block has an answer or an error. */
 export async function openSheet(parcelId = buildParcel().id) {

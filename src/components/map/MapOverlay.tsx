@@ -49,9 +49,8 @@ export function MapOverlay({ tiles, zoom, coveredHeight }: Props) {
         )}
         <MapAttribution />
       </View>
-      <View aria-hidden={isSheetOpen} style={styles.adSlot}>
-        <AdBanner />
-      </View>
+      {/* A covered banner would count impressions that nobody sees. */}
+      {hasControls && <AdBanner style={styles.banner} />}
     </>
   );
 }
@@ -65,5 +64,5 @@ const styles = StyleSheet.create({
     padding: spacing.sm,
     pointerEvents: 'box-none',
   },
-  adSlot: { position: 'absolute', left: 0, right: 0, bottom: 0, pointerEvents: 'box-none' },
+  banner: { position: 'absolute', left: 0, right: 0, bottom: 0 },
 });

@@ -8,18 +8,19 @@ import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useFormat } from '../../hooks/useFormat';
 import type { ChoiceReason } from '../../stores/mapSelection';
 import { maxFontScales, spacing } from '../../theme';
-import { DarkSheet } from '../parcel/DarkSheet';
+import { DarkSheet, type SheetRef } from '../parcel/DarkSheet';
 import { ParcelRow } from '../parcel/ParcelRow';
 import { IconButton, RowsCard, Text } from '../ui';
 
 type Props = {
+  sheetRef: SheetRef;
   parcels: Parcel[];
   reason: ChoiceReason;
   onChoose: (parcel: Parcel) => void;
   onClose: () => void;
 };
 
-export function ParcelChooser({ parcels, reason, onChoose, onClose }: Props) {
+export function ParcelChooser({ sheetRef, parcels, reason, onChoose, onClose }: Props) {
   const { t } = useTranslation(['map', 'common']);
   const { formatArea } = useFormat();
   const insets = useSafeAreaInsets();
@@ -32,7 +33,7 @@ export function ParcelChooser({ parcels, reason, onChoose, onClose }: Props) {
   }
 
   return (
-    <DarkSheet onClose={onClose}>
+    <DarkSheet ref={sheetRef} onClose={onClose}>
       <BottomSheetScrollView
         contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}
       >
@@ -45,7 +46,11 @@ export function ParcelChooser({ parcels, reason, onChoose, onClose }: Props) {
           >
             {t('choice.title')}
           </Text>
-          <IconButton icon="close" label={t('common:close')} onPress={onClose} />
+          <IconButton
+            icon="close"
+            label={t('common:close')}
+            onPress={() => sheetRef.current?.close()}
+          />
         </View>
         <Text variant="caption" color="secondary" maxFontSizeMultiplier={maxFontScales.fixed}>
           {message}

@@ -12,19 +12,14 @@ import { useParcelTiles } from '../../services/parcelTiles';
 import { useRasterTileDownload } from '../../services/rasterTiles';
 import { createTileCache } from '../../services/tileCache';
 import { useMapStore } from '../../stores/map';
-import {
-  clearSelection,
-  selectIsSheetOpen,
-  showArea,
-  useMapSelectionStore,
-} from '../../stores/mapSelection';
+import { selectIsSheetOpen, showArea, useMapSelectionStore } from '../../stores/mapSelection';
 import { palettes } from '../../theme';
 import { useLowSheetHeight } from '../parcel/useLowSheetHeight';
 import { AD_SLOT_HEIGHT, MapOverlay } from './MapOverlay';
 import { ParcelLabels } from './ParcelLabels';
 import { useCameraRequests } from './useCameraRequests';
 
-export function ParcelMap() {
+export function ParcelMap({ onDismissSelection }: { onDismissSelection: () => void }) {
   const { MapView, tileStore, initialCamera } = useAdapters().map;
   const isOnline = useIsOnline();
   const screenHeight = useSafeAreaFrame().height;
@@ -65,7 +60,7 @@ export function ParcelMap() {
       position,
     );
     if (parcels.length > 0) selectMatches(parcels, 'overlap', 'reveal');
-    else if (selection || isParcelZoom(camera.zoom)) clearSelection();
+    else if (selection || isParcelZoom(camera.zoom)) onDismissSelection();
     else showArea(zoomTowardParcels(position, camera.zoom), markerPosition);
   }
 

@@ -4,15 +4,19 @@ import BottomSheet, {
   type BottomSheetHandleProps,
   type BottomSheetProps,
 } from '@gorhom/bottom-sheet';
-import type { Ref } from 'react';
+import type { RefObject } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Easing } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { colors, PaletteProvider, palettes, radius, spacing } from '../../theme';
+import { colors, durations, PaletteProvider, palettes, radius, spacing } from '../../theme';
 import { useLowSheetHeight } from './useLowSheetHeight';
 
 export const LOW_SNAP_INDEX = 0;
 export const FULL_SNAP_INDEX = 1;
+const ANIMATION = { duration: durations.medium, easing: Easing.out(Easing.cubic) };
+
+export type SheetRef = RefObject<BottomSheet | null>;
 
 function Handle(props: BottomSheetHandleProps) {
   return (
@@ -30,7 +34,7 @@ function Background({ style, pointerEvents }: BottomSheetBackgroundProps) {
  * A sheet over the map. The library's container, handle and background are sliders with English
  * names to a screen reader, so they are silenced: the content must have its own buttons.
  */
-export function DarkSheet(props: BottomSheetProps & { ref?: Ref<BottomSheet> }) {
+export function DarkSheet(props: BottomSheetProps & { ref: SheetRef }) {
   const insets = useSafeAreaInsets();
   const lowHeight = useLowSheetHeight();
   return (
@@ -43,6 +47,7 @@ export function DarkSheet(props: BottomSheetProps & { ref?: Ref<BottomSheet> }) 
         topInset={insets.top + spacing.sm}
         enableDynamicSizing={false}
         enablePanDownToClose
+        animationConfigs={ANIMATION}
         handleComponent={Handle}
         backgroundComponent={Background}
         backgroundStyle={styles.background}

@@ -1,4 +1,4 @@
-import BottomSheet, {
+import {
   BottomSheetScrollView,
   type BottomSheetFooterProps,
   type BottomSheetScrollViewMethods,
@@ -8,7 +8,7 @@ import { StyleSheet } from 'react-native';
 
 import type { Parcel } from '../../domain/api.gen';
 import { spacing } from '../../theme';
-import { DarkSheet, FULL_SNAP_INDEX, LOW_SNAP_INDEX } from './DarkSheet';
+import { DarkSheet, FULL_SNAP_INDEX, LOW_SNAP_INDEX, type SheetRef } from './DarkSheet';
 import { Glossary } from './Glossary';
 import { ParcelActions } from './ParcelActions';
 import { ParcelFacts } from './ParcelFacts';
@@ -35,23 +35,22 @@ function DataBlocks({ parcelId }: { parcelId: string }) {
   );
 }
 
-type Props = { parcel: Parcel; onClose: () => void };
+type Props = { sheetRef: SheetRef; parcel: Parcel; onClose: () => void };
 
-export function ParcelSheet({ parcel, onClose }: Props) {
-  const sheet = useRef<BottomSheet>(null);
-  const scrollView = useRef<BottomSheetScrollViewMethods>(null);
+export function ParcelSheet({ sheetRef, parcel, onClose }: Props) {
+  const scrollViewRef = useRef<BottomSheetScrollViewMethods>(null);
   const [isExpanded, setIsExpanded] = useState(false);
   const shownParcelId = useRef(parcel.id);
 
   useEffect(() => {
     if (shownParcelId.current === parcel.id) return;
     shownParcelId.current = parcel.id;
-    sheet.current?.snapToIndex(LOW_SNAP_INDEX);
-  }, [parcel.id]);
+    sheetRef.current?.snapToIndex(LOW_SNAP_INDEX);
+  }, [parcel.id, sheetRef]);
 
   function handleSnap(index: number) {
     setIsExpanded(index === FULL_SNAP_INDEX);
-    if (index === LOW_SNAP_INDEX) scrollView.current?.scrollTo({ y: 0 });
+    if (index === LOW_SNAP_INDEX) scrollViewRef.current?.scrollTo({ y: 0 });
   }
 
   const renderFooter = useCallback(
@@ -61,7 +60,7 @@ export function ParcelSheet({ parcel, onClose }: Props) {
 
   return (
     <DarkSheet
-      ref={sheet}
+      ref={sheetRef}
       activeOffsetY={[-DRAG_OFFSET, DRAG_OFFSET]}
       onChange={handleSnap}
       onClose={onClose}
@@ -70,13 +69,15 @@ export function ParcelSheet({ parcel, onClose }: Props) {
       <ParcelIdentity
         parcel={parcel}
         isExpanded={isExpanded}
-        onToggle={() => sheet.current?.snapToIndex(isExpanded ? LOW_SNAP_INDEX : FULL_SNAP_INDEX)}
-        onClose={() => sheet.current?.close()}
+        onToggle={() =>
+          sheetRef.current?.snapToIndex(isExpanded ? LOW_SNAP_INDEX : FULL_SNAP_INDEX)
+        }
+        onClose={() => sheetRef.current?.close()}
       />
       {/* The key resets the scroll offset and the state of each block for another parcel. */}
       <BottomSheetScrollView
         key={parcel.id}
-        ref={scrollView}
+        ref={scrollViewRef}
         enableFooterMarginAdjustment
         contentContainerStyle={styles.content}
       >

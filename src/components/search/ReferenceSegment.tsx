@@ -15,7 +15,7 @@ const KEYBOARD_OFFSET = 110;
 
 type Props = { form: ReferenceFormState; onOpenMap: () => void };
 
-/** The map shows through below the form. The footer covers the map's banner and tab bar. */
+/** The map shows through below the form. The footer covers the map's ad slot and tab bar. */
 export function ReferenceSegment({ form, onOpenMap }: Props) {
   const { t } = useTranslation('search');
   const insets = useSafeAreaInsets();
