@@ -43,10 +43,18 @@ test('a parcel that was viewed can be opened after an offline restart', async ()
 
   await restartOnMap(false);
   await waitForParcels(1);
-  expect(screen.getByText(/Les zones déjà consultées restent disponibles/)).toBeOnTheScreen();
   await tapMap(BORDEAUX);
 
   expect(getMapProps()).toMatchObject({ isOffline: true, selectedParcel: parcel });
+});
+
+test('an offline map says that the viewed areas remain available', async () => {
+  const { restartOnMap } = await renderWithSavedTiles(expireTile);
+
+  await restartOnMap(false);
+  await waitForParcels(1);
+
+  expect(screen.getByText(/Les zones déjà consultées restent disponibles/)).toBeOnTheScreen();
 });
 
 test('a recent tile is not requested again', async () => {
@@ -58,18 +66,29 @@ test('a recent tile is not requested again', async () => {
   expect(server.getCalls(TILE_ROUTE)).toEqual([]);
 });
 
-test('an old tile is revalidated with its ETag and kept when unchanged', async () => {
-  const { server, map, restartOnMap } = await renderWithSavedTiles(expireTile);
-  server.on(TILE_ROUTE, new Response(null, { status: 304 }));
+describe('an old tile that has not changed', () => {
+  async function revalidateTiles() {
+    const { server, map, restartOnMap } = await renderWithSavedTiles(expireTile);
+    server.on(TILE_ROUTE, new Response(null, { status: 304 }));
+    await restartOnMap();
+    await waitFor(() => {
+      const texts = [...map.tileStore.files.values()].map(({ text }) => text);
+      expect(texts.join()).not.toContain('"validatedAt":0');
+    });
+    return server;
+  }
 
-  await restartOnMap();
-  await waitFor(() => {
-    const texts = [...map.tileStore.files.values()].map(({ text }) => text);
-    expect(texts.join()).not.toContain('"validatedAt":0');
+  test('is revalidated with its ETag', async () => {
+    const server = await revalidateTiles();
+
+    expect(server.getCalls(TILE_ROUTE)[0].headers.get('If-None-Match')).toBe(ETAG);
   });
 
-  expect(server.getCalls(TILE_ROUTE)[0].headers.get('If-None-Match')).toBe(ETAG);
-  expect(getMapProps().parcels).toEqual([parcel]);
+  test('keeps its parcels', async () => {
+    await revalidateTiles();
+
+    expect(getMapProps().parcels).toEqual([parcel]);
+  });
 });
 
 test('an old tile is replaced when the cadastre has changed', async () => {

@@ -20,7 +20,7 @@ async function renderZoning(overrides: Parameters<typeof buildZoning>[0]) {
 }
 
 describe('the header', () => {
-  test('and the request button do not wait for the blocks', async () => {
+  test('is usable while the blocks load', async () => {
     const server = createSheetServer();
     for (const block of ['address', 'sales', 'zoning', 'risks'] as const) {
       server.on(`GET /parcels/{id}/${block}`, () => new Promise<never>(() => {}));
@@ -62,15 +62,15 @@ describe('the header', () => {
   });
 });
 
-describe('a block is dated', () => {
-  test('when the server has only an expired copy', async () => {
+describe('a block', () => {
+  test('is dated when the server has only an expired copy', async () => {
     await renderZoning({ isStale: true });
 
     expect(getBlock('zoning')).toHaveTextContent(/As of 3 November 2026/);
     expect(getBlock('risks')).not.toHaveTextContent(/As of/);
   });
 
-  test('and keeps its data when a refresh fails', async () => {
+  test('shows its earlier data, dated, when a refresh fails', async () => {
     const server = createSheetServer();
     const flood = { level: 'unknown', scope: 'parcel', basis: 'provider_failure' } as const;
     server.on(RISKS_ROUTE, buildRiskSet({ flood }));

@@ -32,14 +32,24 @@ test('library photos are filed with the request and its parcel, in order', async
   ]);
 });
 
-test('a photo that cannot be stored is reported, and the others are kept', async () => {
-  const { adapters } = await openReplies({ libraryUris: LIBRARY_URIS });
-  adapters.photos.store.mockRejectedValueOnce(new Error('No space left on device.'));
+describe('a photo that cannot be stored', () => {
+  async function pickWithOneFailure() {
+    const { adapters } = await openReplies({ libraryUris: LIBRARY_URIS });
+    adapters.photos.store.mockRejectedValueOnce(new Error('No space left on device.'));
+    await pressButton('Choisir dans la galerie');
+  }
 
-  await pressButton('Choisir dans la galerie');
+  test('is reported', async () => {
+    await pickWithOneFailure();
 
-  expect(screen.getByText(/^Une photo n’a pas pu être enregistrée/)).toBeOnTheScreen();
-  expect(getPhotos()).toHaveLength(1);
+    expect(screen.getByText(/^Une photo n’a pas pu être enregistrée/)).toBeOnTheScreen();
+  });
+
+  test('does not stop the next one', async () => {
+    await pickWithOneFailure();
+
+    expect(getPhotos()).toHaveLength(1);
+  });
 });
 
 test('a screen with a photo closes without sliding over the prices below it', async () => {
@@ -81,16 +91,44 @@ test('a camera that fails to start offers the library', async () => {
   expect(getPhotos()).toHaveLength(1);
 });
 
-test('deleting the only photo removes its file and closes the viewer', async () => {
-  const { adapters } = await openReplies();
-  await pressButton('Choisir dans la galerie');
-  await pressButton(/^Photo 1,/);
+describe('deleting the only photo', () => {
+  async function openViewer() {
+    const app = await openReplies();
+    await pressButton('Choisir dans la galerie');
+    await pressButton(/^Photo 1,/);
+    return app;
+  }
 
-  await pressButton('Supprimer la photo');
-  await pressButton('Supprimer');
+  async function confirmDeletion() {
+    await pressButton('Supprimer la photo');
+    await pressButton('Supprimer');
+  }
 
-  await waitFor(() => expect(getCurrentRoute()?.name).toBe('Replies'));
-  expect(adapters.state.photoFileNames.size).toBe(0);
+  test('removes its file', async () => {
+    const { adapters } = await openViewer();
+
+    await confirmDeletion();
+
+    expect(adapters.state.photoFileNames.size).toBe(0);
+  });
+
+  test('closes the viewer', async () => {
+    await openViewer();
+
+    await confirmDeletion();
+
+    await waitFor(() => expect(getCurrentRoute()?.name).toBe('Replies'));
+  });
+
+  test('keeps it in the index when its file cannot be deleted', async () => {
+    const { adapters } = await openViewer();
+    jest.spyOn(adapters.photos, 'delete').mockRejectedValueOnce(new Error('Permission denied.'));
+
+    await confirmDeletion();
+    await screen.findByText(/^La photo n’a pas pu être supprimée/);
+
+    expect(getPhotos()).toHaveLength(1);
+  });
 });
 
 test('Replies finds the request of the parcel on a later page', async () => {

@@ -144,7 +144,7 @@ describe('the Sales screen', () => {
     expect(screen.getAllByTestId('sale-row').length).toBeLessThanOrEqual(20);
   });
 
-  test('keeps its rows when a page fails, and loads that page on retry', async () => {
+  test('resumes from a failed page on retry', async () => {
     const { server, answerPage } = await renderList(150);
     server.on(SALES_ROUTE, dropConnection);
     await reachListEnd();

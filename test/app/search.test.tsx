@@ -4,7 +4,7 @@ import type { Commune, SearchResult } from '../../src/domain/api.gen';
 import { FRANCE_CAMERA } from '../../src/domain/camera';
 import { createRefusal, dropConnection } from '../support/fakeServer';
 import { PARCEL_ID } from '../support/fixtures';
-import { getMapProps, renderMap, tapMap } from '../support/mapDriver';
+import { getMapProps, renderMap, tapMap, waitForSelection } from '../support/mapDriver';
 import { BORDEAUX, createSquareParcel } from '../support/parcelFixtures';
 import { getCurrentRoute } from '../support/renderApp';
 import { pressButton, typeText } from '../support/signIn';
@@ -23,8 +23,6 @@ function createCommune(inseeCode: string, name: string, center = BORDEAUX): Comm
 }
 
 const openSearch = () => pressButton(/^Rechercher une adresse/);
-const waitForSelection = (expected) =>
-  waitFor(() => expect(getMapProps().selectedParcel).toEqual(expected));
 
 async function renderSearch() {
   const app = await renderMap({ camera: FRANCE_CAMERA });
@@ -207,13 +205,22 @@ describe('commune, section and number', () => {
     await pressButton('Trouver la parcelle');
   }
 
-  test('open the parcel', async () => {
+  test('a reference opens its parcel', async () => {
+    const { server } = await renderForm();
+    server.on('GET /parcels', { parcels: [parcel] });
+
+    await submitReference('33063', 'AB', '123');
+
+    await waitForSelection(parcel);
+  });
+
+  test('the section is sent trimmed and in upper case', async () => {
     const { server } = await renderForm();
     server.on('GET /parcels', { parcels: [parcel] });
 
     await submitReference('33063', ' ab', '0123');
-
     await waitForSelection(parcel);
+
     const [{ query }] = server.getCalls('GET /parcels');
     expect(query).toEqual({ insee: '33063', section: 'AB', number: '0123' });
   });
@@ -265,7 +272,7 @@ describe('commune, section and number', () => {
     expect(getMapProps().selectedParcel).toEqual(absorbed);
   });
 
-  test('an unknown reference is named and the text is kept', async () => {
+  test('an unknown reference is named in the error', async () => {
     const { server } = await renderForm();
     server.on('GET /parcels', { parcels: [] });
 
@@ -274,10 +281,19 @@ describe('commune, section and number', () => {
     expect(
       await screen.findByText(/Bordeaux n’a pas de parcelle n°\s9 en section\sZZ/),
     ).toBeOnTheScreen();
+  });
+
+  test('an unknown reference stays in the form', async () => {
+    const { server } = await renderForm();
+    server.on('GET /parcels', { parcels: [] });
+
+    await submitReference('33063', 'ZZ', '9');
+    await screen.findByText(/n’a pas de parcelle/);
+
     expect(screen.getByLabelText('Section')).toHaveDisplayValue('ZZ');
   });
 
-  test('an empty field is pointed out', async () => {
+  test('an empty field shows its error', async () => {
     await renderForm();
 
     await submitReference('33063', ' ', '9');

@@ -3,13 +3,13 @@ import { createMemoryTileStore } from '../support/fakeMapAdapter';
 
 const FOUR_BYTES = 'tile';
 
-function setUp() {
+function createEmptyCache() {
   const store = createMemoryTileStore();
   return { store, cache: createTileCache(store, 8), getNames: () => [...store.files.keys()] };
 }
 
 test('evicts the oldest file past the size limit', async () => {
-  const { cache, getNames } = setUp();
+  const { cache, getNames } = createEmptyCache();
 
   for (const name of ['a', 'b', 'c']) await cache.writeText(name, FOUR_BYTES);
 
@@ -17,7 +17,7 @@ test('evicts the oldest file past the size limit', async () => {
 });
 
 test('keeps a file that was read since it was saved', async () => {
-  const { cache, getNames } = setUp();
+  const { cache, getNames } = createEmptyCache();
   await cache.writeText('a', FOUR_BYTES);
   await cache.writeText('b', FOUR_BYTES);
 
@@ -28,7 +28,7 @@ test('keeps a file that was read since it was saved', async () => {
 });
 
 test('counts the files of earlier launches, oldest first', async () => {
-  const { store, cache, getNames } = setUp();
+  const { store, cache, getNames } = createEmptyCache();
   store.files.set('recent', { text: FOUR_BYTES, savedAt: 2 });
   store.files.set('old', { text: FOUR_BYTES, savedAt: 1 });
 
@@ -38,7 +38,7 @@ test('counts the files of earlier launches, oldest first', async () => {
 });
 
 test('counts a rewritten file once', async () => {
-  const { cache, getNames } = setUp();
+  const { cache, getNames } = createEmptyCache();
 
   for (const name of ['a', 'b', 'b']) await cache.writeText(name, FOUR_BYTES);
 
@@ -46,7 +46,7 @@ test('counts a rewritten file once', async () => {
 });
 
 test('downloads a tile once', async () => {
-  const { store, cache } = setUp();
+  const { store, cache } = createEmptyCache();
   const downloadFile = jest.spyOn(store, 'downloadFile');
 
   await Promise.all([cache.downloadFile('a', 'url'), cache.downloadFile('a', 'url')]);
@@ -56,7 +56,7 @@ test('downloads a tile once', async () => {
 });
 
 test('downloads a tile again after a failure', async () => {
-  const { store, cache, getNames } = setUp();
+  const { store, cache, getNames } = createEmptyCache();
   jest.spyOn(store, 'downloadFile').mockRejectedValueOnce(new Error('Connection reset'));
 
   await cache.downloadFile('a', 'url');
