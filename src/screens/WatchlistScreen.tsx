@@ -8,6 +8,7 @@ import {
   ErrorState,
   Header,
   ListSkeleton,
+  Notice,
   OfflineNotice,
   Screen,
   SectionTitle,
@@ -30,7 +31,7 @@ const QUERY_KEYS = [ACCOUNT_QUERY_KEY, WATCHES_QUERY_KEY, ALERTS_QUERY_KEY];
 type Navigation = TabScreenProps<'Watchlist'>['navigation'];
 
 function WatchlistContent({ navigation }: { navigation: Navigation }) {
-  const { t } = useTranslation('watch');
+  const { t } = useTranslation(['watch', 'common']);
   const { data, error, refetch } = useWatches();
   const alertQuery = useAlerts();
   const hiddenIds = usePendingUnwatchStore((state) => state.watchIds);
@@ -43,6 +44,11 @@ function WatchlistContent({ navigation }: { navigation: Navigation }) {
     <>
       <OfflineNotice />
       <WatchNotice hasWatches={watches.length > 0} />
+      {alertQuery.isLoadingError && (
+        <Notice tone="warning" message={t('alerts.loadFailed')}>
+          <Button label={t('common:retry')} variant="text" isCompact onPress={alertQuery.refetch} />
+        </Notice>
+      )}
       {alerts.length > 0 && <SectionTitle title={t('alerts.recent')} />}
       {alerts.slice(0, RECENT_ALERT_COUNT).map((alert) => (
         <AlertCard key={alert.id} alert={alert} />

@@ -42,6 +42,20 @@ test('a watch that the server fails to delete comes back with a message', async 
   expect(screen.getByText(/^Vérifiée/)).toBeOnTheScreen();
 });
 
+test('alerts that failed to load can be retried from the watchlist', async () => {
+  const server = createFakeServer();
+  server.on('GET /watches', { watches: [buildWatch()] });
+  server.on('GET /alerts', createRefusal(500, { code: 'internal', message: 'Erreur' }));
+  await renderApp({ server, account: buildSubscriber() });
+  await navigateTo('Tabs', { screen: 'Watchlist' });
+  await screen.findByText('Vos alertes n’ont pas pu être chargées.');
+  server.on('GET /alerts', { alerts: [buildAlert()], totalCount: 1, unreadCount: 1 });
+
+  await pressButton('Réessayer');
+
+  expect(await screen.findByText('A devient AUc')).toBeOnTheScreen();
+});
+
 test('marking all alerts as read clears the badge', async () => {
   const { server } = await openWatchlist();
   server.on('POST /alerts/read', () => {

@@ -24,6 +24,7 @@ export const watch: typeof french = {
   alerts: {
     title: 'Alerts',
     recent: 'Recent alerts',
+    loadFailed: 'Your alerts could not be loaded.',
     showAll: 'See all alerts',
     showOlder: 'Show older alerts',
     markAllRead: 'Mark all as read',

@@ -22,6 +22,7 @@ export const watch = {
   alerts: {
     title: 'Alertes',
     recent: 'Alertes récentes',
+    loadFailed: 'Vos alertes n’ont pas pu être chargées.',
     showAll: 'Voir toutes les alertes',
     showOlder: 'Voir les alertes plus anciennes',
     markAllRead: 'Tout marquer comme lu',
