@@ -18,10 +18,17 @@ export function createTileCache(store: TileStore, maxByteCount = MAX_BYTE_COUNT)
     byteCounts.set(name, byteCount);
   }
 
+  async function buildIndex() {
+    const files = await store.listFiles();
+    files.sort((a, b) => a.savedAt - b.savedAt);
+    for (const { name, byteCount } of files) markUsed(name, byteCount);
+  }
+
+  /** Builds the index once, unless that fails. */
   function loadIndex(): Promise<void> {
-    indexing ??= store.listFiles().then((files) => {
-      files.sort((a, b) => a.savedAt - b.savedAt);
-      for (const { name, byteCount } of files) markUsed(name, byteCount);
+    indexing ??= buildIndex().catch((error) => {
+      indexing = undefined;
+      throw error;
     });
     return indexing;
   }

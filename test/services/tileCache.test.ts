@@ -55,6 +55,16 @@ test('downloads a tile once', async () => {
   expect(downloadFile).toHaveBeenCalledTimes(1);
 });
 
+test('lists the files again after a failure', async () => {
+  const { store, cache, getNames } = createEmptyCache();
+  jest.spyOn(store, 'listFiles').mockRejectedValueOnce(new Error('Directory was purged'));
+
+  await cache.writeText('a', FOUR_BYTES);
+  await cache.writeText('b', FOUR_BYTES);
+
+  expect(getNames()).toEqual(['b']);
+});
+
 test('downloads a tile again after a failure', async () => {
   const { store, cache, getNames } = createEmptyCache();
   jest.spyOn(store, 'downloadFile').mockRejectedValueOnce(new Error('Connection reset'));
