@@ -13,7 +13,7 @@ import { ChartCaption } from './ChartCaption';
 import { PricePlot } from './PricePlot';
 
 export const CHART_HEIGHT = 140;
-const MARGIN = { left: 44, top: 8, right: 6, bottom: 24 };
+const MARGIN = { left: 48, top: 8, right: 6, bottom: 24 };
 /** A drag scrubs once it has moved this far sideways. Vertically, it is left to the sheet. */
 const SCRUB_OFFSET = 6;
 

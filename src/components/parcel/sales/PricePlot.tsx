@@ -10,7 +10,7 @@ type Props = { layout: PriceChartLayout; area: PlotArea };
 /** Memoized, so that inspecting a sale does not draw every point again. */
 export const PricePlot = memo(function PricePlot({ layout, area }: Props) {
   const palette = usePalette();
-  const labelProps = { fill: palette.muted, fontSize: 11, fontFamily: fontFamilies.regular };
+  const labelProps = { fill: palette.muted, fontSize: 12, fontFamily: fontFamilies.regular };
   return (
     <G>
       {layout.priceTicks.map(({ price, y }) => (
