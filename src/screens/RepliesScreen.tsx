@@ -20,7 +20,7 @@ import { useParcelRequest } from '../hooks/useParcelRequest';
 import { useStartRequest } from '../hooks/useStartRequest';
 import type { ScreenProps } from '../navigation/types';
 import { useParcel } from '../services/parcels';
-import { useReplyPhotoStore } from '../stores/replyPhotos';
+import { useParcelPhotos } from '../stores/replyPhotos';
 
 export function RepliesScreen({ route }: ScreenProps<'Replies'>) {
   const { parcelId } = route.params;
@@ -28,8 +28,7 @@ export function RepliesScreen({ route }: ScreenProps<'Replies'>) {
   const { data: parcel } = useParcel(parcelId);
   const { request, isSearching, error, refetch } = useParcelRequest(parcelId);
   const startRequest = useStartRequest();
-  const allPhotos = useReplyPhotoStore((state) => state.photos);
-  const photos = allPhotos.filter((photo) => photo.parcelId === parcelId);
+  const photos = useParcelPhotos(parcelId);
   const progress = request && hasBeenSent(request) ? 'sent' : 'unsent';
   const header = <Header title={t('replies.title')} left={<BackButton />} />;
 

@@ -5,7 +5,7 @@ import { PhotoPager } from '../components/photo/PhotoPager';
 import { ConfirmDialog, Header, IconButton, Screen } from '../components/ui';
 import { useCloseScreen } from '../hooks/useCloseScreen';
 import type { ScreenProps } from '../navigation/types';
-import { useDeleteReplyPhoto, useReplyPhotoStore } from '../stores/replyPhotos';
+import { useDeleteReplyPhoto, useParcelPhotos } from '../stores/replyPhotos';
 import { showSnackbar } from '../stores/snackbar';
 import { PaletteProvider } from '../theme';
 
@@ -14,8 +14,7 @@ export function ReplyViewerScreen({ route }: ScreenProps<'ReplyViewer'>) {
   const { t } = useTranslation(['photos', 'common']);
   const closeScreen = useCloseScreen();
   const deletePhoto = useDeleteReplyPhoto();
-  const allPhotos = useReplyPhotoStore((state) => state.photos);
-  const photos = allPhotos.filter((photo) => photo.parcelId === parcelId);
+  const photos = useParcelPhotos(parcelId);
   const [scrollIndex, setScrollIndex] = useState(photos.findIndex(({ id }) => id === photoId));
   const [isConfirming, setIsConfirming] = useState(false);
   // Deleting the last photo, or overscrolling, puts `scrollIndex` out of range.

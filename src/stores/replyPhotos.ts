@@ -26,6 +26,11 @@ export const useReplyPhotoStore = createAccountStore({
   }),
 });
 
+export function useParcelPhotos(parcelId: string): ReplyPhoto[] {
+  const photos = useReplyPhotoStore((state) => state.photos);
+  return photos.filter((photo) => photo.parcelId === parcelId);
+}
+
 /** Returns a function that deletes a photo's file, then its index entry. */
 export function useDeleteReplyPhoto() {
   const { photos } = useAdapters();
