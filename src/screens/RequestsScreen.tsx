@@ -6,6 +6,7 @@ import { useAdapters } from '../adapters';
 import { DraftCard } from '../components/request/DraftCard';
 import { RefreshNotice } from '../components/request/RefreshNotice';
 import { RequestCard } from '../components/request/RequestCard';
+import { useFocusedDrafts } from '../components/request/useFocusedDrafts';
 import {
   Button,
   EmptyState,
@@ -21,7 +22,6 @@ import { useRefresh } from '../hooks/useRefresh';
 import type { TabScreenProps } from '../navigation/types';
 import { REQUESTS_QUERY_KEY } from '../services/requestCache';
 import { useRequestList } from '../services/requests';
-import { useDraftStore } from '../stores/drafts';
 import { spacing } from '../theme';
 
 const QUERY_KEYS = [REQUESTS_QUERY_KEY];
@@ -37,7 +37,7 @@ export function RequestsScreen({ navigation }: TabScreenProps<'Requests'>) {
   const { t } = useTranslation(['requests', 'common']);
   const { AdBanner } = useAdapters();
   const { data, error, refetch, hasNextPage, fetchNextPage, isFetchingNextPage } = useRequestList();
-  const drafts = useDraftStore((state) => state.drafts);
+  const drafts = useFocusedDrafts();
   const refreshProps = useRefresh(QUERY_KEYS);
   const items = useMemo(
     () =>

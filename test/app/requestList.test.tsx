@@ -6,7 +6,7 @@ import { dropConnection } from '../support/fakeServer';
 import { buildParcel, buildRequest } from '../support/fixtures';
 import { getCurrentRoute, navigateTo, renderApp } from '../support/renderApp';
 import { buildEmailRequest, createRequestServer } from '../support/requestFixtures';
-import { pressButton } from '../support/signIn';
+import { pressButton, typeText } from '../support/signIn';
 
 async function openList(requests: Request[]) {
   const app = await renderApp({ server: createRequestServer(requests) });
@@ -76,12 +76,32 @@ test('a draft reopens the wizard', async () => {
   expect(getCurrentRoute()).toMatchObject({ name: 'NewRequest', params: { draftId } });
 });
 
-test('a draft is cancelled only after a confirmation', async () => {
+test('the list shows the progress that a draft made in the wizard', async () => {
+  await openList([]);
+  await addDraft();
+  await pressButton(/Étape 1 sur 6/);
+  typeText('Numéros de lot (facultatif)', '12');
+  await pressButton('Continuer');
+
+  await pressButton('Fermer');
+
+  expect(await screen.findByTestId('draft-card')).toHaveTextContent(/Étape 2 sur 6/);
+});
+
+test('a draft is kept until its cancellation is confirmed', async () => {
   await openList([]);
   await addDraft();
 
   await pressButton('Annuler le brouillon Bordeaux · AB 123');
+
   expect(useDraftStore.getState().drafts).toHaveLength(1);
+});
+
+test('a confirmed cancellation removes the draft', async () => {
+  await openList([]);
+  await addDraft();
+
+  await pressButton('Annuler le brouillon Bordeaux · AB 123');
   await pressButton('Annuler le brouillon');
 
   expect(await screen.findByText(/^Aucune demande/)).toBeOnTheScreen();
