@@ -3,7 +3,7 @@ import { BackHandler, Platform } from 'react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { createRefusal } from '../support/fakeServer';
-import { buildOffice } from '../support/fixtures';
+import { buildAccount, buildOffice } from '../support/fixtures';
 import { advanceTimers, waitForRoute } from '../support/renderApp';
 import { pressButton } from '../support/signIn';
 import {
@@ -65,6 +65,32 @@ test('a text that is too short is reported on Continue', async () => {
   await pressButton('Continuer');
 
   expect(screen.getByRole('alert')).toHaveTextContent('Écrivez au moins 20 caractères.');
+});
+
+test('a text without a selected reason does not continue', async () => {
+  await openWizard({ step: 'reason', reason: undefined });
+
+  await pressButton('Continuer');
+
+  expect(getDraft()?.step).toBe('reason');
+});
+
+test('an account without a credit cannot leave the credit step', async () => {
+  await openWizard({ step: 'credit' }, { account: buildAccount({ creditCount: 0 }) });
+
+  expect(getButton('Continuer')).toBeDisabled();
+});
+
+test('a credit does not override a legal limit', async () => {
+  const account = buildAccount({ creditCount: 2 });
+  account.quota.reachedLimit = {
+    code: 'monthly_limit',
+    message: 'Limite atteinte.',
+    nextRequestAt: '2099-01-31T23:00:00Z',
+  };
+  await openWizard({ step: 'credit' }, { account });
+
+  expect(getButton('Continuer')).toBeDisabled();
 });
 
 test('a stroke is saved in pad coordinates', async () => {

@@ -37,6 +37,14 @@ test('a double tap submits once', async () => {
   expect(server.getCalls('POST /requests')).toHaveLength(1);
 });
 
+test('going offline disables the submit', async () => {
+  const { setOnline } = await openSubmitStep(createWizardServer());
+
+  await setOnline(false);
+
+  expect(getButton(SUBMIT_LABEL)).toBeDisabled();
+});
+
 async function openUnreachableSubmitStep() {
   const server = createWizardServer();
   server.on('GET /me', () => {
