@@ -1,6 +1,9 @@
 package parcel
 
-import "strings"
+import (
+	"strings"
+	"unicode"
+)
 
 // ID is the 14-character cadastral ID: INSEE code (5), prefix (3), section (2) and number (4), zero-padded.
 // In Paris, Lyon and Marseille the INSEE code is that of the arrondissement.
@@ -19,11 +22,7 @@ func (id ID) DepartmentCode() string { return GetDepartmentCode(id.InseeCode()) 
 
 // FormatSection returns "AB", or "073 AL" with a prefix.
 func (id ID) FormatSection() string {
-	section := strings.TrimPrefix(id.Section(), "0")
-	if id.Prefix() == NoPrefix {
-		return section
-	}
-	return id.Prefix() + " " + section
+	return id.prependPrefix(strings.TrimPrefix(id.Section(), "0"))
 }
 
 // FormatNumber returns the number without its padding.
@@ -32,6 +31,18 @@ func (id ID) FormatNumber() string {
 }
 
 // FormatReference returns the reference that people read, such as "AB 123".
+// A numeric section is labelled, because "64 1" reads as one number. The app's formatParcelReference gives the same text.
 func (id ID) FormatReference() string {
-	return id.FormatSection() + " " + id.FormatNumber()
+	section := strings.TrimPrefix(id.Section(), "0")
+	if strings.ContainsFunc(section, unicode.IsLetter) {
+		return id.prependPrefix(section + " " + id.FormatNumber())
+	}
+	return id.prependPrefix("section " + section + " n° " + id.FormatNumber())
+}
+
+func (id ID) prependPrefix(text string) string {
+	if id.Prefix() == NoPrefix {
+		return text
+	}
+	return id.Prefix() + " " + text
 }
