@@ -86,12 +86,15 @@ describe('the sales block', () => {
     expect(screen.getByTestId('sale-row')).toHaveTextContent(/^[^€]*Price not published[^€]*$/);
   });
 
-  test('names Mayotte as the reason for missing data there', async () => {
+  test.each([
+    ['Mayotte', '97611000AB0001'],
+    ['the overseas collectivities', '97801000AB0001'],
+  ])('names %s as the reason for missing data there', async (territory, parcelId) => {
     const page = { coverage: 'not_covered' as const, totalCount: 0, sales: [], statistics: [] };
 
-    await renderSales(page, '97611000AB0001');
+    await renderSales(page, parcelId);
 
-    expect(getBlock('sales')).toHaveTextContent(/does not cover Mayotte/);
+    expect(getBlock('sales')).toHaveTextContent(new RegExp(`does not cover ${territory}`));
   });
 });
 

@@ -58,5 +58,7 @@ export const sales: typeof french = {
       'In Alsace and Moselle, sales are entered in the “livre foncier”, a local register that the national record leaves out. A notary can advise you.',
     mayotte:
       'The national record of sales does not cover Mayotte, which has its own land system. A notary can advise you.',
+    overseasCollectivity:
+      'The national record of sales does not cover the overseas collectivities. A notary can advise you.',
   },
 };

@@ -56,5 +56,7 @@ export const sales = {
       'En Alsace et en Moselle, les ventes sont inscrites au livre foncier, un registre local que le fichier national ne reprend pas. Un notaire peut vous renseigner.',
     mayotte:
       'Le fichier national des ventes ne couvre pas Mayotte, qui a son propre régime foncier. Un notaire peut vous renseigner.',
+    overseasCollectivity:
+      'Le fichier national des ventes ne couvre pas les collectivités d’outre-mer. Un notaire peut vous renseigner.',
   },
 };

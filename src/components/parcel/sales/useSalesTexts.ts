@@ -3,7 +3,11 @@ import { useTranslation } from 'react-i18next';
 import type { SalesPage } from '../../../domain/api.gen';
 import { useFormat } from '../../../hooks/useFormat';
 
-const MAYOTTE_CODE = '976';
+/** `parcelId` is in a territory that the sales dataset omits. Every overseas code starts with 97. */
+function getUncoveredTerritory(parcelId: string) {
+  if (parcelId.startsWith('976')) return 'mayotte';
+  return parcelId.startsWith('97') ? 'overseasCollectivity' : 'alsaceMoselle';
+}
 
 /** The wording that the sales block and the Sales screen share. */
 export function useSalesTexts(parcelId: string) {
@@ -18,7 +22,7 @@ export function useSalesTexts(parcelId: string) {
   /** Says why there is no sale to show. */
   function describeAbsence({ coverage }: SalesPage) {
     if (coverage === 'covered') return { title: t('empty.title'), message: t('empty.message') };
-    const territory = parcelId.startsWith(MAYOTTE_CODE) ? 'mayotte' : 'alsaceMoselle';
+    const territory = getUncoveredTerritory(parcelId);
     return { title: t('notCovered.title'), message: t(`notCovered.${territory}`) };
   }
 

@@ -24,7 +24,7 @@ export const sources = {
     {
       title: 'Sales',
       paragraphs: [
-        'Demandes de valeurs foncières (DVF), the DGFiP’s record of property sales, geolocated by Etalab and published twice a year. Open Licence 2.0. It does not cover Alsace, Moselle or Mayotte.',
+        'Demandes de valeurs foncières (DVF), the DGFiP’s record of property sales, geolocated by Etalab and published twice a year. Open Licence 2.0. It does not cover Alsace, Moselle, Mayotte or the overseas collectivities.',
         'Its reuse must not allow people to be identified. This is why Lopin never shows a price beside the photo of a reply.',
       ],
     },

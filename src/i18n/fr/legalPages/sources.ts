@@ -23,7 +23,7 @@ export const sources = {
     {
       title: 'Ventes',
       paragraphs: [
-        'Demandes de valeurs foncières (DVF) de la DGFiP, géolocalisées par Etalab et publiées deux fois par an. Licence Ouverte 2.0. Elles ne couvrent ni l’Alsace, ni la Moselle, ni Mayotte.',
+        'Demandes de valeurs foncières (DVF) de la DGFiP, géolocalisées par Etalab et publiées deux fois par an. Licence Ouverte 2.0. Elles ne couvrent ni l’Alsace, ni la Moselle, ni Mayotte, ni les collectivités d’outre-mer.',
         'Leur réutilisation ne doit pas permettre d’identifier des personnes. C’est pourquoi Lopin n’affiche jamais un prix à côté de la photo d’une réponse.',
       ],
     },
