@@ -10,7 +10,7 @@ import { useCountdown } from '../hooks/useCountdown';
 import { useDescribeError } from '../hooks/useDescribeError';
 import type { ScreenProps } from '../navigation/types';
 import { useSendCode, useVerifyCode } from '../services/auth';
-import { ApiError } from '../services/errors';
+import { isClientError } from '../services/errors';
 import type { Tone } from '../theme';
 
 const RESEND_DELAY_SECONDS = 60;
@@ -40,7 +40,7 @@ export function SignInCodeScreen({ route }: ScreenProps<'SignInCode'>) {
         onError: (error) => {
           showError(error);
           // A code that the server did not refuse can be sent again.
-          if (error instanceof ApiError && error.status < 500) setCode('');
+          if (isClientError(error)) setCode('');
         },
       },
     );

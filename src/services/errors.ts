@@ -28,3 +28,8 @@ export class ConnectionError extends Error {
     this.isTimeout = isTimeout;
   }
 }
+
+/** True for a 4xx response, which the same call would get again. */
+export function isClientError(error: unknown): boolean {
+  return error instanceof ApiError && error.status < 500;
+}

@@ -6,7 +6,7 @@ import { useAdapters } from '../../adapters';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useDescribeError } from '../../hooks/useDescribeError';
 import { useIsOnline } from '../../hooks/useIsOnline';
-import { ApiError } from '../../services/errors';
+import { isClientError } from '../../services/errors';
 import type { ParcelTiles } from '../../services/parcelTiles';
 import { clearSelection } from '../../stores/mapSelection';
 import { radius, shadows, spacing } from '../../theme';
@@ -41,7 +41,7 @@ export function MapNotice({ tiles, lookup, location }: Props) {
   const isOnline = useIsOnline();
 
   if (lookup.error || lookup.isEmpty) {
-    const isRefused = lookup.error instanceof ApiError && lookup.error.status < 500;
+    const isRefused = isClientError(lookup.error);
     const message = lookup.error ? describeError(lookup.error) : t('notice.noParcelNearby');
     return (
       <FloatingNotice icon="map-marker-question-outline" message={message}>

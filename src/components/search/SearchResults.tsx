@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { SearchResult } from '../../domain/api.gen';
 import { formatParcelTitle } from '../../domain/parcelId';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { ApiError } from '../../services/errors';
+import { isClientError } from '../../services/errors';
 import type { LocationSearch } from '../../services/search';
 import { ParcelThumbnail } from '../parcel/ParcelThumbnail';
 import {
@@ -79,7 +79,7 @@ export function SearchResults({ search, onChoose, onUseReference }: Props) {
   }
   if (isSearching) return <ListSkeleton />;
   // A refusal says how to correct the text, so a retry would not help.
-  if (error instanceof ApiError && error.status < 500) return <ErrorNotice error={error} />;
+  if (isClientError(error)) return <ErrorNotice error={error} />;
   if (error) return <ErrorState error={error} onRetry={refetch} />;
   if (isPartial) return <PartialNotice onRetry={refetch} />;
   return (
