@@ -9,6 +9,7 @@ import (
 	"codeberg.org/go-pdf/fpdf"
 
 	"lopin/internal/clock"
+	"lopin/internal/locale"
 	"lopin/internal/parcel"
 )
 
@@ -88,17 +89,9 @@ func (d document) encode() ([]byte, error) {
 	return buffer.Bytes(), nil
 }
 
-var monthNames = [...]string{
-	"janvier", "février", "mars", "avril", "mai", "juin", "juillet", "août", "septembre", "octobre", "novembre", "décembre",
-}
-
 // formatDate returns the date in Paris, such as "1er mars 2027".
 func formatDate(instant time.Time) string {
-	year, month, day := instant.In(clock.Paris).Date()
-	if day == 1 {
-		return fmt.Sprintf("1er %s %d", monthNames[month-1], year)
-	}
-	return fmt.Sprintf("%d %s %d", day, monthNames[month-1], year)
+	return locale.French.FormatDate(instant.In(clock.Paris))
 }
 
 func formatCommune(source parcel.Parcel) string {

@@ -1,25 +1,18 @@
 package watch
 
 import (
-	"fmt"
-	"strconv"
+	"strings"
 	"time"
 
 	"lopin/internal/locale"
 )
 
-var frenchMonthNames = [...]string{
-	"janvier", "février", "mars", "avril", "mai", "juin", "juillet", "août", "septembre", "octobre", "novembre", "décembre",
-}
-
-// formatDates writes date as the app does, in each language, because one notification can go to phones in both.
+// formatDates writes date in each language, because one notification can go to phones in both.
+// As in the app, a no-break space keeps the day with its month.
 func formatDates(date time.Time) map[string]string {
-	frenchDay := strconv.Itoa(date.Day())
-	if date.Day() == 1 {
-		frenchDay = "1er"
+	dates := map[string]string{}
+	for _, language := range []locale.Language{locale.French, locale.English} {
+		dates[string(language)] = strings.Replace(language.FormatDate(date), " ", "\u00a0", 1)
 	}
-	return map[string]string{
-		string(locale.French):  fmt.Sprintf("%s\u00a0%s %d", frenchDay, frenchMonthNames[date.Month()-1], date.Year()),
-		string(locale.English): date.Format("2\u00a0January 2006"),
-	}
+	return dates
 }
