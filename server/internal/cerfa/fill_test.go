@@ -21,7 +21,7 @@ var specimenService = cerfa.NewService(specimen.Load)
 
 func newOfficialService(t testing.TB) *cerfa.Service {
 	t.Helper()
-	return cerfa.NewService(cerfa.NewFileLoader(sampletest.Path(t, officialFormSample)))
+	return cerfa.NewService(cerfa.NewFileLoader(sampletest.GetPath(t, officialFormSample)))
 }
 
 func newForm() cerfa.Form {

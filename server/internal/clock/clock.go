@@ -20,21 +20,21 @@ func (System) Now() time.Time {
 // Paris is the time zone of calendar months, deadlines and printed dates.
 var Paris = mustLoadLocation("Europe/Paris")
 
-// StartOfDay returns the first instant of the Paris day that contains t.
-func StartOfDay(t time.Time) time.Time {
+// GetStartOfDay returns the first instant of the Paris day that contains t.
+func GetStartOfDay(t time.Time) time.Time {
 	year, month, day := t.In(Paris).Date()
 	return time.Date(year, month, day, 0, 0, 0, 0, Paris)
 }
 
-// StartOfMonth returns the first instant of the Paris month that contains t.
-func StartOfMonth(t time.Time) time.Time {
+// GetStartOfMonth returns the first instant of the Paris month that contains t.
+func GetStartOfMonth(t time.Time) time.Time {
 	year, month, _ := t.In(Paris).Date()
 	return time.Date(year, month, 1, 0, 0, 0, 0, Paris)
 }
 
-// EndOfMonth returns the first instant after the Paris month that contains t.
-func EndOfMonth(t time.Time) time.Time {
-	return StartOfMonth(t).AddDate(0, 1, 0)
+// GetEndOfMonth returns the first instant after the Paris month that contains t.
+func GetEndOfMonth(t time.Time) time.Time {
+	return GetStartOfMonth(t).AddDate(0, 1, 0)
 }
 
 func mustLoadLocation(name string) *time.Location {

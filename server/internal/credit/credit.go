@@ -60,7 +60,7 @@ func GrantMonthly(db *gorm.DB, user account.User, now time.Time) error {
 			SELECT FROM retained_usage WHERE email_hash = ? AND kind = 'monthly_grant' AND occurred_at >= ?
 		)
 		ON CONFLICT DO NOTHING`,
-		uuid.New(), user.ID, formatPeriod(now), now, clock.EndOfMonth(now), user.EmailHash, clock.StartOfMonth(now),
+		uuid.New(), user.ID, formatPeriod(now), now, clock.GetEndOfMonth(now), user.EmailHash, clock.GetStartOfMonth(now),
 	).Error
 	if err != nil {
 		return fmt.Errorf("grant monthly credit: %w", err)
@@ -97,7 +97,7 @@ func Spend(tx *gorm.DB, userID, requestID uuid.UUID, now time.Time) (Source, err
 func Refund(tx *gorm.DB, requestID uuid.UUID, now time.Time) error {
 	err := tx.Model(&Credit{}).Where("used_by_request_id = ?", requestID).Updates(map[string]any{
 		"used_by_request_id": nil,
-		"expires_at":         gorm.Expr("CASE WHEN source = 'monthly_free' THEN ?::timestamptz END", clock.EndOfMonth(now)),
+		"expires_at":         gorm.Expr("CASE WHEN source = 'monthly_free' THEN ?::timestamptz END", clock.GetEndOfMonth(now)),
 	}).Error
 	if err != nil {
 		return fmt.Errorf("refund credit of request %s: %w", requestID, err)

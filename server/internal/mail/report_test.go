@@ -82,7 +82,7 @@ func TestParseReportClassifiesEverySample(t *testing.T) {
 		"lhost-sendmail-29": "delayed 4.5.0", "rfc3464-07": "delayed 4.4.0",
 		"rfc3464-28": "discarded", "rfc3834-01": "discarded", "rfc3834-02": "discarded", "rfc3834-03": "discarded",
 	}
-	paths, err := filepath.Glob(sampletest.Path(t, "request/*/*/*.eml"))
+	paths, err := filepath.Glob(sampletest.GetPath(t, "request/*/*/*.eml"))
 	require.NoError(t, err)
 
 	actual := map[string]string{}

@@ -24,7 +24,7 @@ type Deadline struct {
 }
 
 func (d Deadline) IsOverdue(now time.Time) bool {
-	return clock.StartOfDay(now).After(d.ResponseDueOn)
+	return clock.GetStartOfDay(now).After(d.ResponseDueOn)
 }
 
 // GetDeadline returns nil unless the request was dispatched and awaits the office's reply.
@@ -55,7 +55,7 @@ func (r *Request) getDispatchTime() *time.Time {
 
 // addMonths returns the same Paris day monthCount months later, or the last day of a shorter month.
 func addMonths(t time.Time, monthCount int) time.Time {
-	monthStart := clock.StartOfMonth(t).AddDate(0, monthCount, 0)
+	monthStart := clock.GetStartOfMonth(t).AddDate(0, monthCount, 0)
 	dayCount := monthStart.AddDate(0, 1, -1).Day()
 	return monthStart.AddDate(0, 0, min(t.In(clock.Paris).Day(), dayCount)-1)
 }

@@ -139,7 +139,7 @@ func (m *model) undoStep(t *rapid.T) {
 }
 
 func (m *model) advanceClock(t *rapid.T) {
-	untilMonthEnd := clock.EndOfMonth(m.clock.Now()).Sub(m.clock.Now())
+	untilMonthEnd := clock.GetEndOfMonth(m.clock.Now()).Sub(m.clock.Now())
 	durations := []time.Duration{time.Hour, day, 7*day - time.Second, 7 * day, time.Second, untilMonthEnd - time.Second, untilMonthEnd}
 	m.clock.Advance(rapid.SampledFrom(durations).Draw(t, "duration"))
 }

@@ -51,7 +51,7 @@ func checkLimits(tx *gorm.DB, user account.User, now time.Time) error {
 }
 
 func loadQuota(db *gorm.DB, user account.User, now time.Time) (Quota, error) {
-	since := clock.StartOfMonth(now).Add(-week)
+	since := clock.GetStartOfMonth(now).Add(-week)
 	var dates []time.Time
 	err := db.Raw(`
 		SELECT counted_at FROM requests WHERE user_id = ? AND status <> 'failed' AND counted_at > ?
@@ -73,7 +73,7 @@ func computeQuota(dates []time.Time, now time.Time) Quota {
 		if now.Sub(date) < week {
 			quota.WeekCount++
 		}
-		if !date.Before(clock.StartOfMonth(now)) {
+		if !date.Before(clock.GetStartOfMonth(now)) {
 			quota.MonthCount++
 		}
 	}
@@ -83,7 +83,7 @@ func computeQuota(dates []time.Time, now time.Time) Quota {
 	}
 	if quota.MonthCount >= MonthLimit {
 		quota.LimitError = ErrMonthlyLimit
-		if monthEnd := clock.EndOfMonth(now); monthEnd.After(quota.NextRequestAt) {
+		if monthEnd := clock.GetEndOfMonth(now); monthEnd.After(quota.NextRequestAt) {
 			quota.NextRequestAt = monthEnd
 		}
 	}

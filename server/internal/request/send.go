@@ -37,7 +37,7 @@ func (s *Service) SendMail(ctx context.Context, userID, id uuid.UUID) (retryDela
 		return 0, nil
 	case errors.Is(err, errDailyMailLimit):
 		now := s.Clock.Now()
-		return clock.StartOfDay(now).AddDate(0, 0, 1).Sub(now), nil
+		return clock.GetStartOfDay(now).AddDate(0, 0, 1).Sub(now), nil
 	case err != nil:
 		return 0, ignoreDeleted(err)
 	}
@@ -99,7 +99,7 @@ func (s *Service) startAttempt(ctx context.Context, userID, id uuid.UUID) (mail.
 
 // countOfficeMail counts the request against today's limit of its office, once however many attempts it takes.
 func (s *Service) countOfficeMail(u update) error {
-	today := clock.StartOfDay(u.now)
+	today := clock.GetStartOfDay(u.now)
 	if lastAttemptAt := u.request.LastAttemptAt; lastAttemptAt != nil && !lastAttemptAt.Before(today) {
 		return nil
 	}

@@ -29,7 +29,7 @@ func newSampleService(t *testing.T, paths ...string) *sale.Service {
 
 func TestRealFiles(t *testing.T) {
 	t.Parallel()
-	paths, err := filepath.Glob(sampletest.Path(t, "public-data/samples/dvf/*/communes/*/*.csv"))
+	paths, err := filepath.Glob(sampletest.GetPath(t, "public-data/samples/dvf/*/communes/*/*.csv"))
 	require.NoError(t, err)
 	service := newSampleService(t, paths...)
 	findSale := func(t *testing.T, parcelID parcel.ID, date string) sale.Sale {

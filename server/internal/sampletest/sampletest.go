@@ -9,8 +9,8 @@ import (
 	"github.com/stretchr/testify/require"
 )
 
-// Path returns the path of name under SAMPLES_DIR, and skips the test when that variable is unset.
-func Path(t testing.TB, name string) string {
+// GetPath returns the path of name under SAMPLES_DIR, and skips the test when that variable is unset.
+func GetPath(t testing.TB, name string) string {
 	t.Helper()
 	directory := os.Getenv("SAMPLES_DIR")
 	if directory == "" {
@@ -19,10 +19,10 @@ func Path(t testing.TB, name string) string {
 	return filepath.Join(directory, name)
 }
 
-// Read returns the content of the file at Path.
+// Read returns the content of the file at GetPath.
 func Read(t testing.TB, name string) []byte {
 	t.Helper()
-	content, err := os.ReadFile(Path(t, name))
+	content, err := os.ReadFile(GetPath(t, name))
 	require.NoError(t, err)
 	return content
 }

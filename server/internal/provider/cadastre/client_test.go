@@ -125,7 +125,7 @@ func TestOnlyFeatureOfABoundIsSkippedWhenUnreadable(t *testing.T) {
 
 func TestRecordedResponsesAreReadInFull(t *testing.T) {
 	const directory = "public-data/samples/apicarto-cadastre"
-	paths, err := filepath.Glob(sampletest.Path(t, directory+"/*.json"))
+	paths, err := filepath.Glob(sampletest.GetPath(t, directory+"/*.json"))
 	require.NoError(t, err)
 	require.NotEmpty(t, paths)
 	for _, path := range paths {

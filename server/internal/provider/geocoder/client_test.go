@@ -44,7 +44,7 @@ func TestShortTextIsNotSent(t *testing.T) {
 }
 
 func TestRecordedResponsesAreReadInFull(t *testing.T) {
-	paths, err := filepath.Glob(sampletest.Path(t, sampleDirectory+"/*.json"))
+	paths, err := filepath.Glob(sampletest.GetPath(t, sampleDirectory+"/*.json"))
 	require.NoError(t, err)
 	require.NotEmpty(t, paths)
 	for _, path := range paths {
