@@ -2,6 +2,7 @@ import { focusManager } from '@tanstack/react-query';
 import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { useReplyPhotoStore } from '../../src/stores/replyPhotos';
+import { pressButton, typeText } from '../support/actions';
 import type { FakeAdapters } from '../support/fakeAdapters';
 import { createRefusal, dropConnection, withholdResponse } from '../support/fakeServer';
 import { buildAccount, PARCEL_ID, REQUEST_ID, USER_ID } from '../support/fixtures';
@@ -12,7 +13,6 @@ import {
   renderApp,
   waitForRoute,
 } from '../support/renderApp';
-import { pressButton, typeText } from '../support/signIn';
 
 const UNAUTHORIZED = createRefusal(401, { code: 'unauthorized', message: 'Session expirée.' });
 

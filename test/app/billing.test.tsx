@@ -1,10 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
 import { unavailableCommerce } from '../../src/adapters/commerce/unavailableCommerce';
+import { pressButton } from '../support/actions';
 import { createFakeAdapters, type FakeAdapters } from '../support/fakeAdapters';
 import { dropConnection } from '../support/fakeServer';
 import { navigateTo, renderApp } from '../support/renderApp';
-import { pressButton } from '../support/signIn';
 
 test.each([
   ['Credits', /Achats et vidéos indisponibles/],

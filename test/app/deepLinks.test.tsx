@@ -1,9 +1,10 @@
 import { act, waitFor } from '@testing-library/react-native';
 
+import { pressButton } from '../support/actions';
 import { createFakeAdapters } from '../support/fakeAdapters';
 import { buildAccount, buildParcel, PARCEL_ID, REQUEST_ID } from '../support/fixtures';
 import { getCurrentRoute, navigateTo, openUrl, renderApp } from '../support/renderApp';
-import { pressButton, signIn } from '../support/signIn';
+import { signIn } from '../support/signIn';
 
 const PARCEL_URL = `lopin://parcels/${PARCEL_ID}`;
 const REQUEST_URL = `lopin://requests/${REQUEST_ID}`;

@@ -2,6 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 import { BackHandler, Platform } from 'react-native';
 
 import { FRANCE_CAMERA } from '../../src/domain/camera';
+import { pressButton } from '../support/actions';
 import { createFakeServer, createRefusal } from '../support/fakeServer';
 import { buildAccount, PARCEL_ID } from '../support/fixtures';
 import {
@@ -17,7 +18,6 @@ import {
 import { BORDEAUX, createSquareParcel } from '../support/parcelFixtures';
 import { advanceTimers, getCurrentRoute, openUrl } from '../support/renderApp';
 import { layOutSheet } from '../support/sheetDriver';
-import { pressButton } from '../support/signIn';
 
 const parcel = createSquareParcel(PARCEL_ID);
 const ROAD = [-0.58, 44.8378];

@@ -1,5 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
+import { pressButton } from '../support/actions';
 import { createFakeServer, createRefusal } from '../support/fakeServer';
 import { PARCEL_ID } from '../support/fixtures';
 import {
@@ -12,7 +13,6 @@ import {
   waitForParcels,
 } from '../support/mapDriver';
 import { BORDEAUX, createParcelTile, createSquareParcel } from '../support/parcelFixtures';
-import { pressButton } from '../support/signIn';
 
 const parcel = createSquareParcel(PARCEL_ID);
 const ETAG = '"v1"';

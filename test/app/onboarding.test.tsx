@@ -1,8 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
 
+import { pressButton } from '../support/actions';
 import { getCurrentRoute, renderApp } from '../support/renderApp';
-import { pressButton } from '../support/signIn';
 
 async function openRulesPage() {
   const app = await renderApp({ signedIn: false });

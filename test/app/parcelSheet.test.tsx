@@ -2,12 +2,12 @@ import { screen, waitFor } from '@testing-library/react-native';
 import * as Linking from 'expo-linking';
 import { Share } from 'react-native';
 
+import { pressButton } from '../support/actions';
 import { createRefusal } from '../support/fakeServer';
 import { buildParcel, PARCEL_ID } from '../support/fixtures';
 import { buildRiskSet, buildZone, buildZoning } from '../support/parcelDataFixtures';
 import { getCurrentRoute, navigateTo, renderApp } from '../support/renderApp';
 import { createSheetServer, getBlock, renderSheet } from '../support/sheetDriver';
-import { pressButton } from '../support/signIn';
 
 const ZONING_ROUTE = 'GET /parcels/{id}/zoning';
 const RISKS_ROUTE = 'GET /parcels/{id}/risks';

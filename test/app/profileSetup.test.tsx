@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
+import { pressButton, typeText } from '../support/actions';
 import { createRefusal, dropConnection } from '../support/fakeServer';
 import { buildAccount } from '../support/fixtures';
 import { renderApp, waitForRoute } from '../support/renderApp';
-import { pressButton, typeText } from '../support/signIn';
 
 async function fillProfile(postcode = '33000') {
   const emptyProfile = { fullName: '', address: '', postcode: '', city: '' };

@@ -2,10 +2,10 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 
 import type { PermissionState } from '../../src/adapters/permission';
 import { useSettingsStore } from '../../src/stores/settings';
+import { pressButton } from '../support/actions';
 import { createFakeAdapters } from '../support/fakeAdapters';
 import { createFakeServer } from '../support/fakeServer';
 import { navigateTo, renderApp } from '../support/renderApp';
-import { pressButton } from '../support/signIn';
 
 async function launchApp(notificationPermission: PermissionState) {
   const server = createFakeServer();

@@ -2,11 +2,11 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { navigationRef } from '../../src/navigation/RootNavigator';
 import { useReplyPhotoStore } from '../../src/stores/replyPhotos';
+import { pressButton } from '../support/actions';
 import { createFakeAdapters } from '../support/fakeAdapters';
 import { buildRequest, PARCEL_ID, REQUEST_ID } from '../support/fixtures';
 import { getCurrentRoute, navigateTo, renderApp } from '../support/renderApp';
 import { createRequestServer } from '../support/requestFixtures';
-import { pressButton } from '../support/signIn';
 
 const LIBRARY_URIS = ['file:///cache/page-1.jpg', 'file:///cache/page-2.jpg'];
 

@@ -3,11 +3,11 @@ import { setStringAsync } from 'expo-clipboard';
 import { openURL } from 'expo-linking';
 
 import type { Request } from '../../src/domain/api.gen';
+import { pressButton } from '../support/actions';
 import { createRefusal, dropConnection } from '../support/fakeServer';
 import { buildOffice, buildRequest, REQUEST_ID } from '../support/fixtures';
 import { navigateTo, renderApp } from '../support/renderApp';
 import { buildEmailRequest, createRequestServer } from '../support/requestFixtures';
-import { pressButton } from '../support/signIn';
 
 const PDF_BYTES = new Uint8Array([37, 80, 68, 70]);
 

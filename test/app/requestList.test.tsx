@@ -2,11 +2,11 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import type { Request } from '../../src/domain/api.gen';
 import { useDraftStore } from '../../src/stores/drafts';
+import { pressButton, typeText } from '../support/actions';
 import { dropConnection } from '../support/fakeServer';
 import { buildParcel, buildRequest } from '../support/fixtures';
 import { getCurrentRoute, navigateTo, renderApp } from '../support/renderApp';
 import { buildEmailRequest, createRequestServer } from '../support/requestFixtures';
-import { pressButton, typeText } from '../support/signIn';
 
 async function openList(requests: Request[]) {
   const app = await renderApp({ server: createRequestServer(requests) });

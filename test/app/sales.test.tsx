@@ -1,12 +1,12 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import type { SalesPage } from '../../src/domain/api.gen';
+import { pressButton } from '../support/actions';
 import { dropConnection } from '../support/fakeServer';
 import { PARCEL_ID } from '../support/fixtures';
 import { buildSale, buildSalesPage, buildStatistics } from '../support/parcelDataFixtures';
 import { navigateTo, renderApp } from '../support/renderApp';
 import { createSheetServer, getBlock, openSheet, renderSheet } from '../support/sheetDriver';
-import { pressButton } from '../support/signIn';
 
 const SALES_ROUTE = 'GET /parcels/{id}/sales';
 const HIDDEN = { includeHiddenElements: true };

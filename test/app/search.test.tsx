@@ -2,12 +2,12 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import type { Commune, SearchResult } from '../../src/domain/api.gen';
 import { FRANCE_CAMERA } from '../../src/domain/camera';
+import { pressButton, typeText } from '../support/actions';
 import { createRefusal, dropConnection } from '../support/fakeServer';
 import { PARCEL_ID } from '../support/fixtures';
 import { getMapProps, renderMap, tapMap, waitForSelection } from '../support/mapDriver';
 import { BORDEAUX, createSquareParcel } from '../support/parcelFixtures';
 import { getCurrentRoute } from '../support/renderApp';
-import { pressButton, typeText } from '../support/signIn';
 
 const FIELD = 'Adresse, commune ou parcelle';
 const parcel = createSquareParcel(PARCEL_ID);

@@ -3,10 +3,11 @@ import { z } from 'zod';
 
 import { createAccountStore } from '../../src/stores/accountStore';
 import { useSettingsStore } from '../../src/stores/settings';
+import { pressButton } from '../support/actions';
 import { createRefusal, withholdResponse, type FakeServer } from '../support/fakeServer';
 import { buildAccount } from '../support/fixtures';
 import { getCurrentRoute, renderApp, waitForRoute } from '../support/renderApp';
-import { pressButton, signIn } from '../support/signIn';
+import { signIn } from '../support/signIn';
 
 const useNoteStore = createAccountStore({
   name: 'notes',

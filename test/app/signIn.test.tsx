@@ -1,10 +1,11 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import * as Clipboard from 'expo-clipboard';
 
+import { pressButton, typeText } from '../support/actions';
 import { createRefusal, dropConnection } from '../support/fakeServer';
 import { buildAccount } from '../support/fixtures';
 import { advanceTimers, waitForRoute } from '../support/renderApp';
-import { openCodeScreen, openSignIn, pressButton, typeText } from '../support/signIn';
+import { openCodeScreen, openSignIn } from '../support/signIn';
 
 test('a malformed email address is refused without a call', async () => {
   const { server } = await openSignIn();

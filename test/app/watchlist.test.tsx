@@ -2,9 +2,9 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { PAGE_SIZE } from '../../src/domain/paging';
 import { hideSnackbar } from '../../src/stores/snackbar';
+import { pressButton } from '../support/actions';
 import { createFakeServer, createRefusal } from '../support/fakeServer';
 import { navigateTo, renderApp } from '../support/renderApp';
-import { pressButton } from '../support/signIn';
 import { buildAlert, buildSubscriber, buildWatch } from '../support/watchFixtures';
 
 async function openWatchlist(totalCount = 1) {

@@ -2,10 +2,10 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { BackHandler, Platform } from 'react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
+import { pressButton } from '../support/actions';
 import { createRefusal } from '../support/fakeServer';
 import { buildAccount, buildOffice } from '../support/fixtures';
 import { advanceTimers, waitForRoute } from '../support/renderApp';
-import { pressButton } from '../support/signIn';
 import {
   createWizardServer,
   getButton,

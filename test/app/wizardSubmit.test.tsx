@@ -1,11 +1,12 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { useDraftStore } from '../../src/stores/drafts';
+import { pressButton } from '../support/actions';
 import { buildDraft } from '../support/draftFixtures';
 import { createRefusal, dropConnection, withholdResponse } from '../support/fakeServer';
 import { buildAccount, buildRequest } from '../support/fixtures';
 import { getCurrentRoute, navigateTo, renderApp, waitForRoute } from '../support/renderApp';
-import { pressButton, signIn } from '../support/signIn';
+import { signIn } from '../support/signIn';
 import { createWizardServer, getButton, getDraft, openWizard } from '../support/wizardDriver';
 
 const SUBMIT_LABEL = 'Valider la demande';

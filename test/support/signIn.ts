@@ -1,19 +1,11 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import type { Account } from '../../src/domain/api.gen';
 import { useSettingsStore } from '../../src/stores/settings';
+import { pressButton, typeText } from './actions';
 import type { FakeServer } from './fakeServer';
 import { buildAccount } from './fixtures';
 import { getCurrentRoute, renderApp } from './renderApp';
-
-export function typeText(label: string, text: string) {
-  fireEvent.changeText(screen.getByLabelText(label), text);
-}
-
-export async function pressButton(name: string | RegExp) {
-  const button = await screen.findByRole('button', { name });
-  await act(async () => fireEvent.press(button));
-}
 
 function scriptSignIn(server: FakeServer, account: Account) {
   server.on('POST /auth/code', undefined);
