@@ -21,6 +21,7 @@ import { SettingsScreen } from '../screens/SettingsScreen';
 import { useAccount } from '../services/account';
 import { useDeletionRecovery } from '../services/accountDeletion';
 import { BackgroundSync } from './BackgroundSync';
+import { ScreenCoverProvider } from './ScreenCoverProvider';
 import { Stack, STACK_OPTIONS } from './stack';
 import { TabNavigator } from './TabNavigator';
 import { usePendingLinkNavigation } from './useDeepLinks';
@@ -42,7 +43,10 @@ export function SignedInNavigator() {
   if (!account) return <AccountLoadingScreen error={error} onRetry={refetch} />;
 
   return (
-    <Stack.Navigator screenOptions={STACK_OPTIONS}>
+    <Stack.Navigator
+      screenLayout={(props) => <ScreenCoverProvider {...props} />}
+      screenOptions={STACK_OPTIONS}
+    >
       {account.acceptedTermsAt === undefined ? (
         <Stack.Screen name="ProfileSetup" component={ProfileSetupScreen} />
       ) : (

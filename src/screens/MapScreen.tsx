@@ -5,11 +5,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { ParcelMap } from '../components/map/ParcelMap';
 import { SelectionSheet } from '../components/map/SelectionSheet';
-import { IsScreenCoveredContext } from '../components/parcel/sales/PriceGuard';
 import { Header } from '../components/ui';
 import { AlertsButton } from '../components/watch/AlertsButton';
 import { useAndroidBack } from '../hooks/useAndroidBack';
-import { useIsCovered } from '../hooks/useIsCovered';
 import type { TabScreenProps } from '../navigation/types';
 import { useTabBarStyle } from '../navigation/useTabBarStyle';
 import {
@@ -28,7 +26,6 @@ export function MapScreen({ navigation, route }: TabScreenProps<'Map'>) {
   const tabBarStyle = useTabBarStyle();
   const sheetRef = useRef<BottomSheet>(null);
   const parcelId = route.params?.parcelId;
-  const isCovered = useIsCovered(navigation.getParent());
 
   /** An open sheet slides down first, then clears the selection itself. */
   function dismissSelection() {
@@ -56,9 +53,7 @@ export function MapScreen({ navigation, route }: TabScreenProps<'Map'>) {
     <View style={styles.screen}>
       <Header title={t('appName')} right={<AlertsButton />} />
       <ParcelMap onDismissSelection={dismissSelection} />
-      <IsScreenCoveredContext value={isCovered}>
-        <SelectionSheet sheetRef={sheetRef} />
-      </IsScreenCoveredContext>
+      <SelectionSheet sheetRef={sheetRef} />
     </View>
   );
 }

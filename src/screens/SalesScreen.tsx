@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AsOfLabel } from '../components/parcel/AsOfLabel';
-import { IsScreenCoveredContext, PriceGuard } from '../components/parcel/sales/PriceGuard';
+import { PriceGuard } from '../components/parcel/sales/PriceGuard';
 import { SalesList } from '../components/parcel/sales/SalesList';
 import { TypeFilter } from '../components/parcel/sales/TypeFilter';
 import { useSalesTexts } from '../components/parcel/sales/useSalesTexts';
@@ -18,19 +18,17 @@ import {
 } from '../components/ui';
 import type { PropertyType } from '../domain/api.gen';
 import { formatParcelReference } from '../domain/parcelId';
-import { useIsCovered } from '../hooks/useIsCovered';
 import type { ScreenProps } from '../navigation/types';
 import { useSalesOverview } from '../services/parcelData';
 import { spacing } from '../theme';
 
-export function SalesScreen({ navigation, route }: ScreenProps<'Sales'>) {
+export function SalesScreen({ route }: ScreenProps<'Sales'>) {
   const { parcelId } = route.params;
   const { t } = useTranslation('sales');
   const { describeAbsence, describePeriod } = useSalesTexts(parcelId);
   const [type, setType] = useState<PropertyType>();
   const query = useSalesOverview(parcelId);
   const overview = query.data;
-  const isCovered = useIsCovered(navigation);
 
   const header = (
     <Header title={t('title')} left={<BackButton />}>
@@ -62,29 +60,27 @@ export function SalesScreen({ navigation, route }: ScreenProps<'Sales'>) {
 
   return (
     <Screen header={header} isScrollable={false}>
-      <IsScreenCoveredContext value={isCovered}>
-        <PriceGuard style={styles.list}>
-          <SalesList
-            key={type}
-            parcelId={parcelId}
-            type={type}
-            savedSales={overview.sales}
-            header={
-              <View style={styles.introduction}>
-                <View>
-                  <Text variant="heading">
-                    {t('around', { reference: formatParcelReference(parcelId) })}
-                  </Text>
-                  <Text variant="caption" color="secondary">
-                    {describePeriod(overview)}
-                  </Text>
-                </View>
-                <AsOfLabel query={query} />
+      <PriceGuard style={styles.list}>
+        <SalesList
+          key={type}
+          parcelId={parcelId}
+          type={type}
+          savedSales={overview.sales}
+          header={
+            <View style={styles.introduction}>
+              <View>
+                <Text variant="heading">
+                  {t('around', { reference: formatParcelReference(parcelId) })}
+                </Text>
+                <Text variant="caption" color="secondary">
+                  {describePeriod(overview)}
+                </Text>
               </View>
-            }
-          />
-        </PriceGuard>
-      </IsScreenCoveredContext>
+              <AsOfLabel query={query} />
+            </View>
+          }
+        />
+      </PriceGuard>
     </Screen>
   );
 }

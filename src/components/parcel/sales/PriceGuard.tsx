@@ -1,9 +1,8 @@
 import { useIsFocused } from '@react-navigation/native';
-import { createContext, use, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 
-/** The `useIsCovered` of the screen, which outlives a guard that mounts during a transition. */
-export const IsScreenCoveredContext = createContext(false);
+import { useIsScreenCovered } from '../../../navigation/ScreenCoverProvider';
 
 type Props = { children: ReactNode; style?: StyleProp<ViewStyle> };
 
@@ -13,7 +12,7 @@ type Props = { children: ReactNode; style?: StyleProp<ViewStyle> };
  * view, and their height is kept so that the scroll offset survives.
  */
 export function PriceGuard({ children, style }: Props) {
-  const isCovered = use(IsScreenCoveredContext);
+  const isCovered = useIsScreenCovered();
   const isShown = useIsFocused() && !isCovered;
   const [height, setHeight] = useState(0);
   return (
