@@ -1,2 +1,6 @@
-// Metro infers this preset, but the iOS and Android Jest presets need it named.
-module.exports = { presets: ['babel-preset-expo'] };
+module.exports = {
+  // Metro infers this preset, but the iOS and Android Jest presets need it named.
+  presets: ['babel-preset-expo'],
+  // Bundles only the Paper components in use.
+  env: { production: { plugins: ['react-native-paper/babel'] } },
+};

@@ -1,5 +1,6 @@
-import { DefaultTheme, type Theme } from '@react-navigation/native';
-import { configureFonts, MD3LightTheme } from 'react-native-paper';
+import { DefaultTheme as DefaultNavigationTheme, type Theme } from '@react-navigation/native';
+// This is MD3LightTheme. Under that name, Paper's Babel plugin would bundle the whole library.
+import { configureFonts, DefaultTheme as DefaultPaperTheme } from 'react-native-paper';
 
 import { colors, palettes } from './colors';
 import { fontFamilies, typography } from './typography';
@@ -7,14 +8,14 @@ import { fontFamilies, typography } from './typography';
 const { light, dark } = palettes;
 
 export const paperTheme = {
-  ...MD3LightTheme,
+  ...DefaultPaperTheme,
   fonts: {
     ...configureFonts({ config: { fontFamily: fontFamilies.regular, fontWeight: 'normal' } }),
     labelLarge: typography.label,
     ...typography,
   },
   colors: {
-    ...MD3LightTheme.colors,
+    ...DefaultPaperTheme.colors,
     primary: colors.primary,
     background: light.background,
     surface: light.card,
@@ -32,7 +33,7 @@ export const paperTheme = {
 };
 
 export const navigationTheme: Theme = {
-  ...DefaultTheme,
+  ...DefaultNavigationTheme,
   colors: {
     primary: dark.accent,
     background: light.background,
