@@ -3,7 +3,6 @@ package test
 import (
 	"net/http"
 	"testing"
-	"time"
 
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
@@ -33,10 +32,10 @@ func TestScheduledJobImportsTheSales(t *testing.T) {
 
 	server.StartJobs()
 
-	require.Eventually(t, func() bool {
+	apptest.WaitUntil(t, apptest.WaitTimeout, "a release is imported", func() bool {
 		_, err := server.Sales.GetRelease(t.Context())
 		return err == nil
-	}, time.Minute, 50*time.Millisecond)
+	})
 }
 
 func TestSalesPageStartsWithTheSaleOfTheParcel(t *testing.T) {

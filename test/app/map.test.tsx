@@ -102,6 +102,7 @@ describe('the sheet', () => {
 
     expect(screen.getByTestId('parcel-identity')).toBeOnTheScreen();
     await waitForEmptySelection();
+    expect(await screen.findByLabelText('Demandes')).toBeOnTheScreen();
   });
 
   describe('on Android', () => {
@@ -119,6 +120,7 @@ describe('the sheet', () => {
 
       expect(screen.getByTestId('parcel-identity')).toBeOnTheScreen();
       await waitForEmptySelection();
+      expect(screen.queryByTestId('parcel-identity')).toBeNull();
     });
   });
 

@@ -149,9 +149,6 @@ describe('camera', () => {
 });
 
 describe("the padding that lifts Google's logo above a sheet", () => {
-  beforeEach(() => jest.useFakeTimers());
-  afterEach(() => jest.useRealTimers());
-
   test('is also added at the top, which keeps the centre in place', () => {
     renderMap({ coveredHeight: 200 });
 

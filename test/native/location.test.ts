@@ -8,8 +8,6 @@ jest.mock('expo-location', () => ({
   requestForegroundPermissionsAsync: jest.fn(),
 }));
 
-jest.useFakeTimers();
-
 beforeEach(() => {
   jest.resetAllMocks();
   requestForegroundPermissionsAsync.mockResolvedValue({ granted: true });

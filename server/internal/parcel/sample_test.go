@@ -63,6 +63,18 @@ func TestEveryRealParcelIsKeptWithAnInteriorCenter(t *testing.T) {
 	}
 }
 
+func TestTileKeepsEveryRealParcel(t *testing.T) {
+	t.Parallel()
+	content := readCommuneFile(t, "91216")
+	fixture := parceltest.New(t)
+	fixture.Cadastre = providertest.ServeBody(t, string(content))
+	fixture.Restart()
+
+	features := decodeTile(t, getTile(t, fixture, centralPoint))
+
+	assert.Equal(t, bytes.Count(content, []byte(`"type":"Feature"`)), len(features))
+}
+
 // BenchmarkParisTile reports the tile sizes of the 18th arrondissement, and times its largest tile.
 func BenchmarkParisTile(b *testing.B) {
 	collection, err := geojson.UnmarshalFeatureCollection(readCommuneFile(b, "75118"))

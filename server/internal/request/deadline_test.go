@@ -68,8 +68,9 @@ func TestDeadlineOfABouncedRequestStartsWhenItIsPosted(t *testing.T) {
 func TestAnsweredRequestHasNoDeadline(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
+	bounced := f.applyReport(f.submitAndSend(), mail.Failed)
 
-	notified := f.setStatuses(f.submit(postalParcelID), request.StatusPosted, request.StatusTakenInCharge, request.StatusNotified)
+	notified := f.setStatuses(bounced, request.StatusReadyToPost, request.StatusPosted, request.StatusTakenInCharge, request.StatusNotified)
 
 	assert.Nil(t, notified.GetDeadline())
 }

@@ -7,7 +7,6 @@ import (
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
-	"lopin/internal/database/databasetest"
 	"lopin/internal/locale"
 	"lopin/internal/provider"
 	"lopin/internal/sale"
@@ -54,8 +53,7 @@ func TestOnlyARealZoningChangeAlerts(t *testing.T) {
 	setPointZone := func(zone string) step { return func(s *sources) { s.setPointZone(zone) } }
 	failZoning := func(s *sources) { s.setZones(); s.zoningErr = provider.ErrUnavailable }
 
-	// Each case has its own user, whose watch is created at the first step and checked after each of the others.
-	databaseURL := databasetest.NewURL(t)
+	// The watch is created at the first step, and checked after each of the others.
 	for name, testCase := range map[string]struct {
 		steps    []step
 		expected []string
@@ -74,7 +72,8 @@ func TestOnlyARealZoningChangeAlerts(t *testing.T) {
 		"a return to the first zone is a change": {[]step{setZones("A/A"), setZones("N/N"), setZones("A/A")}, []string{"N devient A", "A devient N"}},
 	} {
 		t.Run(name, func(t *testing.T) {
-			f := newFixtureWithDatabase(t, databaseURL)
+			t.Parallel()
+			f := newFixture(t)
 			testCase.steps[0](f.sources)
 			f.createWatch(f.userID, parcelID)
 

@@ -99,10 +99,7 @@ type fixture struct {
 }
 
 func newFixture(t testing.TB) *fixture {
-	return newFixtureWithDatabase(t, databasetest.NewURL(t))
-}
-
-func newFixtureWithDatabase(t testing.TB, databaseURL string) *fixture {
+	databaseURL := databasetest.NewURL(t)
 	db, clock := databasetest.Open(t, databaseURL), clocktest.New()
 	queue, err := job.NewQueue(db)
 	require.NoError(t, err)
