@@ -119,7 +119,7 @@ test.describe('search', () => {
     await expect(page.getByTestId('selected-parcel')).toBeHidden();
   });
 
-  test('a tap on a commune shown from afar zooms to its parcels', async ({ page }) => {
+  test('a tap on a commune at low zoom zooms to its parcels', async ({ page }) => {
     await typeSearch(page, 'perouges');
     await tapButton(page, /^Pérouges/);
     await expect(page.getByText('Zoomez pour voir les parcelles')).toBeVisible();

@@ -28,7 +28,7 @@ export function SearchScreen({ navigation }: ScreenProps<'Search'>) {
   const [near] = useState(() => useMapStore.getState().camera?.center);
   const search = useLocationSearch(text, near);
 
-  /** After the user has left, a second tap or a late answer does nothing. */
+  /** After the user has left, a second tap or a late response does nothing. */
   function returnToMap(showResult?: () => void) {
     if (!navigation.isFocused()) return;
     Keyboard.dismiss();

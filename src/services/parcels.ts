@@ -27,7 +27,7 @@ export function useParcel(id: string | undefined) {
   });
 }
 
-/** Lets `useParcel` answer without a network call. A parcel that is already cached is kept. */
+/** Lets `useParcel` return `parcel` without a network call. A parcel that is already cached is kept. */
 export function seedParcel(queryClient: QueryClient, parcel: Parcel) {
   const queryKey = getParcelQueryKey(parcel.id);
   if (queryClient.getQueryData(queryKey)) return;

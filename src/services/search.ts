@@ -13,7 +13,7 @@ export function isSearchable(text: string): boolean {
   return text.trim().length >= MIN_SEARCH_LENGTH;
 }
 
-/** Each text is its own query, so a slow answer never replaces that of a later text. */
+/** Each text is its own query, so a slow response never replaces that of a later text. */
 export function useLocationSearch(text: string, near: Position | undefined) {
   const api = useApi();
   const debouncedText = useDebouncedValue(text.trim(), DEBOUNCE_DELAY_MS);

@@ -14,7 +14,7 @@ const replyPhotoSchema = z.object({
 
 export type ReplyPhoto = z.infer<typeof replyPhotoSchema>;
 
-/** The index of the account's photo files, oldest first. The server knows nothing of them. */
+/** The index of the account's photo files, oldest first. They are never uploaded. */
 export const useReplyPhotoStore = createAccountStore({
   name: 'replyPhotos',
   version: 1,

@@ -22,17 +22,17 @@ async function renderList(totalCount: number) {
     buildSale({ id: `sale-${index}` }),
   );
   const server = createSheetServer();
-  const answerPage = ({ query }: { query: Record<string, string> }) =>
+  const servePage = ({ query }: { query: Record<string, string> }) =>
     buildSalesPage({
       totalCount,
       sales: sales.slice(Number(query.offset ?? 0)).slice(0, Number(query.limit)),
     });
-  server.on(SALES_ROUTE, answerPage);
+  server.on(SALES_ROUTE, servePage);
   await renderApp({ server, language: 'en' });
   await navigateTo('Sales', { parcelId: PARCEL_ID });
   await screen.findByTestId('sales-list');
   await waitForLoadedCount(Math.min(100, totalCount));
-  return { server, answerPage };
+  return { server, servePage };
 }
 
 const waitForLoadedCount = (count: number) =>
@@ -57,7 +57,7 @@ describe('the sales block', () => {
     );
   });
 
-  test('forgets the selected type for another parcel', async () => {
+  test('resets the selected type for another parcel', async () => {
     await renderSales({ statistics: twoTypes });
     fireEvent.press(screen.getByRole('radio', { name: 'Flats' }));
 
@@ -148,12 +148,12 @@ describe('the Sales screen', () => {
   });
 
   test('resumes from a failed page on retry', async () => {
-    const { server, answerPage } = await renderList(150);
+    const { server, servePage } = await renderList(150);
     server.on(SALES_ROUTE, dropConnection);
     await reachListEnd();
     await screen.findByRole('button', { name: 'Retry' });
     await waitForLoadedCount(100);
-    server.on(SALES_ROUTE, answerPage);
+    server.on(SALES_ROUTE, servePage);
 
     await pressButton('Retry');
 

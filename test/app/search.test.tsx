@@ -16,7 +16,7 @@ function createResult(kind: SearchResult['kind'], title: string): SearchResult {
   return { kind, id: title, title, subtitle: 'Gironde', center: BORDEAUX };
 }
 
-const createAnswer = (...results: SearchResult[]) => ({ results, isPartial: false });
+const createResponse = (...results: SearchResult[]) => ({ results, isPartial: false });
 
 function createCommune(inseeCode: string, name: string, center = BORDEAUX): Commune {
   return { inseeCode, name, departmentName: 'Département', postcodes: [], center };
@@ -35,7 +35,7 @@ describe('free text', () => {
     const { server } = await renderSearch();
     server.on(
       'GET /search',
-      createAnswer({ ...createResult('parcel', 'Bordeaux · AB 123'), parcel }),
+      createResponse({ ...createResult('parcel', 'Bordeaux · AB 123'), parcel }),
     );
 
     typeText(FIELD, 'Bordeaux AB 123');
@@ -47,7 +47,7 @@ describe('free text', () => {
 
   test('a commune moves the camera', async () => {
     const { server, map } = await renderSearch();
-    server.on('GET /search', createAnswer(createResult('commune', 'Bordeaux')));
+    server.on('GET /search', createResponse(createResult('commune', 'Bordeaux')));
 
     typeText(FIELD, 'bordeaux');
     await pressButton(/^Bordeaux/);
@@ -57,7 +57,7 @@ describe('free text', () => {
 
   async function chooseAddress(nearby) {
     const { server } = await renderSearch();
-    server.on('GET /search', createAnswer(createResult('address', '12 Rue des Tilleuls')));
+    server.on('GET /search', createResponse(createResult('address', '12 Rue des Tilleuls')));
     server.on('GET /parcels/nearby', nearby);
     typeText(FIELD, '12 tilleuls');
     await pressButton(/^12 Rue des Tilleuls/);
@@ -82,20 +82,20 @@ describe('free text', () => {
     expect(await screen.findByText(/Aucune parcelle près de cette adresse/)).toBeOnTheScreen();
   });
 
-  test('a slow answer does not replace a newer one', async () => {
+  test('a slow response does not replace a newer one', async () => {
     const { server } = await renderSearch();
-    let answerFirstCall;
+    let resolveFirstCall;
     server.on('GET /search', ({ query }) =>
       query.q === 'bor'
-        ? new Promise((resolve) => (answerFirstCall = resolve))
-        : createAnswer(createResult('commune', 'Bordeaux')),
+        ? new Promise((resolve) => (resolveFirstCall = resolve))
+        : createResponse(createResult('commune', 'Bordeaux')),
     );
     typeText(FIELD, 'bor');
-    await waitFor(() => expect(answerFirstCall).toBeDefined());
+    await waitFor(() => expect(resolveFirstCall).toBeDefined());
     typeText(FIELD, 'bordeaux');
     await screen.findByText('Bordeaux');
 
-    await act(async () => answerFirstCall(createAnswer(createResult('commune', 'Borgo'))));
+    await act(async () => resolveFirstCall(createResponse(createResult('commune', 'Borgo'))));
 
     expect(screen.queryByText('Borgo')).toBeNull();
   });
@@ -112,7 +112,7 @@ describe('free text', () => {
 
   test('no result leads to the reference form', async () => {
     const { server } = await renderSearch();
-    server.on('GET /search', createAnswer());
+    server.on('GET /search', createResponse());
 
     typeText(FIELD, 'zzzz');
     await pressButton('Chercher par référence');
@@ -125,7 +125,7 @@ describe('free text', () => {
     server.on('GET /search', dropConnection);
     typeText(FIELD, 'bordeaux');
     await screen.findByText('Pas de connexion');
-    server.on('GET /search', createAnswer(createResult('commune', 'Bordeaux')));
+    server.on('GET /search', createResponse(createResult('commune', 'Bordeaux')));
 
     await pressButton('Réessayer');
 
@@ -134,32 +134,32 @@ describe('free text', () => {
 });
 
 describe("the keyboard's search key", () => {
-  async function submitText(answer) {
+  async function submitText(response) {
     const app = await renderSearch();
-    app.server.on('GET /search', answer);
+    app.server.on('GET /search', response);
     typeText(FIELD, 'bordeaux');
     await screen.findByText('Bordeaux');
     await act(async () => fireEvent(screen.getByLabelText(FIELD), 'submitEditing'));
   }
 
   test('opens the only result', async () => {
-    await submitText(createAnswer(createResult('commune', 'Bordeaux')));
+    await submitText(createResponse(createResult('commune', 'Bordeaux')));
 
     expect(getCurrentRoute().name).toBe('Map');
   });
 
-  test('does not open the only result of a partial answer', async () => {
+  test('does not open the only result of a partial response', async () => {
     await submitText({ results: [createResult('commune', 'Bordeaux')], isPartial: true });
 
     expect(getCurrentRoute().name).toBe('Search');
   });
 });
 
-describe('a partial answer', () => {
+describe('a partial response', () => {
   const NOTICE = /il peut manquer des résultats/;
   const commune = createResult('commune', 'Bordeaux');
 
-  async function renderPartialAnswer(results: SearchResult[]) {
+  async function renderPartialResponse(results: SearchResult[]) {
     const app = await renderSearch();
     app.server.on('GET /search', { results, isPartial: true });
     typeText(FIELD, 'bordeaux');
@@ -168,20 +168,20 @@ describe('a partial answer', () => {
   }
 
   test('keeps its results under the notice', async () => {
-    await renderPartialAnswer([commune]);
+    await renderPartialResponse([commune]);
 
     expect(screen.getByText('Bordeaux')).toBeOnTheScreen();
   });
 
   test('is never shown as "no result"', async () => {
-    await renderPartialAnswer([]);
+    await renderPartialResponse([]);
 
     expect(screen.queryByText('Aucun résultat')).toBeNull();
   });
 
-  test('is replaced by the complete answer on retry', async () => {
-    const { server } = await renderPartialAnswer([commune]);
-    server.on('GET /search', createAnswer(commune, createResult('street', 'Rue de Bordeaux')));
+  test('is replaced by the complete response on retry', async () => {
+    const { server } = await renderPartialResponse([commune]);
+    server.on('GET /search', createResponse(commune, createResult('street', 'Rue de Bordeaux')));
 
     await pressButton('Réessayer');
 

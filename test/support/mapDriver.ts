@@ -35,7 +35,7 @@ export const waitForSelection = (expectedParcel: Parcel | undefined) =>
   waitFor(() => expect(getMapProps().selectedParcel).toEqual(expectedParcel));
 
 type Options = Omit<Parameters<typeof renderApp>[0], 'adapters'> & {
-  /** The content of every tile, unless `server` already answers tiles. */
+  /** The content of every tile, unless `server` already serves tiles. */
   parcels?: Parcel[];
   camera?: Camera;
   adapterState?: Parameters<typeof createFakeAdapters>[0];

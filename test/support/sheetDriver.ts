@@ -28,7 +28,7 @@ export async function layOutSheet() {
   await advanceTimers(1000);
 }
 
-/** Selects a parcel, and waits until each block has an answer or an error. */
+/** Selects a parcel, and waits until each block has a response or an error. */
 export async function openSheet(parcelId = buildParcel().id) {
   await navigateTo('Tabs', { screen: 'Map', params: { parcelId } });
   await screen.findByText(new RegExp(parcelId));

@@ -38,7 +38,7 @@ interface Props {
   hasParcels: boolean;
 }
 
-/** France from afar, generic town blocks closer in, and bare streets under parcels. */
+/** France at low zoom, generic town blocks at medium zoom, and bare streets under parcels. */
 export function Backdrop({ viewport, baseLayer, hasParcels }: Props) {
   const colors = COLORS[baseLayer];
   const { center, zoom } = viewport.camera;

@@ -63,7 +63,7 @@ func (c Controls) showPage(g *gin.Context) {
 	})
 }
 
-// newControlHandler binds the input of a control, and answers with its result or its error.
+// newControlHandler binds the input of a control, and responds with its result or its error.
 func newControlHandler[Input any](control func(context.Context, Input) (gin.H, error)) gin.HandlerFunc {
 	return func(g *gin.Context) {
 		var input Input

@@ -1,4 +1,4 @@
-// Package fakegeorisques answers as version 1 of the Géorisques API does, with synthetic risks over the dev town.
+// Package fakegeorisques responds as version 1 of the Géorisques API does, with synthetic risks over the dev town.
 package fakegeorisques
 
 import (
@@ -43,7 +43,7 @@ func resetCompressedRequests(c *gin.Context) {
 	}
 }
 
-// getClay answers 200 with no body outside every exposure zone.
+// getClay returns 200 with no body outside every exposure zone.
 func (s *Server) getClay(c *gin.Context) {
 	if code := profiles[s.findCommune(parsePoint(c.Query("latlon")))].clayCode; code != "" {
 		label := map[string]string{"1": "faible", "2": "moyenne", "3": "forte"}[code]

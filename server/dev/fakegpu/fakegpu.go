@@ -1,4 +1,4 @@
-// Package fakegpu answers as the planning routes of API Carto do, with synthetic zones over the dev town.
+// Package fakegpu responds as the planning routes of API Carto do, with synthetic zones over the dev town.
 package fakegpu
 
 import (

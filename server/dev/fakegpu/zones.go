@@ -13,7 +13,7 @@ const (
 	SplitParcelID parcel.ID = "33063000AB0130"
 	// gardenParcelID is a natural zone that only touches its neighbour 33063000AB0123.
 	gardenParcelID parcel.ID = "33063000AB0124"
-	// RefusedOutlineParcelID gets a 500 for its outline and an answer for a point.
+	// RefusedOutlineParcelID gets a 500 for its outline and a 200 for a point.
 	RefusedOutlineParcelID parcel.ID = "33063000AB0140"
 )
 

@@ -50,7 +50,7 @@ func (s *Server) Messages(token string) []Message {
 	return append([]Message{}, s.messagesByToken[token]...)
 }
 
-// Unregister answers DeviceNotRegistered for token in tickets and receipts, as after an uninstall.
+// Unregister makes the fake return DeviceNotRegistered for token in tickets and receipts, as after an uninstall.
 func (s *Server) Unregister(token string) {
 	s.mutex.Lock()
 	defer s.mutex.Unlock()

@@ -40,7 +40,7 @@ func (s Seeder) SignIn(ctx context.Context, email string) (auth.Credentials, err
 	if err := service.SendCode(ctx, email, email, locale.French); err != nil {
 		return auth.Credentials{}, err
 	}
-	return service.VerifyCode(ctx, email, codePattern.FindString(inbox.Messages()[0].Subject), email)
+	return service.VerifyCode(ctx, email, codePattern.FindString(inbox.ListMessages()[0].Subject), email)
 }
 
 // CreateAccount signs in and fills in the profile.

@@ -42,7 +42,7 @@ func newFixture(t *testing.T) fixture {
 
 func (f fixture) receiveCode(address string) string {
 	require.NoError(f.t, f.SendCode(f.t.Context(), address, clientIP, locale.French))
-	messages := f.mailer.Messages()
+	messages := f.mailer.ListMessages()
 	return digitsPattern.FindString(messages[len(messages)-1].Subject)
 }
 

@@ -1,4 +1,4 @@
-// Package cache keeps provider answers in PostgreSQL, behind a small in-memory copy.
+// Package cache keeps provider responses in PostgreSQL, behind a small in-memory copy.
 package cache
 
 import (
@@ -34,7 +34,7 @@ type Config[T any] struct {
 	TTL  time.Duration
 	// MemoryEntryCount is the capacity of the in-memory copy.
 	MemoryEntryCount int
-	// IsComplete, when set, keeps partial answers out of the cache.
+	// IsComplete, when set, keeps partial responses out of the cache.
 	IsComplete func(T) bool
 }
 

@@ -75,7 +75,7 @@ func TestExpiredEntryDoesNotHideNotFound(t *testing.T) {
 	assert.ErrorIs(t, err, apperror.ErrNotFound)
 }
 
-func TestPartialAnswerIsReturnedButNotStored(t *testing.T) {
+func TestPartialResponseIsReturnedButNotStored(t *testing.T) {
 	t.Parallel()
 	entries, _ := newCacheWithEntry(t)
 	assert.Equal(t, "partial", getEntry(t, entries, "other", stubFetch("partial", nil)).Value)

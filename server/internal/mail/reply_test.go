@@ -14,7 +14,7 @@ import (
 	"lopin/internal/mail"
 )
 
-// sendWithReply sends a message to a server that answers command with reply and accepts all else.
+// sendWithReply sends a message to a server that responds to command with reply and accepts all else.
 // The command "." is the end of the message.
 func sendWithReply(t *testing.T, command, reply string) error {
 	t.Helper()

@@ -32,7 +32,7 @@ type Report struct {
 	StatusCode string
 }
 
-// outcomesByAction omits "deliverable", which answers an address probe.
+// outcomesByAction omits "deliverable", which is the result of an address probe.
 var outcomesByAction = map[string]Outcome{
 	"delivered": Delivered,
 	"relayed":   Delivered,

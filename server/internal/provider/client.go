@@ -41,7 +41,7 @@ type Config struct {
 	RequestsPerSecond float64
 	// Burst defaults to RequestsPerSecond.
 	Burst int
-	// Timeout covers one call with its retries. The default leaves time to answer within the app's 15 s.
+	// Timeout covers one call with its retries. The default leaves time to respond within the app's 15 s.
 	Timeout          time.Duration
 	MaxResponseBytes int64
 	Header           http.Header

@@ -18,7 +18,7 @@ import (
 	"lopin/internal/provider/providertest"
 )
 
-// handlerTransport answers in process, so that synctest's fake clock applies.
+// handlerTransport responds in process, so that synctest's fake clock applies.
 type handlerTransport http.HandlerFunc
 
 func (h handlerTransport) RoundTrip(request *http.Request) (*http.Response, error) {

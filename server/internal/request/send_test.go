@@ -25,8 +25,8 @@ func TestEmailToTheOffice(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
 	sent := f.submitAndSend()
-	require.Len(t, f.sender.Messages(), 1)
-	message := f.sender.Messages()[0]
+	require.Len(t, f.sender.ListMessages(), 1)
+	message := f.sender.ListMessages()[0]
 
 	t.Run("routes replies to the user and reports to the request", func(t *testing.T) {
 		assert.Equal(t, "ain@office.example", message.To)
@@ -58,7 +58,7 @@ func TestEmailKeepsTheNameThatWasSigned(t *testing.T) {
 
 	f.sendMail(queued)
 
-	assert.Equal(t, "Camille Exemple via Lopin", f.sender.Messages()[0].FromName)
+	assert.Equal(t, "Camille Exemple via Lopin", f.sender.ListMessages()[0].FromName)
 }
 
 func TestSentRequestIsNeverSentAgain(t *testing.T) {
@@ -67,7 +67,7 @@ func TestSentRequestIsNeverSentAgain(t *testing.T) {
 
 	f.sendMail(f.submitAndSend())
 
-	assert.Len(t, f.sender.Messages(), 1)
+	assert.Len(t, f.sender.ListMessages(), 1)
 }
 
 func TestRequestStaysQueuedUntilTheRelayIsBack(t *testing.T) {
@@ -157,10 +157,10 @@ func TestMailOverTheOfficesDailyLimitWaitsForMidnight(t *testing.T) {
 	retryDelay := f.sendMail(queued)
 
 	assert.Equal(t, 12*time.Hour, retryDelay)
-	assert.Len(t, f.sender.Messages(), 1)
+	assert.Len(t, f.sender.ListMessages(), 1)
 	f.clock.Advance(retryDelay)
 	f.sendMail(queued)
-	assert.Len(t, f.sender.Messages(), 2)
+	assert.Len(t, f.sender.ListMessages(), 2)
 }
 
 func TestRetriesCountOnceAgainstTheDailyLimit(t *testing.T) {
@@ -173,7 +173,7 @@ func TestRetriesCountOnceAgainstTheDailyLimit(t *testing.T) {
 
 	f.sendMail(queued)
 
-	assert.Len(t, f.sender.Messages(), 1)
+	assert.Len(t, f.sender.ListMessages(), 1)
 }
 
 func TestRequestOfADeletedUserIsNotSent(t *testing.T) {
@@ -184,5 +184,5 @@ func TestRequestOfADeletedUserIsNotSent(t *testing.T) {
 
 	assert.Zero(t, f.sendMail(queued))
 
-	assert.Empty(t, f.sender.Messages())
+	assert.Empty(t, f.sender.ListMessages())
 }

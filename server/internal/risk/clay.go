@@ -23,7 +23,7 @@ func (s *Service) rateClay(ctx context.Context, target parcel.Parcel) (Risk, err
 	return Risk{Unknown, ParcelScope, "not_mapped"}, nil
 }
 
-// isOnClayMap is false for Paris and overseas, where an empty answer may only mean that there is no map.
+// isOnClayMap is false for Paris and overseas, where an empty response may only mean that there is no map.
 func isOnClayMap(departmentCode string) bool {
 	return departmentCode != "75" && !strings.HasPrefix(departmentCode, "97")
 }

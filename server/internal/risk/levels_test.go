@@ -41,7 +41,7 @@ func TestClayLevelFollowsTheRecords(t *testing.T) {
 	}.runCases(t, func(set risk.Set) risk.Risk { return set.Clay })
 }
 
-func TestEmptyClayAnswerIsUnknownInParisAndOverseas(t *testing.T) {
+func TestEmptyClayResponseIsUnknownInParisAndOverseas(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t, nil)
 	for _, id := range []parcel.ID{"75101000AB0001", "97414000EN2546"} {

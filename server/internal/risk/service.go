@@ -71,7 +71,7 @@ func (s *Service) rateRisks(ctx context.Context, target parcel.Parcel) (Set, err
 		return Set{}, fmt.Errorf("rate risks: %w", err)
 	}
 	if err != nil {
-		// The route still answers 200, so only this line shows that the provider has removed a route.
+		// The route still returns 200, so only this line shows that the provider has removed a route.
 		slog.WarnContext(ctx, "serving partial risks", "error", err)
 		set.isPartial = true
 	}

@@ -19,7 +19,7 @@ import (
 	"lopin/internal/risk"
 )
 
-// recordRequests sends each request to requests, and answers with no record.
+// recordRequests sends each request to requests, and responds with no record.
 func recordRequests(requests chan *http.Request) http.HandlerFunc {
 	return func(writer http.ResponseWriter, request *http.Request) {
 		requests <- request
@@ -96,7 +96,7 @@ func TestRisksAreUnavailableWhenAllThreeFail(t *testing.T) {
 	assert.ErrorIs(t, err, provider.ErrUnavailable)
 }
 
-func TestCompleteAnswerIsCached(t *testing.T) {
+func TestCompleteResponseIsCached(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t, nil)
 	f.getRisks(t, parcelID)
@@ -116,7 +116,7 @@ func TestHitThatSurvivedAFailedCallIsNotCached(t *testing.T) {
 	assert.Equal(t, risk.High, f.getRisks(t, parcelID).Flood.Level)
 }
 
-func TestExpiredAnswerIsServedAsStaleRatherThanAPartialOne(t *testing.T) {
+func TestExpiredResponseIsServedAsStaleRatherThanAPartialOne(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t, nil)
 	f.getRisks(t, parcelID)

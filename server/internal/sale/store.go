@@ -43,7 +43,7 @@ const createIndexes = `
 	CREATE INDEX ON sold_parcels_next (parcel_id) WITH (fillfactor = 100);
 	ANALYZE sold_parcels_next`
 
-// Readers queue behind a waiting DROP, so it gives up quickly when something, such as a backup, holds the table.
+// Readers queue behind a waiting DROP, so it has a short lock timeout in case something, such as a backup, holds the table.
 const swapTables = `
 	SET LOCAL lock_timeout = '500ms';
 	DROP TABLE sold_parcels;

@@ -113,7 +113,7 @@ func TestFullIDIsNeverReadAsAPostcode(t *testing.T) {
 	assert.Equal(t, []string{"Saint-Rémy-de-Provence · BI 78"}, searchTitles(t, parceltest.New(t), "13100000BI0078", nil))
 }
 
-func TestNameSettlesAnAmbiguousCode(t *testing.T) {
+func TestNameResolvesAnAmbiguousCode(t *testing.T) {
 	t.Parallel()
 	assert.Equal(t, []string{"Aix-en-Provence · BI 78"}, searchTitles(t, parceltest.New(t), "13100 Aix BI 78", nil))
 }

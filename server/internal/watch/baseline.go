@@ -16,7 +16,7 @@ import (
 // knownSaleIDsColumn can hold thousands of IDs, so only the comparison with a new release reads it.
 const knownSaleIDsColumn = "known_sale_ids"
 
-// baseline is what a watcher already knows about a parcel. A part is nil until its source has answered.
+// baseline is the last recorded state of a watched parcel. A part is nil until its source has responded.
 type baseline struct {
 	Zoning        *zoningBaseline `gorm:"column:zoning_baseline;serializer:json"`
 	SaleReleaseID *int64
@@ -85,11 +85,11 @@ func toZoningBaseline(current zoning.Zoning) *zoningBaseline {
 }
 
 // applyObservation returns the baseline that follows observed, and the changes to alert on.
-// The first answer of a source sets its part of the baseline, and is no change.
+// The first response of a source sets its part of the baseline, and is no change.
 func (b baseline) applyObservation(observed observation) (baseline, []Change) {
 	var changes []Change
 	if b.isZoningOutdated(observed.zoning) {
-		if b.Zoning != nil && !b.Zoning.agreesWith(observed.zoning) {
+		if b.Zoning != nil && !b.Zoning.isCompatibleWith(observed.zoning) {
 			changes = append(changes, Change{Zoning: &ZoningChange{From: b.Zoning.listCodes(), To: observed.zoning.listCodes()}})
 		}
 		b.Zoning = observed.zoning
@@ -114,10 +114,10 @@ func (b baseline) isZoningOutdated(current *zoningBaseline) bool {
 	case b.Zoning == nil:
 		return true
 	case len(current.Zones) == 0:
-		// The portal answers with no zone while a plan is being replaced.
+		// The portal returns no zone while a plan is being replaced.
 		return false
 	default:
-		return !b.Zoning.agreesWith(current) || (b.Zoning.IsPointOnly && !current.IsPointOnly)
+		return !b.Zoning.isCompatibleWith(current) || (b.Zoning.IsPointOnly && !current.IsPointOnly)
 	}
 }
 
@@ -125,8 +125,8 @@ func (b baseline) areSalesOutdated(releaseID *int64) bool {
 	return releaseID != nil && (b.SaleReleaseID == nil || *b.SaleReleaseID < *releaseID)
 }
 
-// agreesWith allows for a point lying in only one of the zones of a split parcel.
-func (z *zoningBaseline) agreesWith(other *zoningBaseline) bool {
+// isCompatibleWith allows for a point lying in only one of the zones of a split parcel.
+func (z *zoningBaseline) isCompatibleWith(other *zoningBaseline) bool {
 	if z.IsPointOnly || other.IsPointOnly {
 		return slices.ContainsFunc(z.Zones, func(key zoneKey) bool { return slices.Contains(other.Zones, key) })
 	}

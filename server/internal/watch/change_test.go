@@ -62,13 +62,13 @@ func TestOnlyARealZoningChangeAlerts(t *testing.T) {
 		"an added zone is a change":              {[]step{setZones("A/A"), setZones("UB/U", "A/A")}, []string{"A devient A + UB"}},
 		"a new class under one code is a change": {[]step{setZones("AU/AUS"), setZones("AU/AUC")}, []string{"AU change de catégorie"}},
 		"a first plan is a change":               {[]step{setZones(), setZones("UB/U")}, []string{"Zonage publié\u00a0: UB"}},
-		"an empty answer is no change":           {[]step{setZones("A/A"), setZones(), setZones("A/A")}, nil},
+		"an empty response is no change":         {[]step{setZones("A/A"), setZones(), setZones("A/A")}, nil},
 		"a failure is no change":                 {[]step{setZones("A/A"), failZoning, setZones("A/A")}, nil},
 		"a change during a failure is not lost":  {[]step{setZones("A/A"), failZoning, setZones("N/N")}, []string{"A devient N"}},
 		"a failure at creation sets no baseline": {[]step{failZoning, setZones("A/A"), setZones("N/N")}, []string{"A devient N"}},
 		"a point in a known zone is no change":   {[]step{setZones("A/A", "N/N"), setPointZone("N/N"), setZones("A/A", "N/N")}, nil},
 		"a point in a new zone is one change":    {[]step{setZones("A/A"), setPointZone("UB/U"), setZones("UB/U", "A/A")}, []string{"A devient UB"}},
-		"a full answer replaces a point's":       {[]step{setPointZone("A/A"), setZones("A/A", "N/N"), setZones("A/A")}, []string{"A + N devient A"}},
+		"a full response replaces a point's":     {[]step{setPointZone("A/A"), setZones("A/A", "N/N"), setZones("A/A")}, []string{"A + N devient A"}},
 		"a return to the first zone is a change": {[]step{setZones("A/A"), setZones("N/N"), setZones("A/A")}, []string{"N devient A", "A devient N"}},
 	} {
 		t.Run(name, func(t *testing.T) {

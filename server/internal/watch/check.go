@@ -16,7 +16,7 @@ import (
 // checkParcel asks each source once for all the active watches of a parcel, and returns the number of alerts created.
 // A source that fails leaves its baseline as it is, and does not hold back the other's alerts.
 func (s *Service) checkParcel(ctx context.Context, parcelID parcel.ID) (int, error) {
-	// The watches are read before the sources, so no baseline is compared with an answer older than itself.
+	// The watches are read before the sources, so no baseline is compared with a response older than itself.
 	var watches []Watch
 	err := s.queryActiveWatches(ctx).Omit(knownSaleIDsColumn).Order("created_at DESC").Find(&watches, "parcel_id = ?", parcelID).Error
 	if err != nil || len(watches) == 0 {

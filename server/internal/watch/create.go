@@ -29,7 +29,7 @@ var (
 
 // Create watches a parcel from its current state. It returns the existing watch when there is one.
 func (s *Service) Create(ctx context.Context, userID uuid.UUID, parcelID parcel.ID) (Watch, error) {
-	// This first pass spares the provider calls. The one under the user's lock decides.
+	// This check avoids needless provider calls. The one under the user's lock is authoritative.
 	watch, exists, err := s.findOrAuthorize(s.DB.WithContext(ctx), userID, parcelID)
 	if exists || err != nil {
 		return watch, err

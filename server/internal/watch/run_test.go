@@ -173,7 +173,7 @@ func TestSlowCheckDoesNotRevertTheChangeThatAnotherServerRecorded(t *testing.T) 
 	assert.Equal(t, []string{"A devient UB"}, f.checkAndSummarize())
 }
 
-func TestWatchCreatedDuringACheckIsNotComparedWithTheOlderAnswer(t *testing.T) {
+func TestWatchCreatedDuringACheckIsNotComparedWithTheOlderResponse(t *testing.T) {
 	t.Parallel()
 	f := newWatchingFixture(t)
 	lateUserID := f.createSubscriber()

@@ -75,7 +75,7 @@ func respondFeatures(features ...*geojson.Feature) http.HandlerFunc {
 	return providertest.Respond(&geojson.FeatureCollection{Features: features})
 }
 
-// refuseOutline answers 500 to anything but a point.
+// refuseOutline returns 500 for anything but a point.
 func refuseOutline(pointHandler http.HandlerFunc) http.HandlerFunc {
 	return func(writer http.ResponseWriter, request *http.Request) {
 		var query struct{ Geom geojson.Geometry }

@@ -47,7 +47,7 @@ func (s *Service) Get(ctx context.Context, id parcel.ID) (cache.Entry[Zoning], e
 	})
 }
 
-// Refresh asks the provider, with as few calls as possible, and never returns a cached answer.
+// Refresh asks the provider, with as few calls as possible, and never returns a cached response.
 // It updates the cache, so that the sheet agrees with an alert.
 func (s *Service) Refresh(ctx context.Context, target parcel.Parcel) (Zoning, error) {
 	zoning, err := s.newLookup(ctx, target).resolveZoning()
@@ -102,7 +102,7 @@ func findZones(ctx context.Context, target parcel.Parcel, document Document, lis
 	if err == nil {
 		return Zoning{Document: document, Zones: measureZones(features, target.Geometry)}, nil
 	}
-	// The provider answers 500 to some outlines, and accepts a point inside them.
+	// The provider returns 500 for some outlines, and accepts a point inside them.
 	if _, isRefused := errors.AsType[*provider.StatusError](err); isRefused {
 		features, err = list(ctx, target.Center)
 	}

@@ -50,7 +50,7 @@ func TestRefusedOutlineFallsBackToAnInteriorPoint(t *testing.T) {
 	}, f.getZoning(t))
 }
 
-func TestPointOnlyAnswerIsNotCached(t *testing.T) {
+func TestPointOnlyResponseIsNotCached(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
 	f.portal.Handle("/zone-urba", refuseOutline(respondFeatures(newWholeZone("UB", "U"))))
@@ -163,7 +163,7 @@ func TestRefreshMakesOneCallForAParcelInALocalPlan(t *testing.T) {
 	assert.Len(t, f.portal.GetQueries(), 1)
 }
 
-// The parcel has no plan, so the answer needs all three calls. The delay is the provider's median latency.
+// The parcel has no plan, so the response needs all three calls. The delay is the provider's median latency.
 func BenchmarkUncachedZoning(b *testing.B) {
 	f := newFixture(b)
 	f.portal.Delay = 400 * time.Millisecond

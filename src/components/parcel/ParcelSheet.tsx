@@ -21,7 +21,7 @@ import { ZoningBlock } from './ZoningBlock';
 /** Only a vertical drag moves the sheet, which leaves horizontal drags to the chart. */
 const DRAG_OFFSET = 8;
 
-/** These lie below the low snap point, so they render after the frame that answers the tap. */
+/** These lie below the low snap point, so they render after the frame that responds to the tap. */
 function DataBlocks({ parcelId }: { parcelId: string }) {
   const isMounted = useDeferredValue(true, false);
   if (!isMounted) return null;

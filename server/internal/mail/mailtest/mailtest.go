@@ -25,8 +25,8 @@ func (s *Sender) Send(_ context.Context, message mail.Message) error {
 	return s.err
 }
 
-// Messages returns the accepted messages, oldest first.
-func (s *Sender) Messages() []mail.Message {
+// ListMessages returns the accepted messages, oldest first.
+func (s *Sender) ListMessages() []mail.Message {
 	s.mutex.Lock()
 	defer s.mutex.Unlock()
 	return slices.Clone(s.messages)

@@ -32,7 +32,7 @@ type Message struct {
 	Sound string            `json:"sound,omitempty"`
 }
 
-// Result is a ticket, which answers a message at once, or a receipt, which tells its later outcome.
+// Result is a ticket, which is returned with the send, or a receipt, which tells its later outcome.
 type Result struct {
 	Status string `json:"status"`
 	// ID is set on an accepted ticket.

@@ -49,7 +49,7 @@ func (c *Client) GetClayExposure(ctx context.Context, point orb.Point) (string, 
 	if err != nil {
 		return "", fmt.Errorf("get /rga: %w", err)
 	}
-	// Outside every zone, the answer is a 200 with no body.
+	// Outside every zone, the response is a 200 with no body.
 	if len(body) == 0 {
 		return "", nil
 	}

@@ -37,7 +37,7 @@ func NewServer(t testing.TB, defaultHandler http.Handler) *Server {
 	return server
 }
 
-// ServeBody answers every request with body.
+// ServeBody responds to every request with body.
 func ServeBody(t testing.TB, body string) *Server {
 	return NewServer(t, Respond([]byte(body)))
 }
