@@ -85,7 +85,7 @@ export default {
     ['expo-localization', { supportedLocales: Object.keys(PERMISSION_TEXTS) }],
     [
       'expo-splash-screen',
-      { image: './assets/splash-icon.png', imageWidth: 160, backgroundColor: '#081120' },
+      { image: './assets/splash-icon.png', imageWidth: 160, backgroundColor: '#08111f' },
     ],
   ],
 } satisfies ExpoConfig;
