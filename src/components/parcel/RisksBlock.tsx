@@ -38,7 +38,7 @@ export function RisksBlock({ parcelId }: { parcelId: string }) {
           {HAZARDS.map((hazard) => (
             <Skeleton key={hazard} height={69} />
           ))}
-          <Skeleton width="80%" height={48} />
+          <Skeleton width="80%" height={64} />
         </>
       }
     />

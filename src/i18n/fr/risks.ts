@@ -31,7 +31,7 @@ export const risks = {
     flood_plan_without_zones:
       'un plan de prévention s’applique, mais ses zones ne sont pas en ligne. Consultez-le en mairie.',
     flood_outside_mapped_zones:
-      'exposée aux inondations, mais la parcelle est hors des zones cartographiées.',
+      'exposée aux inondations, mais le centre de la parcelle est hors des zones cartographiées.',
     flood_commune_without_map:
       'exposée aux inondations, sans carte en ligne pour situer la parcelle.',
     pollution_regulated_site: 'sur un site pollué suivi ou réglementé par l’État.',
@@ -40,5 +40,5 @@ export const risks = {
       'un site industriel ou potentiellement pollué est recensé à moins de 100\u00a0m.',
   },
   disclaimer:
-    'Les niveaux d’inondation et de pollution sont une lecture de Lopin. Ils ne remplacent pas l’état des risques remis lors d’une vente.',
+    'L’inondation et les argiles sont relevées au centre de la parcelle. Les niveaux d’inondation et de pollution sont une lecture de Lopin. Ils ne remplacent pas l’état des risques remis lors d’une vente.',
 };
