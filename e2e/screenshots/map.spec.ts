@@ -90,6 +90,17 @@ for (const { suffix, viewport, hasLargeText } of LAYOUTS) {
       await expect(page.getByText('073 AL 104', { exact: true })).toBeInViewport();
       await saveState('map-choice-prefix', /existe plusieurs fois/);
     });
+
+    test('search while the geocoder fails', async ({ page, dev }) => {
+      const saveState = createStateSaver(page, suffix);
+      await openMap(page);
+      await dev.setFailure('geocoder', '500');
+      await openSearch(page);
+      await typeSearch(page, 'strasbourg 64 1');
+      await saveState('search-partial', /il peut manquer des résultats/);
+      await tapButton(page, /^Strasbourg/);
+      await saveState('map-numeric-section', 'section 64 n° 1');
+    });
   });
 }
 
