@@ -29,7 +29,8 @@ export const risks: typeof french = {
     flood_plan_other_zone: 'in a zone of the flood prevention plan.',
     flood_plan_without_zones:
       'a prevention plan applies, but its zones are not online. See it at the town hall.',
-    flood_outside_mapped_zones: 'exposed to floods, but the parcel’s centre is outside the mapped zones.',
+    flood_outside_mapped_zones:
+      'exposed to floods, but the parcel’s centre is outside the mapped zones.',
     flood_commune_without_map: 'exposed to floods, with no map online to locate the parcel on.',
     pollution_regulated_site: 'on a polluted site that the State monitors or regulates.',
     pollution_recorded_site: 'an industrial or possibly polluted site is recorded on it.',
