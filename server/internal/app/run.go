@@ -21,9 +21,15 @@ const shutdownTimeout = 15 * time.Second
 // Run serves the API and the metrics, and works jobs, until ctx is cancelled. It then lets the work in progress finish.
 func (a *App) Run(ctx context.Context) error {
 	group, ctx := errgroup.WithContext(ctx)
+	// A database failure during this step ends the process, so the instance must not report ready before it.
+	waitForWorkers, err := a.StartWorkers(ctx)
+	if err != nil {
+		return err
+	}
+	defer waitForWorkers()
+
 	group.Go(func() error { return Serve(ctx, "HTTP_ADDR", a.settings.HTTPAddr, a.Handler) })
 	group.Go(func() error { return Serve(ctx, "METRICS_ADDR", a.settings.MetricsAddr, a.Metrics.Handler()) })
-	group.Go(func() error { return a.RunJobs(ctx) })
 	group.Go(func() error {
 		// Everything but submitting works without the template, and the next submit tries again.
 		if err := a.Forms.Prepare(ctx); err != nil && ctx.Err() == nil {
@@ -34,8 +40,8 @@ func (a *App) Run(ctx context.Context) error {
 	return group.Wait()
 }
 
-// RunJobs works the queue until ctx is cancelled.
-func (a *App) RunJobs(ctx context.Context) error {
+// StartWorkers calls job.StartWorkers with every job of the server.
+func (a *App) StartWorkers(ctx context.Context) (waitForStop func(), err error) {
 	registry := job.NewRegistry()
 	a.Requests.RegisterJobs(registry)
 	a.Push.RegisterJobs(registry)
@@ -43,7 +49,7 @@ func (a *App) RunJobs(ctx context.Context) error {
 	a.Sales.RegisterJobs(registry)
 	a.Watches.RegisterJobs(registry)
 	(&purge.Service{DB: a.DB, Clock: a.clock}).RegisterJobs(registry)
-	return job.Run(ctx, a.DB, a.settings.DatabaseURL, registry)
+	return job.StartWorkers(ctx, a.DB, a.settings.DatabaseURL, registry)
 }
 
 // Serve listens on address until ctx is cancelled. settingName tells the operator what to change on failure.

@@ -62,7 +62,9 @@ func TestScheduledJobChecksTheDueParcels(t *testing.T) {
 		return nil
 	}
 
-	require.NoError(t, job.Run(ctx, f.DB, f.databaseURL, registry))
+	waitForStop, err := job.StartWorkers(ctx, f.DB, f.databaseURL, registry)
+	require.NoError(t, err)
+	waitForStop()
 
 	assert.WithinDuration(t, f.clock.Now(), f.listWatches()[0].LastCheckedAt, 0)
 }

@@ -2,11 +2,9 @@
 package apptest
 
 import (
-	"context"
 	"log/slog"
 	"maps"
 	"net/http/httptest"
-	"sync"
 	"testing"
 
 	"github.com/gin-gonic/gin"
@@ -88,13 +86,9 @@ func NewEnvironment(standIns *standin.StandIns, databaseURL string) map[string]s
 
 // StartJobs works the queue until the end of the test.
 func (s *Server) StartJobs() {
-	ctx, cancel := context.WithCancel(context.Background())
-	var jobs sync.WaitGroup
-	jobs.Go(func() { assert.NoError(s.t, s.RunJobs(ctx)) })
-	s.t.Cleanup(func() {
-		cancel()
-		jobs.Wait()
-	})
+	waitForStop, err := s.StartWorkers(s.t.Context())
+	require.NoError(s.t, err)
+	s.t.Cleanup(waitForStop)
 }
 
 // SendReports posts the delivery reports of the emails that the relay has accepted.

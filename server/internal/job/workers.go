@@ -12,18 +12,17 @@ import (
 	"gorm.io/gorm"
 )
 
-// Run works the jobs of registry until ctx is cancelled, then waits for the running ones.
-func Run(ctx context.Context, db *gorm.DB, databaseURL string, registry *Registry) error {
+// StartWorkers works the jobs of registry until ctx is cancelled. waitForStop blocks until the last one has then finished.
+func StartWorkers(ctx context.Context, db *gorm.DB, databaseURL string, registry *Registry) (waitForStop func(), err error) {
 	pool, err := db.DB()
 	if err != nil {
-		return err
+		return nil, err
 	}
 	// database/sql cannot LISTEN, and without it a new job waits for the next poll.
 	listenerPool, err := pgxpool.New(ctx, databaseURL)
 	if err != nil {
-		return fmt.Errorf("create listener pool: %w", err)
+		return nil, fmt.Errorf("create listener pool: %w", err)
 	}
-	defer listenerPool.Close()
 
 	client, err := river.NewClient(riverdatabasesql.NewWithPgxListener(pool, listenerPool), &river.Config{
 		Logger:       slog.Default(),
@@ -38,11 +37,15 @@ func Run(ctx context.Context, db *gorm.DB, databaseURL string, registry *Registr
 		SoftStopTimeout:      10 * time.Second,
 	})
 	if err != nil {
-		return fmt.Errorf("create job client: %w", err)
+		listenerPool.Close()
+		return nil, fmt.Errorf("create job client: %w", err)
 	}
 	if err := client.Start(ctx); err != nil {
-		return fmt.Errorf("start job client: %w", err)
+		listenerPool.Close()
+		return nil, fmt.Errorf("start job client: %w", err)
 	}
-	<-client.Stopped()
-	return nil
+	return func() {
+		<-client.Stopped()
+		listenerPool.Close()
+	}, nil
 }
