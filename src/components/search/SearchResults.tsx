@@ -14,6 +14,7 @@ import {
   ListRow,
   ListSkeleton,
   Notice,
+  RetryButton,
   RowsCard,
   type IconName,
 } from '../ui';
@@ -41,10 +42,10 @@ function ResultRow({ result, onPress }: { result: SearchResult; onPress: () => v
 }
 
 function PartialNotice({ onRetry }: { onRetry: () => unknown }) {
-  const { t } = useTranslation(['search', 'common']);
+  const { t } = useTranslation('search');
   return (
     <Notice tone="warning" message={t('partial')}>
-      <Button variant="text" isCompact label={t('common:retry')} onPress={onRetry} />
+      <RetryButton onPress={onRetry} />
     </Notice>
   );
 }
